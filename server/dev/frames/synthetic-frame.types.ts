@@ -29,6 +29,8 @@ export interface SyntheticFrameRequest {
   conditions: SkyConditions;
   /** Seeds the noise of this exposure. */
   seed: number;
+  /** Directory of sky photographs, which replace the object models where they cover the field. */
+  photographDirectory?: string | null;
 }
 
 export interface SyntheticFrame {

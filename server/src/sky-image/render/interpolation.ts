@@ -1,0 +1,50 @@
+import type { PixelSize } from './projection.ts';
+
+export function clampValue(
+  value: number,
+  minimum: number,
+  maximum: number,
+): number {
+  if (value < minimum) return minimum;
+  return value > maximum ? maximum : value;
+}
+
+export function interpolateLinear(
+  start: number,
+  end: number,
+  fraction: number,
+): number {
+  return start + (end - start) * fraction;
+}
+
+/** Hermite step from 0 at `start` to 1 at `end`; `start` may be the greater of the two. */
+export function getSmoothStep(
+  start: number,
+  end: number,
+  value: number,
+): number {
+  const fraction = clampValue((value - start) / (end - start), 0, 1);
+  return fraction * fraction * (3 - 2 * fraction);
+}
+
+/** Samples a row-major plane at a pixel position, which is clamped to the plane. */
+export function sampleBilinear(
+  plane: Float32Array,
+  { widthPx, heightPx }: PixelSize,
+  x: number,
+  y: number,
+): number {
+  const column = clampValue(x, 0, widthPx - 2) | 0;
+  const row = clampValue(y, 0, heightPx - 2) | 0;
+  const xFraction = clampValue(x - column, 0, 1);
+  const index = row * widthPx + column;
+  return interpolateLinear(
+    interpolateLinear(plane[index]!, plane[index + 1]!, xFraction),
+    interpolateLinear(
+      plane[index + widthPx]!,
+      plane[index + widthPx + 1]!,
+      xFraction,
+    ),
+    clampValue(y - row, 0, 1),
+  );
+}
