@@ -39,6 +39,26 @@ export interface LinearImage {
   planes: Float32Array[];
 }
 
+/** One row-major channel. */
+export interface Plane {
+  width: number;
+  height: number;
+  pixels: Float32Array;
+}
+
+/** Column and row in storage order; integers are pixel centers. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Region {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
 export interface FrameMeasurement {
   starCount: number;
   /** Median half-flux radius in pixels; null without stars. */
@@ -51,7 +71,8 @@ export interface FrameMeasurement {
   noise: number;
 }
 
-export type RejectionCause = 'cloud' | 'trailed' | 'defocused' | 'starless' | 'unreadable';
+export type RejectionCause =
+  'cloud' | 'trailed' | 'defocused' | 'starless' | 'unreadable';
 
 export interface Rejection {
   cause: RejectionCause;
