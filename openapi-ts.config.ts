@@ -1,0 +1,13 @@
+import { defineConfig } from '@hey-api/openapi-ts';
+
+export default defineConfig({
+  input: './server/openapi.json',
+  output: 'src/api',
+  parser: { filters: { tags: { exclude: ['connector'] } } },
+  plugins: [
+    { name: '@hey-api/client-axios', throwOnError: true },
+    '@hey-api/typescript',
+    { name: 'zod', dates: { offset: true } },
+    { name: '@hey-api/sdk', validator: { response: 'zod' } },
+  ],
+});

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+import type { Operations } from '../http/operation.ts';
+import {
+  readingSchema,
+  timestampSchema,
+} from '../rig-protocol/values.schemas.ts';
+
+const calibrationSetSchema = z
+  .object({
+    id: z.string(),
+    frameType: z.enum(['dark', 'flat', 'bias']),
+    frameCount: z.int(),
+    isMaster: z.boolean(),
+    cameraName: z.string().nullable(),
+    filter: z.string().nullable(),
+    exposureSec: readingSchema,
+    gain: readingSchema,
+    offset: readingSchema,
+    binning: readingSchema,
+    sensorTempC: readingSchema,
+    capturedAt: timestampSchema,
+    sizeBytes: z.int(),
+  })
+  .meta({ id: 'CalibrationSet' });
+
+export const calibrationLibrarySchema = z
+  .object({ sets: z.array(calibrationSetSchema) })
+  .meta({ id: 'CalibrationLibrary' });
+
+export const calibrationOperations = {
+  getCalibrationLibrary: {
+    method: 'get',
+    path: '/api/calibration',
+    summary: 'List darks, flats and biases, grouped by their settings',
+    response: calibrationLibrarySchema,
+  },
+} satisfies Operations;
+
+export type CalibrationLibrary = z.infer<typeof calibrationLibrarySchema>;
