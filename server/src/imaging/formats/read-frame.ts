@@ -4,6 +4,7 @@ import { openFits } from './fits-reader.ts';
 import type { FrameDecoder } from './formats.types.ts';
 import { buildFrameHeader } from './frame-keywords.ts';
 import { UnreadableFrameError } from './unreadable-frame-error.ts';
+import { openXisf } from './xisf-reader.ts';
 
 const SIGNATURE_BYTES = 8;
 
@@ -59,6 +60,9 @@ async function openDecoder(source: ByteSource): Promise<FrameDecoder> {
   const signature = signatureBytes.toString('latin1');
   if (signature.startsWith('SIMPLE')) {
     return openFits(source);
+  }
+  if (signature === 'XISF0100') {
+    return openXisf(source);
   }
   throw new UnreadableFrameError('The file is not a FITS or XISF image.');
 }
