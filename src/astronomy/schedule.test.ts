@@ -1,0 +1,111 @@
+import { computeHorizontal } from './coordinates';
+import { computeNightEphemeris } from './night-ephemeris';
+import { estimateSchedule } from './schedule';
+
+const MINUTE_MS = 60_000;
+const BAVARIA = { lat: 48, lon: 11, timeZone: 'Europe/Berlin' };
+const AFTERNOON_MS = Date.parse('2026-10-10T14:00:00Z');
+const OPTIONS = {
+  coolingTempC: null,
+  ditherEveryFrames: 3,
+  autofocus: true,
+  minAltitudeDeg: 25,
+  endTime: null,
+};
+const M31 = { raHours: 0.712319, decDeg: 41.269056 };
+const M42 = { raHours: 5.587911, decDeg: -5.389667 };
+
+const night = computeNightEphemeris(BAVARIA, '2026-10-10');
+
+const createTarget = ({ raHours, decDeg }, count) => ({
+  centerRa: raHours,
+  centerDec: decDeg,
+  exposures: [{ filter: null, exposureSec: 180, count, gain: null }],
+});
+
+describe('estimateSchedule', () => {
+  it('starts at dusk and adds overheads to the exposure time', () => {
+    const { span, frameCount } = estimateSchedule(
+      [createTarget(M31, 20)],
+      OPTIONS,
+      night,
+      AFTERNOON_MS,
+    );
+
+    expect(frameCount).toBe(20);
+    expect(span.startMs).toBe(night.duskMs);
+    expect(Math.round((span.endMs - span.startMs) / MINUTE_MS)).toBe(68);
+  });
+
+  it('starts at once in the dark', () => {
+    const nowMs = Date.parse('2026-10-10T22:00:00Z');
+
+    expect(
+      estimateSchedule([createTarget(M31, 20)], OPTIONS, night, nowMs).span
+        .startMs,
+    ).toBe(nowMs);
+  });
+
+  it('lets a later target wait for the minimum altitude', () => {
+    const { targets } = estimateSchedule(
+      [createTarget(M31, 20), createTarget(M42, 20)],
+      OPTIONS,
+      night,
+      AFTERNOON_MS,
+    );
+
+    expect(
+      computeHorizontal(M42, BAVARIA, targets[1].span.startMs).altDeg,
+    ).toBeCloseTo(25, 1);
+  });
+
+  it('counts only the frames that fit before dawn', () => {
+    const schedule = estimateSchedule(
+      [createTarget(M31, 500)],
+      OPTIONS,
+      night,
+      AFTERNOON_MS,
+    );
+
+    expect(schedule).toMatchObject({
+      frameCount: 177,
+      plannedFrameCount: 500,
+      span: { endMs: night.dawnMs },
+    });
+  });
+
+  it("stops at the end time on the site's clock", () => {
+    const { span } = estimateSchedule(
+      [createTarget(M31, 500)],
+      { ...OPTIONS, endTime: '01:30' },
+      night,
+      AFTERNOON_MS,
+    );
+
+    expect(span.endMs).toBe(Date.parse('2026-10-11T01:30:00+02:00'));
+  });
+
+  it('has no span for a target that stays below the minimum altitude', () => {
+    const schedule = estimateSchedule(
+      [createTarget(M42, 20)],
+      { ...OPTIONS, minAltitudeDeg: 50 },
+      night,
+      AFTERNOON_MS,
+    );
+
+    expect(schedule).toMatchObject({ span: null, frameCount: 0 });
+  });
+
+  it('captures in the darkest hours of a night without darkness', () => {
+    const summerNight = computeNightEphemeris(
+      { lat: 60.17, lon: 24.94, timeZone: 'Europe/Helsinki' },
+      '2027-06-21',
+    );
+    const target = createTarget({ raHours: 20.99, decDeg: 44.53 }, 10);
+
+    expect(
+      estimateSchedule([target], OPTIONS, summerNight, summerNight.sunsetMs)
+        .frameCount,
+    ).toBe(10);
+  });
+});
