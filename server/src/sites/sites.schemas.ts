@@ -7,7 +7,7 @@ import {
   nameSchema,
 } from '../rig-protocol/values.schemas.ts';
 
-const siteInputSchema = z
+export const siteInputSchema = z
   .object({
     lat: latitudeSchema,
     lon: longitudeSchema,

@@ -43,7 +43,7 @@ const recordEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('weather'), record: weatherSchema }),
 ]);
 
-const recordTypeSchema = z.enum(
+export const recordTypeSchema = z.enum(
   recordEventSchema.options.map((option) => option.shape.type.value),
 );
 

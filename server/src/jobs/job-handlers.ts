@@ -1,0 +1,4 @@
+import { deleteAccountDirectoryJob } from '../accounts/account-directory.ts';
+import type { JobHandler } from './job.ts';
+
+export const JOB_HANDLERS: JobHandler[] = [deleteAccountDirectoryJob];

@@ -1,0 +1,88 @@
+import {
+  generateCode,
+  generateToken,
+  hashCode,
+  hashToken,
+} from '../auth/secrets.ts';
+import type { DatabaseContext } from '../context.ts';
+import { runInTransaction } from '../database/transaction.ts';
+import { listDevices } from '../devices/devices.repository.ts';
+import { ApiError } from '../http/api-error.ts';
+import { publishMessage } from '../stream/message-bus.ts';
+import {
+  deleteRig,
+  deleteValidPairingCode,
+  findRigOwner,
+  insertRig,
+  type RigOwner,
+  upsertPairingCode,
+} from './pairing.repository.ts';
+import type { PairingCode } from './rigs.schemas.ts';
+
+export const PAIRING_CODE_LIFETIME_MS = 15 * 60_000;
+
+const PAIRING_CODE_GROUP_COUNT = 2;
+
+export async function createPairingCode(
+  { database, clock }: DatabaseContext,
+  accountId: string,
+): Promise<PairingCode> {
+  const code = generateCode(PAIRING_CODE_GROUP_COUNT);
+  const expiresAt = new Date(clock.now().getTime() + PAIRING_CODE_LIFETIME_MS);
+  await upsertPairingCode(database, accountId, hashCode(code), expiresAt);
+  return { code, expiresAt: expiresAt.toISOString() };
+}
+
+/** Revokes the rig's token, deletes its devices and closes its socket in every process. */
+export async function unpairRig(
+  { database }: DatabaseContext,
+  accountId: string,
+): Promise<void> {
+  const devices = await listDevices(database, accountId);
+  await deleteRig(database, accountId);
+  await publishMessage(database, { accountId, topic: 'rigUnpaired' });
+  await publishMessage(database, { accountId, topic: 'rig' });
+  for (const { kind } of devices)
+    await publishMessage(database, { accountId, topic: 'device', id: kind });
+}
+
+export function pairRig(
+  context: DatabaseContext,
+  code: string,
+): Promise<{ rigToken: string }> {
+  return runInTransaction(context, async (transaction) => {
+    const owner = await deleteValidPairingCode(
+      transaction.database,
+      hashCode(code),
+      context.clock.now(),
+    );
+    if (!owner)
+      throw new ApiError(
+        'invalid_code',
+        'This pairing code is wrong, used or expired. Get a new one in Settings.',
+      );
+
+    const rigToken = generateToken();
+    await unpairRig(transaction, owner.accountId);
+    await insertRig(
+      transaction.database,
+      owner.accountId,
+      hashToken(rigToken),
+      context.clock.now(),
+    );
+    return { rigToken };
+  });
+}
+
+export async function authenticateRig(
+  { database }: DatabaseContext,
+  rigToken: string,
+): Promise<RigOwner> {
+  const owner = await findRigOwner(database, hashToken(rigToken));
+  if (!owner)
+    throw new ApiError(
+      'unauthorized',
+      'This rig is not paired. Pair it again in Settings.',
+    );
+  return owner;
+}
