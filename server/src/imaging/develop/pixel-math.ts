@@ -1,0 +1,44 @@
+/** Moves `target` toward `source` in place; a `sourceShare` of 1 copies it. */
+export function blendPixels(
+  target: Float32Array,
+  source: Float32Array,
+  sourceShare: number,
+): void {
+  for (let index = 0; index < target.length; index++) {
+    target[index]! += (source[index]! - target[index]!) * sourceShare;
+  }
+}
+
+export function averagePixels([
+  first,
+  ...others
+]: Float32Array[]): Float32Array {
+  const average = first!.slice();
+  others.forEach((pixels, index) =>
+    blendPixels(average, pixels, 1 / (index + 2)),
+  );
+  return average;
+}
+
+/** Rises smoothly from 0 at `lowerEdge` to 1 at `upperEdge`. */
+export function computeSmoothstep(
+  value: number,
+  lowerEdge: number,
+  upperEdge: number,
+): number {
+  const position = Math.min(
+    1,
+    Math.max(0, (value - lowerEdge) / (upperEdge - lowerEdge)),
+  );
+  return position * position * (3 - 2 * position);
+}
+
+export function findMaximum(pixels: Float32Array): number {
+  let maximum = -Infinity;
+  for (let index = 0; index < pixels.length; index++) {
+    if (pixels[index]! > maximum) {
+      maximum = pixels[index]!;
+    }
+  }
+  return maximum;
+}

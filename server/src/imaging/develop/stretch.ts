@@ -1,0 +1,90 @@
+import {
+  applyColorRatios,
+  removeGreenCast,
+  type Saturation,
+} from './apply-color.ts';
+import {
+  COLOR_BANDS,
+  getColorPixels,
+  getPlane,
+  listPlanes,
+} from './composite.ts';
+import type { Composite } from './develop.types.ts';
+import { enhanceLocalContrast } from './local-contrast.ts';
+import { measureNoise } from './measure-plane.ts';
+import { averagePixels } from './pixel-math.ts';
+import { blurInto } from './plane-filters.ts';
+import { applyToneCurve, fitToneCurve, getPedestal } from './tone-curve.ts';
+
+export interface StretchStyle {
+  /** Standard deviation of the stretched sky, as a share of white. */
+  displayNoise: number;
+  saturation: Saturation;
+  hasLocalContrast: boolean;
+}
+
+/** Stretches each channel through one curve: fast, but bright colors fade toward white. */
+export function stretchChannels(
+  composite: Composite,
+  displayNoise: number,
+): void {
+  const isColor = composite.bands.has('R');
+  if (isColor && composite.bands.has('L')) {
+    mergeLuminance(composite);
+  }
+  const planes = listPlanes(composite);
+  const noise = Math.hypot(...planes.map(measureNoise)) / planes.length;
+  const curve = fitToneCurve(planes, noise, displayNoise);
+  planes.forEach(({ pixels }) => applyToneCurve(pixels, curve));
+}
+
+/** Gives a color image a luminance, and blurs its colors slightly to even out star fringes. */
+export function separateLuminance(composite: Composite): void {
+  const { width, height, bands } = composite;
+  if (!bands.has('L')) {
+    bands.set('L', averagePixels(getColorPixels(composite)));
+  }
+  const scratch = { width, height, pixels: new Float32Array(width * height) };
+  for (const band of COLOR_BANDS) {
+    const plane = getPlane(composite, band);
+    blurInto(plane, scratch.pixels, 1);
+    blurInto(scratch, plane.pixels, 2);
+  }
+}
+
+/** Stretches the luminance alone and colors the result, which preserves hue and saturation. */
+export function stretchLuminance(
+  composite: Composite,
+  { displayNoise, saturation, hasLocalContrast }: StretchStyle,
+): void {
+  const luminance = getPlane(composite, 'L');
+  const curve = fitToneCurve(
+    [luminance],
+    measureNoise(luminance),
+    displayNoise,
+  );
+  applyToneCurve(luminance.pixels, curve);
+  if (hasLocalContrast) {
+    enhanceLocalContrast(luminance);
+  }
+  if (composite.bands.has('R')) {
+    const colors = getColorPixels(composite);
+    removeGreenCast(colors);
+    applyColorRatios(colors, luminance.pixels, getPedestal(curve), saturation);
+    composite.bands.delete('L');
+  }
+}
+
+/** Shifts the three colors of each pixel equally, so that their mean becomes L. */
+function mergeLuminance(composite: Composite): void {
+  const [red, green, blue] = getColorPixels(composite);
+  const luminance = getPlane(composite, 'L').pixels;
+  for (let index = 0; index < luminance.length; index++) {
+    const shift =
+      luminance[index]! - (red[index]! + green[index]! + blue[index]!) / 3;
+    red[index]! += shift;
+    green[index]! += shift;
+    blue[index]! += shift;
+  }
+  composite.bands.delete('L');
+}
