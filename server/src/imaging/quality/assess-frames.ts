@@ -98,7 +98,10 @@ const assessMeasurement = (
       reason: `Out of focus: HFR ${hfr.toFixed(1)} instead of ${baseline.hfr.toFixed(1)}`,
     };
   }
-  if (starCount < CLOUD_STAR_RATIO * baseline.starCount) {
+  // Poor seeing alone spreads the faintest stars below the detection limit.
+  const expectedStarCount =
+    baseline.starCount * Math.min(1, baseline.hfr / hfr);
+  if (starCount < CLOUD_STAR_RATIO * expectedStarCount) {
     const lossPercent = Math.round(100 * (1 - starCount / baseline.starCount));
     return { cause: 'cloud', reason: `Cloud: ${lossPercent} % fewer stars` };
   }

@@ -1,10 +1,10 @@
 import type { LinearImage, Plane, Point } from '../frame.types.ts';
 import { isIsolatedPeak } from '../hot-pixels.ts';
+import { measureCellMedians, subtractMesh } from '../mesh.ts';
 import { createScratchArray } from '../scratch-array.ts';
 import { estimateNoise, samplePlane, selectQuantile } from '../statistics.ts';
 import { type Component, findComponents } from './find-components.ts';
 import { type Luminance, measureStar, type Star } from './measure-star.ts';
-import { subtractBackground } from './subtract-background.ts';
 
 export interface StarField {
   /** The brightest stars, brightest first. */
@@ -15,7 +15,9 @@ export interface StarField {
 }
 
 const MAX_MEASURED_STAR_COUNT = 400;
-const PEAK_THRESHOLD_SIGMA = 6.5;
+const BACKGROUND_CELL_SIZE_BINS = 32;
+/** Chosen so that star counts agree with those of SExtractor at 5 sigma. */
+const PEAK_THRESHOLD_SIGMA = { mosaic: 5.6, mono: 7 };
 const EDGE_THRESHOLD_SIGMA = 2.5;
 const ISOPHOTE_PEAK_FRACTION = 0.05;
 /** Longer components are satellite trails or nebulae. */
@@ -124,14 +126,12 @@ export const detectStars = (
     MIN_NOISE,
     estimateNoise(binned.pixels, binned.width),
   );
+  const peakThreshold =
+    PEAK_THRESHOLD_SIGMA[isMosaic ? 'mosaic' : 'mono'] * binnedNoise;
   const edgeThreshold = EDGE_THRESHOLD_SIGMA * binnedNoise;
 
-  subtractBackground(binned);
-  const components = findComponents(
-    binned,
-    PEAK_THRESHOLD_SIGMA * binnedNoise,
-    edgeThreshold,
-  )
+  subtractMesh(binned, measureCellMedians(binned, BACKGROUND_CELL_SIZE_BINS));
+  const components = findComponents(binned, peakThreshold, edgeThreshold)
     .filter((component) => {
       const { x, y } = findBrightestPixel(luminance, component.peakPosition);
       return (

@@ -1,25 +1,28 @@
-import type { Plane } from '../frame.types.ts';
-import { selectQuantile } from '../statistics.ts';
+import type { Plane } from './frame.types.ts';
+import { selectQuantile } from './statistics.ts';
 
-const CELL_SIZE_PX = 32;
-const SAMPLES_PER_CELL_AXIS = 11;
+const DEFAULT_SAMPLES_PER_AXIS = 11;
 
-const measureCellMedians = ({ pixels, width, height }: Plane): Plane => {
-  const columnCount = Math.max(1, Math.round(width / CELL_SIZE_PX));
-  const rowCount = Math.max(1, Math.round(height / CELL_SIZE_PX));
-  const stepX = width / (columnCount * SAMPLES_PER_CELL_AXIS);
-  const stepY = height / (rowCount * SAMPLES_PER_CELL_AXIS);
-  const samples = new Float32Array(SAMPLES_PER_CELL_AXIS ** 2);
+/** A mesh with one value per cell of about `cellSizePx`: the median of a grid of samples. */
+export const measureCellMedians = (
+  { pixels, width, height }: Plane,
+  cellSizePx: number,
+  samplesPerAxis = DEFAULT_SAMPLES_PER_AXIS,
+): Plane => {
+  const columnCount = Math.max(1, Math.round(width / cellSizePx));
+  const rowCount = Math.max(1, Math.round(height / cellSizePx));
+  const stepX = width / (columnCount * samplesPerAxis);
+  const stepY = height / (rowCount * samplesPerAxis);
+  const samples = new Float32Array(samplesPerAxis ** 2);
 
   const medians = new Float32Array(columnCount * rowCount).map(
     (_, cellIndex) => {
-      const firstColumn =
-        (cellIndex % columnCount) * SAMPLES_PER_CELL_AXIS + 0.5;
+      const firstColumn = (cellIndex % columnCount) * samplesPerAxis + 0.5;
       const firstRow =
-        Math.floor(cellIndex / columnCount) * SAMPLES_PER_CELL_AXIS + 0.5;
-      for (let row = 0, count = 0; row < SAMPLES_PER_CELL_AXIS; row++) {
+        Math.floor(cellIndex / columnCount) * samplesPerAxis + 0.5;
+      for (let row = 0, count = 0; row < samplesPerAxis; row++) {
         const rowStart = Math.floor((firstRow + row) * stepY) * width;
-        for (let column = 0; column < SAMPLES_PER_CELL_AXIS; column++) {
+        for (let column = 0; column < samplesPerAxis; column++) {
           samples[count++] =
             pixels[rowStart + Math.floor((firstColumn + column) * stepX)]!;
         }
@@ -58,10 +61,9 @@ const subtractRow = (
   }
 };
 
-/** Subtracts, in place, a bilinear surface through the medians of a grid of cells. */
-export const subtractBackground = (plane: Plane): void => {
+/** Subtracts, in place, a bilinear surface through the cell centers of `mesh`. */
+export const subtractMesh = (plane: Plane, mesh: Plane): void => {
   const { pixels, width, height } = plane;
-  const mesh = measureCellMedians(plane);
   const columns = mapPixelsToCells(width, mesh.width);
   const rows = mapPixelsToCells(height, mesh.height);
   const levels = new Float32Array(mesh.width);

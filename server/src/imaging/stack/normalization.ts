@@ -1,0 +1,106 @@
+import { solve } from 'ml-matrix';
+
+import type { Point } from '../frame.types.ts';
+import type { SourceFrame } from '../patch.ts';
+import { computeMedian } from '../statistics.ts';
+import { getCellCenter, type Photometry } from './photometry.ts';
+
+/** `scale` × value + offset gives a frame the star brightness and the sky of the baseline. */
+export interface Normalization {
+  scale: number;
+  /** By channel, the coefficients of a polynomial surface for `evaluateSurface`. */
+  offsetSurfaces: number[][];
+  /** Inverse variance of the normalized frame's luminance. */
+  weight: number;
+}
+
+const SCALE_STAR_COUNT = 100;
+/** Shares of the grid that a frame must cover for its offset to be a plane, or curved. */
+const MIN_LINEAR_COVERAGE = 0.2;
+const MIN_QUADRATIC_COVERAGE = 0.7;
+/** Noise of the demosaiced luminance over that of the mosaic. */
+const DEMOSAIC_NOISE_RATIO = 0.75;
+/** Keeps the weight of a frame without noise finite. */
+const MIN_NOISE = 1e-6;
+
+const listSurfaceTerms = ({ x, y }: Point): number[] => [
+  1,
+  x,
+  y,
+  x * x,
+  x * y,
+  y * y,
+];
+
+/** `position` is in fractions of the reference's width and height. */
+export const evaluateSurface = (
+  coefficients: number[],
+  position: Point,
+): number => {
+  const terms = listSurfaceTerms(position);
+  return coefficients.reduce(
+    (sum, coefficient, index) => sum + coefficient * terms[index]!,
+    0,
+  );
+};
+
+const countSurfaceTerms = (coverage: number): number => {
+  if (coverage >= MIN_QUADRATIC_COVERAGE) return 6;
+  return coverage >= MIN_LINEAR_COVERAGE ? 3 : 1;
+};
+
+const computeScale = (photometry: Photometry, baseline: Photometry): number => {
+  const ratios = photometry.starFluxes.flatMap((flux, index) => {
+    const baselineFlux = baseline.starFluxes[index];
+    return flux && baselineFlux ? baselineFlux / flux : [];
+  });
+  return ratios.length > 0
+    ? computeMedian(ratios.slice(0, SCALE_STAR_COUNT))
+    : 1;
+};
+
+/**
+ * The offset is a surface rather than a constant, because gradients turn with the field:
+ * otherwise frame edges would show as seams, and outlier rejection would fire on the sky.
+ * Null when the two frames share no grid cell.
+ */
+export const computeNormalization = (
+  source: SourceFrame,
+  photometry: Photometry,
+  baseline: Photometry,
+): Normalization | null => {
+  const scale = computeScale(photometry, baseline);
+  const cells = photometry.cellLevels.flatMap((levels, cellIndex) => {
+    const baselineLevels = baseline.cellLevels[cellIndex];
+    if (!levels || !baselineLevels) return [];
+    const offsets = levels.map(
+      (level, channel) => baselineLevels[channel]! - scale * level,
+    );
+    return { center: getCellCenter(cellIndex), offsets };
+  });
+  if (cells.length === 0) return null;
+
+  const termCount = countSurfaceTerms(
+    cells.length / photometry.cellLevels.length,
+  );
+  const coefficients = solve(
+    cells.map(({ center }) => listSurfaceTerms(center).slice(0, termCount)),
+    cells.map(({ offsets }) => offsets),
+  );
+  const noise =
+    Math.max(MIN_NOISE, source.noise) *
+    (source.bayerPattern ? DEMOSAIC_NOISE_RATIO : 1);
+  return {
+    scale,
+    offsetSurfaces: coefficients.transpose().to2DArray(),
+    weight: 1 / (scale * noise) ** 2,
+  };
+};
+
+/** The median luminance of the sky. */
+export const computeSkyLevel = ({ cellLevels }: Photometry): number =>
+  computeMedian(
+    cellLevels.flatMap((levels) =>
+      levels ? levels.reduce((sum, level) => sum + level) / levels.length : [],
+    ),
+  );

@@ -1,0 +1,115 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { MessagePort } from 'node:worker_threads';
+
+import type { Master } from '../develop/develop.types.ts';
+import { developMasters } from '../develop/develop-masters.ts';
+import { renderLiveStack } from '../develop/render-live-stack.ts';
+import type {
+  DevelopRequest,
+  DevelopResult,
+  LiveStackRequest,
+  Progress,
+} from '../engine.types.ts';
+import { encodeFits } from '../formats/encode-fits.ts';
+import {
+  describeAccumulator,
+  readManifest,
+  sumExposureSec,
+} from './manifest.ts';
+import { createMasterFileNames } from './master-file-names.ts';
+import { resolveAccumulator } from './resolve-accumulator.ts';
+
+interface StackedMaster extends Master {
+  frameCount: number;
+}
+
+interface DevelopTask extends Omit<DevelopRequest, 'onProgress'> {
+  progressPort: MessagePort;
+}
+
+/** Share of a development that reading the stack and writing the linear masters take. */
+const MASTER_WORK_SHARE = 0.2;
+
+const readMasters = async (stackDirectory: string) => {
+  const { reference, filterStacks } = await readManifest(stackDirectory);
+  if (!reference) throw new Error('No frames have been stacked');
+
+  const masters = filterStacks.flatMap((stack): StackedMaster | [] => {
+    const { filter, frames, fileName } = stack;
+    if (!fileName) return [];
+    const resolved = resolveAccumulator(
+      describeAccumulator(reference, stack),
+      join(stackDirectory, fileName),
+    );
+    return {
+      ...resolved,
+      filter,
+      integrationSec: sumExposureSec(frames),
+      frameCount: frames.length,
+    };
+  });
+  return { masters, isBottomUp: reference.isBottomUp };
+};
+
+const encodeMaster = (
+  { image, filter, integrationSec, frameCount }: StackedMaster,
+  isBottomUp: boolean,
+): Buffer =>
+  encodeFits({
+    ...image,
+    keywords: {
+      IMAGETYP: 'Master Light',
+      FILTER: filter,
+      EXPTIME: integrationSec > 0 ? integrationSec : null,
+      NCOMBINE: frameCount,
+      ROWORDER: isBottomUp ? 'BOTTOM-UP' : 'TOP-DOWN',
+      CREATOR: 'Culmina',
+    },
+  });
+
+export const renderStoredStack = async ({
+  stackDirectory,
+  outputPath,
+}: LiveStackRequest): Promise<void> =>
+  renderLiveStack({ ...(await readMasters(stackDirectory)), outputPath });
+
+export const developStoredStack = async ({
+  stackDirectory,
+  level,
+  outputDirectory,
+  progressPort,
+}: DevelopTask): Promise<DevelopResult> => {
+  const reportProgress = (progress: Progress) =>
+    progressPort.postMessage(progress);
+  reportProgress({ label: 'Saving the linear masters', fraction: 0 });
+  const { masters, isBottomUp } = await readMasters(stackDirectory);
+  const fileNames = createMasterFileNames(masters.map(({ filter }) => filter));
+
+  await mkdir(outputDirectory, { recursive: true });
+  for (const [index, master] of masters.entries()) {
+    await writeFile(
+      join(outputDirectory, fileNames[index]!),
+      encodeMaster(master, isBottomUp),
+    );
+  }
+
+  const developed = await developMasters({
+    masters,
+    isBottomUp,
+    level,
+    outputDirectory,
+    onProgress: ({ label, fraction }) =>
+      reportProgress({
+        label,
+        fraction: MASTER_WORK_SHARE + (1 - MASTER_WORK_SHARE) * fraction,
+      }),
+  });
+  return {
+    ...developed,
+    masters: masters.map(({ filter }, index) => ({
+      filter,
+      fileName: fileNames[index]!,
+    })),
+  };
+};

@@ -1,0 +1,15 @@
+// Entry point of the worker threads. Each export is a task that `WorkerPool` runs by name.
+export {
+  addToCombination,
+  finishCombination,
+} from './calibration/combine-frames.ts';
+export { loadCalibrationFrame } from './calibration/load-calibration-frame.ts';
+export { planCalibration } from './calibration/plan-calibration.ts';
+export { inspectFrame, renderFramePreview } from './single-frame.ts';
+export { accumulateBand } from './stack/accumulate-band.ts';
+export { alignLight } from './stack/align-light.ts';
+export { loadLight } from './stack/load-light.ts';
+export {
+  developStoredStack,
+  renderStoredStack,
+} from './stack/stack-outputs.ts';
