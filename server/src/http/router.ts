@@ -44,9 +44,10 @@ function createRequestHandler(
   context: ServerContext,
   { operation, handleRequest }: Route,
 ): RequestHandler {
-  const readJsonBody = promisify(
-    express.json({ limit: operation.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES }),
-  );
+  const jsonParser: RequestHandler = express.json({
+    limit: operation.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES,
+  });
+  const readJsonBody = promisify(jsonParser);
 
   return async (request, response) => {
     const caller = await authenticateCaller(context, operation, request);
