@@ -75,6 +75,8 @@ export interface SimulatorSettings {
   equipment: EquipmentSettings;
   /** Replays the files below this directory in place of synthetic frames. */
   framesDirectory: string | null;
+  /** Sky photographs (`SKY_IMAGE_DIRECTORY`) from which synthetic frames take their objects. */
+  photographDirectory: string | null;
   /** Text of each sequence file, by the name that `/sequence/list-available` gives. */
   savedSequences: Record<string, string>;
   /** Plugin directory names. Polar alignment needs `Three Point Polar Alignment`. */
@@ -84,8 +86,10 @@ export interface SimulatorSettings {
   locale: 'en' | 'de';
   /** Instructions that wait for a time or an altitude finish at once. */
   skipsWaits: boolean;
-  /** Time and altitude conditions never end a container's first pass. */
+  /** Containers run as if they had no time or altitude condition. */
   ignoresSkyConditions: boolean;
+  /** Real time for which the API repeats a device's last values. N.I.N.A.'s own default is 2000. */
+  devicePollingIntervalMs: number;
   /** Awaited after each exposure, before its frame is rendered and gets its timestamps. */
   onExposureEnd: (exposure: CompletedExposure) => void | Promise<void>;
 }
@@ -95,8 +99,8 @@ export type SimulatorOptions = Pick<SimulatorSettings, 'imageDirectory'> &
     equipment?: Partial<EquipmentSettings>;
   };
 
-/** Failures of a driver, which N.I.N.A.'s replies hide. */
-export interface DriverFaults {
+/** Failures of a driver or of N.I.N.A. itself, most of which its replies hide. */
+export interface Faults {
   rejectsSlew: boolean;
   rejectsPark: boolean;
   rejectsUnpark: boolean;
@@ -107,6 +111,10 @@ export interface DriverFaults {
   failsAutofocus: boolean;
   failsGuiding: boolean;
   failsConnect: boolean;
+  /** `/sequence/state` answers with an empty body. */
+  failsSequenceState: boolean;
+  /** `/sequence/*` answers `Sequence is not initialized`, as shortly after launch. */
+  isSequencerInitializing: boolean;
 }
 
 export interface SkyState {
@@ -176,6 +184,8 @@ export interface Simulator {
   /** Starts N.I.N.A. again on the same port, with empty histories and no sequence. */
   restart: () => Promise<void>;
   dropSockets: () => void;
+  /** Sends `response` on `/v2/socket` without adding it to the event history. */
+  sendSocketMessage: (response: unknown) => void;
 
   setTimeScale: (timeScale: number) => void;
   /** Simulated duration of every slew, park and flip. */
@@ -194,13 +204,13 @@ export interface Simulator {
   /** Leaves requests for `path` unanswered; with `isExecuted` the command still runs. */
   hangPath: (path: string, options?: { isExecuted: boolean }) => void;
   restorePath: (path: string) => void;
-  setFaults: (faults: Partial<DriverFaults>) => void;
+  setFaults: (faults: Partial<Faults>) => void;
   setSky: (sky: Partial<SkyState>) => void;
   setSafety: (isSafe: boolean) => void;
   setPolarError: (error: PolarError) => void;
   dropDevice: (kind: DeviceKind) => void;
   connectDevice: (kind: DeviceKind) => void;
-  /** Makes a sequence's flip trigger fire before its next instruction, whatever the hour angle. */
+  /** Makes the next flip trigger or flip command change the pier side, whatever the hour angle. */
   makeFlipDue: () => void;
 
   /** Takes a frame outside a sequence; `holdExposures` does not affect it. */
@@ -208,6 +218,7 @@ export interface Simulator {
   /** Loads and starts a saved sequence as a user at the rig's PC does. */
   startSavedSequence: (name: string) => void;
   waitForSequenceEnd: () => Promise<void>;
+  answerValidationDialog: (isAccepted: boolean) => void;
 
   getRequests: (path?: string) => LoggedRequest[];
   getLoadedSequenceText: () => string | null;
