@@ -1,5 +1,10 @@
+import { sampleBilinear } from '../../src/sky-image/render/interpolation.ts';
 import type { Color, Passband } from '../../src/sky-image/render/light.ts';
-import type { SkyView } from '../../src/sky-image/render/projection.ts';
+import {
+  forEachPixelInRegion,
+  type SkyView,
+  toPixelCoordinate,
+} from '../../src/sky-image/render/projection.ts';
 import {
   createRandomGenerator,
   sampleRange,
@@ -13,6 +18,7 @@ import {
   type Star,
 } from '../../src/sky-image/render/star.ts';
 import { getCellIndex, getContinuumResponse } from './passbands.ts';
+import type { RenderedField } from './rendered-field.ts';
 import { getNoiseAdu } from './sensor.ts';
 import type { SyntheticFrameRequest } from './synthetic-frame.types.ts';
 
@@ -29,11 +35,12 @@ const SKY_ADU_PER_SEC: Color = { red: 1.05, green: 1, blue: 0.85 };
 const SKY_GRADIENT = { x: 0.04, y: 0.08 };
 /** Opaque cloud reflects ground light and brightens the sky by this fraction. */
 const CLOUD_GLOW = 0.8;
+/** Signal of an object whose radiance is 1. */
+const OBJECT_ADU_PER_SEC = 1.2;
 const FLAT_LEVEL_ADU = 26_000;
 const REFERENCE_STAR_ADU_PER_SEC = 14;
 const DETECTION_SIGMA = 6;
 const MIN_PROFILE_ADU = 0.1;
-const STAR_MARGIN_PX = 16;
 const SATELLITE_ADU_PER_PX = 900;
 
 export function addFlatPanel({ signalAdu }: Exposure): void {
@@ -56,6 +63,29 @@ export function addSkyGlow(exposure: Exposure): void {
   }
 }
 
+export function addObjects(exposure: Exposure, field: RenderedField): void {
+  const { view, signalAdu } = exposure;
+  const cellPlanes = exposure.cellPassbands.map(field.getRadiancePlane);
+  const aduPerRadiance =
+    OBJECT_ADU_PER_SEC *
+    exposure.exposureSec *
+    exposure.conditions.transparency;
+  const { widthPx, heightPx } = field.view;
+  const fieldSize = { widthPx, heightPx };
+  forEachPixelInRegion(view, field.view, (index, x, y) => {
+    const row = (index / view.widthPx) | 0;
+    const plane = cellPlanes[getCellIndex(index - row * view.widthPx, row)]!;
+    signalAdu[index]! +=
+      aduPerRadiance *
+      sampleBilinear(
+        plane,
+        fieldSize,
+        toPixelCoordinate(x, widthPx),
+        toPixelCoordinate(y, heightPx),
+      );
+  });
+}
+
 /**
  * Adds `stars`, scaled so that one of `referenceMag` is clearly detected in a minute without a filter.
  * Returns the number that stand out from the sky noise.
@@ -74,11 +104,7 @@ export function addStars(
   const trailAngleRad = (exposure.pointing.rotationDeg * Math.PI) / 180;
 
   let starCount = 0;
-  for (const { x, y, mag, color } of projectStars(
-    exposure.view,
-    stars,
-    STAR_MARGIN_PX,
-  )) {
+  for (const { x, y, mag, color } of projectStars(exposure.view, stars)) {
     const flux = referenceFluxAdu * getRelativeFlux(mag, referenceMag);
     const cellResponses = getCellResponses(exposure, color);
     addTrail(exposure, { x, y, flux, hfrPx }, cellResponses, {

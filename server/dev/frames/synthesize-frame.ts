@@ -1,24 +1,19 @@
-import {
-  generateFaintStars,
-  getLimitingMag,
-} from '../../src/sky-image/render/faint-stars.ts';
 import { createView } from '../../src/sky-image/render/projection.ts';
 import {
   addFlatPanel,
+  addObjects,
   addSatelliteTrail,
   addSkyGlow,
   addStars,
   type Exposure,
 } from './light-sources.ts';
 import { getCellPassbands } from './passbands.ts';
+import { getReferenceMag, getRenderedField } from './rendered-field.ts';
 import { readSensor } from './sensor.ts';
 import type {
   SyntheticFrame,
   SyntheticFrameRequest,
 } from './synthetic-frame.types.ts';
-
-/** Stars this much fainter than the reference magnitude are drawn too, and emerge in a stack. */
-const STACK_DEPTH_MAG = 2;
 
 /** Simulates one exposure. The same request always gives the same pixels. */
 export async function synthesizeFrame(
@@ -38,22 +33,9 @@ export async function synthesizeFrame(
 
 /** Returns the number of stars that stand out from the noise. */
 async function exposeSky(exposure: Exposure): Promise<number> {
-  const referenceMag = getLimitingMag(
-    exposure.view,
-    getReferenceStarCount(exposure.signalAdu.length),
-  );
+  const field = await getRenderedField(exposure);
   addSkyGlow(exposure);
+  addObjects(exposure, field);
   if (exposure.conditions.hasSatelliteTrail) addSatelliteTrail(exposure);
-  return Promise.resolve(
-    addStars(
-      exposure,
-      generateFaintStars(exposure.view, referenceMag + STACK_DEPTH_MAG),
-      referenceMag,
-    ),
-  );
-}
-
-/** Grows more slowly than the area, so a tiny sensor has enough stars to register and a large one is not crowded. */
-function getReferenceStarCount(pixelCount: number): number {
-  return 0.15 * pixelCount ** 0.62;
+  return addStars(exposure, field.stars, getReferenceMag(exposure.view));
 }

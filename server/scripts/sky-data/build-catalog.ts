@@ -142,7 +142,9 @@ function toEntry(record: SourceRecord): CatalogEntry[] {
       // The sources give a dark nebula's opacity class as its magnitude.
       mag: kind === 'darkNebula' ? null : roundOptional(record.mag, 1),
       sizeArcmin: roundOptional(axesArcmin?.[0], 2),
-      minorSizeArcmin: roundOptional(axesArcmin?.[1], 2),
+      // A globular cluster's second dimension is not a minor axis.
+      minorSizeArcmin:
+        kind === 'globularCluster' ? null : roundOptional(axesArcmin?.[1], 2),
       positionAngleDeg: roundOptional(record.positionAngleDeg, 0),
       kind,
       spiralStage: record.spiralStage ?? null,

@@ -1,6 +1,6 @@
 import type { SourceRecord } from './source-record.ts';
 
-/** Overrides for objects that the sources misclassify, split up, or list at the size of one part. */
+/** Overrides for objects that the sources misclassify, split up, or list with the size or magnitude of one part. */
 // prettier-ignore
 export const CORRECTIONS: SourceRecord[] = [
   { designations: ['M16'], axesArcmin: [50, 40] },
@@ -33,12 +33,21 @@ export const CORRECTIONS: SourceRecord[] = [
   { designations: ['NGC 3324'], kind: 'emissionNebula' },
   { designations: ['NGC 3372'], kind: 'emissionNebula' },
   { designations: ['NGC 3576'], axesArcmin: [20] },
+  { designations: ['NGC 4372'], mag: 7.2 },
+  { designations: ['NGC 4565'], mag: 9.6 },
+  { designations: ['NGC 4697'], mag: 9.2 },
+  { designations: ['NGC 4725'], mag: 9.4 },
+  { designations: ['NGC 5005'], mag: 9.8 },
   { designations: ['NGC 5139'], mag: 3.9 },
+  { designations: ['NGC 5189'], mag: 10 },
+  { designations: ['NGC 5248'], mag: 10.3 },
+  { designations: ['NGC 5907'], mag: 10.3 },
   { designations: ['NGC 6188'], kind: 'emissionNebula', axesArcmin: [80, 60] },
   { designations: ['NGC 6334'], kind: 'emissionNebula' },
   { designations: ['NGC 6357'], axesArcmin: [50, 40] },
   { designations: ['NGC 6726'], kind: 'reflectionNebula' },
   { designations: ['NGC 6729'], kind: 'reflectionNebula', axesArcmin: [2.5, 2] },
+  { designations: ['NGC 6752'], mag: 5.4 },
   { designations: ['NGC 6885'], mag: 5.7 },
   { designations: ['NGC 6914'], kind: 'reflectionNebula', axesArcmin: [13, 12] },
   { designations: ['NGC 6960'], position: { raHours: 20.7633, decDeg: 30.6 }, axesArcmin: [70, 15], positionAngleDeg: 170 },

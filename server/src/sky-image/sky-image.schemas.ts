@@ -47,3 +47,6 @@ export const skyImageOperations = {
     responseMediaType: 'image/jpeg',
   },
 } satisfies Operations;
+
+export type SkyField = z.infer<typeof skyFieldSchema>;
+export type SkyImage = z.infer<typeof skyImageSchema>;

@@ -15,7 +15,7 @@ import {
 } from './vector.ts';
 
 /** The star catalogue ends at this magnitude, and generated stars continue from it. */
-const CATALOG_LIMIT_MAG = 8;
+export const CATALOG_LIMIT_MAG = 8;
 /** Stars per steradian brighter than CATALOG_LIMIT_MAG, in the galactic plane. */
 const CATALOG_LIMIT_DENSITY = 2.5 / RADIANS_PER_DEGREE ** 2;
 const COUNT_RATIO_PER_MAG = 2.3;
@@ -120,7 +120,7 @@ function getRelativeDensity(direction: Vector): number {
 }
 
 /** Field stars are a mixture of orange giants and white main-sequence stars. */
-function sampleColorIndex(getRandom: RandomGenerator): number {
+export function sampleColorIndex(getRandom: RandomGenerator): number {
   const meanColorIndex = getRandom() < GIANT_FRACTION ? 1.2 : 0.45;
   return meanColorIndex + 0.25 * sampleGaussian(getRandom);
 }

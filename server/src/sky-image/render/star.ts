@@ -25,6 +25,7 @@ export interface PointSource extends Point {
   hfrPx: number;
 }
 
+const VIEW_MARGIN_PX = 16;
 const WHITE_COLOR_INDEX = 0.62;
 const MIN_COLOR_INDEX = -0.3;
 const MAX_COLOR_INDEX = 1.8;
@@ -36,15 +37,16 @@ export function getRelativeFlux(mag: number, referenceMag: number): number {
   return 10 ** (0.4 * (referenceMag - mag));
 }
 
-/** Projects `stars` and drops those more than `marginPx` outside the view. */
-export function projectStars(
-  view: SkyView,
-  stars: Star[],
-  marginPx: number,
-): ProjectedStar[] {
+/** Inverse of `getRelativeFlux`. */
+export function getMag(relativeFlux: number, referenceMag: number): number {
+  return referenceMag - 2.5 * Math.log10(relativeFlux);
+}
+
+/** Projects `stars` and drops those too far outside the view to light it. */
+export function projectStars(view: SkyView, stars: Star[]): ProjectedStar[] {
   const projectDirection = createProjection(view);
   const isInRange = (coordinate: number, sizePx: number) =>
-    coordinate > -marginPx && coordinate < sizePx + marginPx;
+    coordinate > -VIEW_MARGIN_PX && coordinate < sizePx + VIEW_MARGIN_PX;
   const projectedStars: ProjectedStar[] = [];
   for (const { direction, mag, colorIndex } of stars) {
     const pixel = projectDirection(direction);
