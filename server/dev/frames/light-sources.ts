@@ -2,6 +2,7 @@ import { sampleBilinear } from '../../src/sky-image/render/interpolation.ts';
 import type { Color, Passband } from '../../src/sky-image/render/light.ts';
 import {
   forEachPixelInRegion,
+  getRadiusRad,
   type SkyView,
   toPixelCoordinate,
 } from '../../src/sky-image/render/projection.ts';
@@ -17,6 +18,7 @@ import {
   spreadPointSource,
   type Star,
 } from '../../src/sky-image/render/star.ts';
+import { RADIANS_PER_DEGREE } from '../../src/sky-image/render/vector.ts';
 import { getCellIndex, getContinuumResponse } from './passbands.ts';
 import type { RenderedField } from './rendered-field.ts';
 import { getNoiseAdu } from './sensor.ts';
@@ -37,6 +39,8 @@ const SKY_GRADIENT = { x: 0.04, y: 0.08 };
 const CLOUD_GLOW = 0.8;
 /** Signal of an object whose radiance is 1. */
 const OBJECT_ADU_PER_SEC = 1.2;
+/** Objects are dimmed in narrower fields, where a galaxy's core would otherwise outshine every star. */
+const FULL_BRIGHTNESS_RADIUS_RAD = 0.35 * RADIANS_PER_DEGREE;
 const FLAT_LEVEL_ADU = 26_000;
 const REFERENCE_STAR_ADU_PER_SEC = 14;
 const DETECTION_SIGMA = 6;
@@ -66,8 +70,13 @@ export function addSkyGlow(exposure: Exposure): void {
 export function addObjects(exposure: Exposure, field: RenderedField): void {
   const { view, signalAdu } = exposure;
   const cellPlanes = exposure.cellPassbands.map(field.getRadiancePlane);
+  const fieldFactor = Math.min(
+    1,
+    getRadiusRad(view) / FULL_BRIGHTNESS_RADIUS_RAD,
+  );
   const aduPerRadiance =
     OBJECT_ADU_PER_SEC *
+    fieldFactor *
     exposure.exposureSec *
     exposure.conditions.transparency;
   const { widthPx, heightPx } = field.view;
@@ -101,7 +110,7 @@ export function addStars(
   const thresholdAdu =
     DETECTION_SIGMA * getNoiseAdu(Math.max(...getSkyLevelsAdu(exposure)));
   // A tracking error moves the stars along right ascension.
-  const trailAngleRad = (exposure.pointing.rotationDeg * Math.PI) / 180;
+  const trailAngleRad = exposure.pointing.rotationDeg * RADIANS_PER_DEGREE;
 
   let starCount = 0;
   for (const { x, y, mag, color } of projectStars(exposure.view, stars)) {

@@ -53,7 +53,7 @@ const ROTATION_STEP_DEG = 3;
 /** Objects are smooth enough to be rendered below the resolution of a large sensor. */
 const MAX_FIELD_PIXEL_COUNT = 2_000_000;
 /** Stars this much fainter than the reference magnitude are drawn too, and emerge in a stack. */
-const STACK_DEPTH_MAG = 2;
+const STACK_DEPTH_MAG = 2.5;
 
 const renderedFields = new LRUCache<
   string,
@@ -84,7 +84,7 @@ export function getRenderedField({
 export function getReferenceMag(sensorView: SkyView): number {
   return getLimitingMag(
     sensorView,
-    0.15 * (sensorView.widthPx * sensorView.heightPx) ** 0.62,
+    1.1 * (sensorView.widthPx * sensorView.heightPx) ** 0.42,
   );
 }
 

@@ -51,7 +51,7 @@ export const CORRECTIONS: SourceRecord[] = [
   { designations: ['NGC 6885'], mag: 5.7 },
   { designations: ['NGC 6914'], kind: 'reflectionNebula', axesArcmin: [13, 12] },
   { designations: ['NGC 6960'], position: { raHours: 20.7633, decDeg: 30.6 }, axesArcmin: [70, 15], positionAngleDeg: 170 },
-  { designations: ['NGC 6979'], position: { raHours: 20.808, decDeg: 31.55 }, axesArcmin: [45, 30] },
+  { designations: ['NGC 6979'], position: { raHours: 20.808, decDeg: 31.55 }, axesArcmin: [55, 25], positionAngleDeg: 10 },
   { designations: ['NGC 6992'], position: { raHours: 20.94, decDeg: 31.5 }, axesArcmin: [75, 20], positionAngleDeg: 155 },
   { designations: ['NGC 7023'], kind: 'reflectionNebula', axesArcmin: [18] },
   { designations: ['NGC 7129'], kind: 'reflectionNebula', axesArcmin: [7] },

@@ -120,7 +120,7 @@ export function createDarkShader({
     addContinuum(
       sample,
       DUST_COLOR,
-      0.4 * getGaussian(radius, 1) * Math.exp(1.8 * dust) * (1 - 0.9 * opacity),
+      0.3 * getGaussian(radius, 1) * Math.exp(2.2 * dust) * (1 - 0.8 * opacity),
     );
   };
 }
@@ -131,9 +131,12 @@ export function createPlanetaryShader({
 }: ModelParameters): Shader {
   const bipolarity = sampleRange(getRandom, 0.4, 0.9);
   const getKnots = createNoise(1.6, 7);
+  const getRays = createNoise(5, 5);
   return (x, y, sample) => {
     const knots = getKnots(x, y);
-    const radius = getRadius(x, y) * (1 + 0.14 * knots);
+    const distance = getRadius(x, y);
+    const rays = getRays(x / (distance + 0.4), y / (distance + 0.4));
+    const radius = distance * (1 + 0.16 * knots + 0.07 * rays);
     const density =
       (1 + (bipolarity * (x * x - y * y)) / (x * x + y * y + 0.1)) *
       Math.exp(0.7 * knots);
@@ -143,9 +146,9 @@ export function createPlanetaryShader({
         1.1 * getGaussian(radius - 0.6, 0.19));
     sample.ha +=
       density *
-      (1.6 * getGaussian(radius - 0.74, 0.14) +
+      (1.3 * getGaussian(radius - 0.74, 0.13) +
         0.08 * getGaussian(radius - 0.7, 0.45)) *
-      Math.exp(knots);
+      Math.exp(1.6 * knots + 0.8 * rays);
     sample.sii += 0.6 * density * getGaussian(radius - 0.8, 0.1);
   };
 }
@@ -170,7 +173,8 @@ export function createRemnantShader({
       0.1 * getBends(x * axisRatio, y) +
       0.025 * patches;
     const shell =
-      (getGaussian(shellOffset, 0.13) + 0.06 * getSmoothStep(1, 0.6, radius)) *
+      (getGaussian(shellOffset, 0.13) +
+        0.08 * getGaussian(shellOffset + 0.2, 0.25)) *
       Math.exp(2.8 * patches);
     const frontX = axisRatio * (0.5 * x + 1.6 * shellOffset);
     const hydrogen =
