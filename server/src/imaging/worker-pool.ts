@@ -48,17 +48,23 @@ const IDLE_TIMEOUT_MS = 60_000;
 const SHARED_MEMORY_BYTES = 840_000_000;
 const MAX_SHARED_ARRAY_COUNT = 8;
 
+const EXTENSION = extname(import.meta.url);
+/** Passed with each task, so that a failure to load it rejects that task. */
+const WORKER_URL = new URL(`./worker${EXTENSION}`, import.meta.url).href;
+const TSX_PRELOAD_URL = new URL('./register-tsx.js', import.meta.url).href;
+
 const createPiscina = (threadCount: number): Piscina => {
-  const extension = extname(import.meta.url);
-  return new Piscina({
-    filename: new URL(`./worker${extension}`, import.meta.url).href,
-    execArgv: extension === '.ts' ? ['--import', 'tsx'] : [],
+  const piscina = new Piscina({
+    execArgv: EXTENSION === '.ts' ? ['--import', TSX_PRELOAD_URL] : [],
     minThreads: 0,
     maxThreads: threadCount,
     idleTimeout: IDLE_TIMEOUT_MS,
     // A thread that blocks in Atomics.wait between tasks never collects its garbage.
     atomics: 'disabled',
   });
+  // Emitted for a thread that dies while idle. The next task starts another.
+  piscina.on('error', (error: Error) => process.emitWarning(error));
+  return piscina;
 };
 
 export const createWorkerPool = (threadCount: number): WorkerPool => {
@@ -70,7 +76,7 @@ export const createWorkerPool = (threadCount: number): WorkerPool => {
   });
 
   const runTask: WorkerPool['runTask'] = (name, input) =>
-    piscina.run(input, { name });
+    piscina.run(input, { filename: WORKER_URL, name });
 
   const runTaskWithProgress: WorkerPool['runTaskWithProgress'] = (
     name,
@@ -80,7 +86,10 @@ export const createWorkerPool = (threadCount: number): WorkerPool => {
     const { port1: receivingPort, port2: progressPort } = new MessageChannel();
     if (onProgress) receivingPort.on('message', onProgress);
     return piscina
-      .run({ ...input, progressPort }, { name, transferList: [progressPort] })
+      .run(
+        { ...input, progressPort },
+        { filename: WORKER_URL, name, transferList: [progressPort] },
+      )
       .finally(() => receivingPort.close());
   };
 
