@@ -2,11 +2,11 @@ import { setMaxListeners } from 'node:events';
 
 import type { DateTime } from 'luxon';
 
+import type { DeviceInfo } from './devices/device-info.ts';
 import type { HistoryImage } from './images/image-history.ts';
 import type { Rig } from './rig.ts';
-import type { DeviceInfo } from './devices/device-info.ts';
-import type { DeviceKind } from './simulator.types.ts';
 import type { Container } from './sequencer/sequence.types.ts';
+import type { DeviceKind } from './simulator.types.ts';
 import { Gate } from './time/gate.ts';
 import {
   formatTimestamp,
@@ -22,7 +22,7 @@ type LogLine = Record<
 type Task<Result> = (signal: AbortSignal) => Promise<Result>;
 
 /** Work started through the API that a later request can cancel or replace. */
-export type OperationName =
+type OperationName =
   'temperature' | 'autofocus' | 'centering' | 'polarAlignment';
 
 /** Everything that N.I.N.A. forgets when it exits. */

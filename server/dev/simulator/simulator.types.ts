@@ -53,7 +53,7 @@ export interface EquipmentSettings {
   hasFlatCover: boolean;
 }
 
-export interface CompletedExposure {
+interface CompletedExposure {
   /** Index that the frame will have in the image history. */
   imageIndex: number;
   imageType: ImageType;

@@ -31,14 +31,17 @@ test.each([
   ['dome/connect', 400, 'Invalid Id'],
   ['spectrograph/connect', 400, 'Invalid equipment'],
   ['camera/connect?to=other', 500, 'Unknown error'],
-])('answers %s with %i %s', async (command, StatusCode, Error) => {
-  const nina = await startTestSimulator();
+])(
+  'answers %s with %i %s',
+  async (command, expectedStatusCode, expectedError) => {
+    const nina = await startTestSimulator();
 
-  expect(await nina.getEnvelope(`/equipment/${command}`)).toMatchObject({
-    StatusCode,
-    Error,
-  });
-});
+    expect(await nina.getEnvelope(`/equipment/${command}`)).toMatchObject({
+      StatusCode: expectedStatusCode,
+      Error: expectedError,
+    });
+  },
+);
 
 test('repeats stale values within the polling interval', async () => {
   const nina = await startTestSimulator({ devicePollingIntervalMs: 600_000 });

@@ -11,12 +11,12 @@ test.each([
   ['/image/0', 500, 'No images available'],
 ])(
   'answers %s with %i %s before the first frame',
-  async (apiPath, StatusCode, Error) => {
+  async (apiPath, expectedStatusCode, expectedError) => {
     const nina = await startTestSimulator();
 
     expect(await nina.getEnvelope(apiPath)).toMatchObject({
-      StatusCode,
-      Error,
+      StatusCode: expectedStatusCode,
+      Error: expectedError,
     });
   },
 );

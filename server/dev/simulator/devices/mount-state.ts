@@ -15,7 +15,7 @@ import {
 
 const SIDEREAL_HOUR_MS = 3_590_170;
 
-export type PierSide = 'pierEast' | 'pierWest';
+type PierSide = 'pierEast' | 'pierWest';
 export type TrackingMode = 'Sidereal' | 'Lunar' | 'Solar' | 'King' | 'Stopped';
 
 const TRACKING_RATES: TrackingMode[] = ['Sidereal', 'Lunar', 'Solar', 'King'];

@@ -1,8 +1,8 @@
-import { DEGREES_PER_HOUR } from '../../../src/sky-image/render/vector.ts';
 import { setTimeout } from 'node:timers/promises';
 
 import { z } from 'zod';
 
+import { DEGREES_PER_HOUR } from '../../../src/sky-image/render/vector.ts';
 import { POLAR_ALIGNMENT_PLUGIN } from '../default-settings.ts';
 import { cancelOperation, startOperation } from '../nina-process.ts';
 import type { Rig } from '../rig.ts';

@@ -1,11 +1,8 @@
-import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 
-import { getFilterBand } from '../../../src/imaging/develop/filter-bands.ts';
-import { getErrorMessage } from '../nina-process.ts';
-import { parseFrameType } from '../../../src/imaging/formats/frame-keywords.ts';
-import { readFrameHeader } from '../../../src/imaging/formats/read-frame.ts';
+import { findFrames } from '../../../src/cli/find-frames.ts';
 import type {
+  FrameFile,
   FrameHeader,
   FrameType,
 } from '../../../src/imaging/frame.types.ts';
@@ -16,7 +13,6 @@ import type {
   ReplayPlan,
 } from '../simulator.types.ts';
 
-const FRAME_EXTENSION_PATTERN = /\.(fits?|fts|fz|xisf)$/i;
 const EXPOSURE_IN_NAME_PATTERN =
   /(?<duration>\d+(?:\.\d+)?)(?<unit>m?s)(?![a-z])/i;
 const FALLBACK_EXPOSURE_SEC = 10;
@@ -32,7 +28,6 @@ export interface ReplayFile {
   path: string;
   header: FrameHeader;
   imageType: ImageType;
-  filter: string | null;
   exposureSec: number;
 }
 
@@ -42,6 +37,7 @@ interface FramesDirectory {
   equipment: EquipmentSettings;
 }
 
+/** Reads a name such as `light_15000ms_1.fit`. */
 function parseExposureSec(fileName: string): number {
   const match = EXPOSURE_IN_NAME_PATTERN.exec(fileName)?.groups;
   if (!match) return FALLBACK_EXPOSURE_SEC;
@@ -50,42 +46,26 @@ function parseExposureSec(fileName: string): number {
   );
 }
 
-/** What the header lacks comes from the path, as in `lights/Ha/light_15000ms_1.fit`. */
-async function readReplayFile(
-  directory: string,
-  relativePath: string,
-): Promise<ReplayFile> {
-  const filePath = path.join(directory, relativePath);
-  const header = await readFrameHeader(filePath).catch((cause: unknown) => {
-    throw new Error(`Cannot replay ${filePath}: ${getErrorMessage(cause)}`, {
-      cause,
-    });
-  });
-  const directoryNames = relativePath.split(path.sep).slice(0, -1);
-  const directoryType = directoryNames
-    .map(parseFrameType)
-    .findLast((type) => type !== null);
-  const directoryFilter = directoryNames.findLast(
-    (name) => getFilterBand(name) !== null,
-  );
+function createReplayFile({ path: filePath, header }: FrameFile): ReplayFile {
   return {
     path: filePath,
     header,
-    imageType: IMAGE_TYPES[header.frameType ?? directoryType ?? 'light'],
-    filter: header.filter ?? directoryFilter ?? null,
+    imageType: IMAGE_TYPES[header.frameType ?? 'light'],
     exposureSec:
-      header.exposureSec ?? parseExposureSec(path.basename(relativePath)),
+      header.exposureSec ?? parseExposureSec(path.basename(filePath)),
   };
 }
 
 function createReplayPlan(directory: string, lights: ReplayFile[]): ReplayPlan {
-  const groups = [...groupBy(lights, ({ filter }) => filter ?? '').values()];
+  const groups = [
+    ...groupBy(lights, ({ header }) => header.filter ?? '').values(),
+  ];
   return {
     targetName:
       lights.find(({ header }) => header.targetName)?.header.targetName ??
       path.basename(directory),
     exposures: groups.map((group) => ({
-      filter: group[0]?.filter ?? null,
+      filter: group[0]?.header.filter ?? null,
       exposureSec: Math.max(...group.map(({ exposureSec }) => exposureSec)),
       count: group.length,
     })),
@@ -113,32 +93,26 @@ function matchEquipment(
   };
 }
 
-/** Lists the frames below `directory` in natural name order, and adapts `equipment` to them. */
+/**
+ * Lists the frames below `directory` in capture order, and adapts `equipment` to them.
+ * Unreadable lights come last, with the settings of the last readable one.
+ */
 export async function scanFramesDirectory(
   directory: string,
   equipment: EquipmentSettings,
 ): Promise<FramesDirectory> {
-  const relativePaths = (await readdir(directory, { recursive: true }))
-    .filter(
-      (relativePath) =>
-        FRAME_EXTENSION_PATTERN.test(relativePath) &&
-        !path.basename(relativePath).startsWith('.'),
-    )
-    .sort((first, second) =>
-      first.localeCompare(second, 'en', { numeric: true }),
-    );
-  const files: ReplayFile[] = [];
-  for (const relativePath of relativePaths)
-    files.push(await readReplayFile(directory, relativePath));
-
-  const lights = files.filter(({ imageType }) => imageType === 'LIGHT');
-  if (!lights[0])
+  const { frames, unreadableFiles } = await findFrames(directory);
+  const header = frames.findLast(
+    (frame) => frame.header.frameType === 'light',
+  )?.header;
+  if (!header)
     throw new Error(`framesDirectory ${directory} contains no light frame`);
 
+  const unreadableLights = unreadableFiles
+    .filter(({ frameType }) => frameType === 'light')
+    .map(({ id }) => ({ id, path: path.join(directory, id), header }));
+  const files = [...frames, ...unreadableLights].map(createReplayFile);
+  const lights = files.filter(({ imageType }) => imageType === 'LIGHT');
   const plan = createReplayPlan(directory, lights);
-  return {
-    files,
-    plan,
-    equipment: matchEquipment(equipment, lights[0].header, plan),
-  };
+  return { files, plan, equipment: matchEquipment(equipment, header, plan) };
 }

@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, truncate } from 'node:fs/promises';
 
 import { expect, test } from 'vitest';
 
@@ -24,7 +24,7 @@ test('takes the plan and the equipment from the files', async () => {
   const { framesDirectory } = await createFramesDirectory([
     { filter: 'Ha' },
     { filter: 'Ha' },
-    { filter: 'OIII', exposureSec: 90 },
+    { filter: 'OIII', exposureSec: 30 },
   ]);
 
   const nina = await startTestSimulator({ framesDirectory });
@@ -33,7 +33,7 @@ test('takes the plan and the equipment from the files', async () => {
     targetName: 'M 27',
     exposures: [
       { filter: 'Ha', exposureSec: 60, count: 2 },
-      { filter: 'OIII', exposureSec: 90, count: 1 },
+      { filter: 'OIII', exposureSec: 30, count: 1 },
     ],
   });
   expect(nina.getDeviceInfo('camera')).toMatchObject({ XSize: 64, YSize: 48 });
@@ -63,6 +63,19 @@ test('saves the calibration frames first and each light once, unchanged', async 
     await readFiles([frames[2], frames[0], frames[1]]),
   );
   expect(nina.getDeviceInfo('mount').AtPark).toBe(true);
+});
+
+test('replays a truncated light after the readable ones', async () => {
+  const { framesDirectory, frames } = await createFramesDirectory([{}, {}]);
+  await truncate(frames[0].path, 100);
+  const nina = await startTestSimulator({ framesDirectory });
+
+  await nina.postAndStart(buildSequenceFile({ ...M31, ...nina.replayPlan }));
+  await nina.waitForSequenceEnd();
+
+  expect(await readFiles(nina.getSavedFrames())).toEqual(
+    await readFiles(frames.toReversed()),
+  );
 });
 
 test('refuses to start on a directory without lights', async () => {

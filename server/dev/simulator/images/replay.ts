@@ -2,6 +2,10 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { readFrame } from '../../../src/imaging/formats/read-frame.ts';
+import {
+  catchUnreadable,
+  isFailure,
+} from '../../../src/imaging/frame-samples.ts';
 import { measureFrame } from '../../../src/imaging/stars/measure-frame.ts';
 import { getFilterName } from '../devices/filter-wheel.ts';
 import type { Rig } from '../rig.ts';
@@ -19,18 +23,16 @@ const SAVED_EXTENSIONS: Record<string, string> = {
   '.fz': '.fits.fz',
 };
 
-/** Returns the next file of `imageType`; a light must also have the current filter. */
+/** Returns the next file of `imageType` that has the current filter, or else no filter. */
 export function findReplayFile(
   rig: Rig,
   imageType: ImageType,
 ): ReplayFile | undefined {
-  const hasCurrentFilter = ({ filter }: ReplayFile) =>
-    filter === null || filter === getFilterName(rig);
-  return rig.replayFiles?.find(
-    (file) =>
-      file.imageType === imageType &&
-      (imageType !== 'LIGHT' || hasCurrentFilter(file)),
-  );
+  const findWithFilter = (filter: string | null) =>
+    rig.replayFiles?.find(
+      (file) => file.imageType === imageType && file.header.filter === filter,
+    );
+  return findWithFilter(getFilterName(rig)) ?? findWithFilter(null);
 }
 
 export function hasReplayedAllLights(rig: Rig): boolean {
@@ -61,22 +63,42 @@ export function dequeueReplayFiles(
   return { file, calibrationFiles };
 }
 
+async function measureReplayFile({
+  path: filePath,
+  header,
+  imageType,
+}: ReplayFile) {
+  const frame = await catchUnreadable(readFrame(filePath));
+  if (isFailure(frame))
+    return { pixelsAdu: Uint16Array.of(0), starCount: 0, hfrPx: 0 };
+
+  const measurement =
+    imageType === 'LIGHT'
+      ? measureFrame(frame.image, header.bayerPattern !== null)
+      : null;
+  const samplesAdu = frame.image.planes[0]?.map((value) =>
+    Math.round(value * FULL_SCALE_ADU),
+  );
+  return {
+    pixelsAdu: new Uint16Array(samplesAdu ?? []),
+    starCount: measurement?.starCount ?? 0,
+    hfrPx: measurement?.hfr ?? 0,
+  };
+}
+
 /** The file's own exposure, filter and camera settings replace those of `exposure`. */
 export async function captureReplayFrame(
   file: ReplayFile,
   exposure: FinishedExposure,
 ): Promise<CapturedFrame> {
-  const { header, image } = await readFrame(file.path);
-  const measurement =
-    file.imageType === 'LIGHT'
-      ? measureFrame(image, header.bayerPattern !== null)
-      : null;
+  const { header } = file;
   return {
+    ...(await measureReplayFile(file)),
     exposure: {
       ...exposure,
       imageType: file.imageType,
       exposureSec: file.exposureSec,
-      filter: file.filter,
+      filter: header.filter,
       gain: header.gain ?? UNKNOWN_SETTING,
       offset: header.offset ?? UNKNOWN_SETTING,
       sensorTempC: header.sensorTempC ?? NaN,
@@ -84,10 +106,5 @@ export async function captureReplayFrame(
     bytes: await readFile(file.path),
     extension:
       SAVED_EXTENSIONS[path.extname(file.path).toLowerCase()] ?? '.fits',
-    pixelsAdu: new Uint16Array(
-      image.planes[0]?.map((value) => Math.round(value * FULL_SCALE_ADU)) ?? [],
-    ),
-    starCount: measurement?.starCount ?? 0,
-    hfrPx: measurement?.hfr ?? 0,
   };
 }

@@ -1,6 +1,6 @@
-import { DEGREES_PER_HOUR } from '../../../src/sky-image/render/vector.ts';
 import * as Astronomy from 'astronomy-engine';
 
+import { DEGREES_PER_HOUR } from '../../../src/sky-image/render/vector.ts';
 import type {
   EquatorialCoordinates,
   SimulatedSite,
