@@ -26,7 +26,6 @@ interface MoonAppearance {
   position: Equatorial;
   /** The lit fraction of the disc, from 0 to 1. */
   illumination: number;
-  /** Ecliptic longitude east of the sun: 0 is new, 90 first quarter, 180 full. */
   phaseDeg: number;
 }
 
@@ -48,6 +47,10 @@ export const computeMoonAltDeg = ({ lat, lon }: Geographic, timeMs: number) => {
     .altitude;
 };
 
+/** The moon's ecliptic longitude east of the sun: 0 is new, 90 first quarter, 180 full. */
+export const computeMoonPhaseDeg = (timeMs: number) =>
+  MoonPhase(new Date(timeMs));
+
 export const computeMoonAppearance = (
   { lat, lon }: Geographic,
   timeMs: number,
@@ -63,7 +66,7 @@ export const computeMoonAppearance = (
   return {
     position: { raHours: ra, decDeg: dec },
     illumination: Illumination(Body.Moon, time).phase_fraction,
-    phaseDeg: MoonPhase(time),
+    phaseDeg: computeMoonPhaseDeg(timeMs),
   };
 };
 

@@ -1,0 +1,1 @@
+export { BestTonightScreen as default } from '@/screens/plan/BestTonightScreen';

@@ -1,0 +1,1 @@
+export { SequenceScreen as default } from '@/screens/plan/SequenceScreen';

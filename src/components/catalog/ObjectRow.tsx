@@ -1,0 +1,48 @@
+import { memo } from 'react';
+
+import type { CatalogObject } from '@/api/types.gen';
+import { computeVisibility } from '@/astronomy/visibility';
+import { AltitudeSparkline } from '@/components/night/AltitudeSparkline';
+import { Row } from '@/components/Row';
+import { listOtherDesignations } from '@/helpers/describe-object';
+import { joinDetails } from '@/helpers/format-number';
+import type { PlanningNight } from '@/hooks/use-planning-night';
+
+import { ObjectThumbnail } from './ObjectThumbnail';
+
+interface Props {
+  object: CatalogObject;
+  /** Follows the designation; the object's type by default. */
+  detail?: string;
+  /** Without a site there is no altitude curve. */
+  planning: PlanningNight | null;
+  onSelect: (object: CatalogObject) => void;
+}
+
+const UnmemoizedObjectRow = ({
+  object,
+  detail = object.type,
+  planning,
+  onSelect,
+}: Props) => (
+  <Row
+    title={object.name}
+    subtitle={joinDetails(listOtherDesignations(object)[0], detail)}
+    leading={<ObjectThumbnail objectId={object.id} />}
+    trailing={
+      planning && (
+        <AltitudeSparkline
+          night={planning.night}
+          nowMs={planning.nowMs}
+          curve={
+            computeVisibility(object, planning.night, planning.horizon).curve
+          }
+        />
+      )
+    }
+    hasChevron={!planning}
+    onPress={() => onSelect(object)}
+  />
+);
+
+export const ObjectRow = memo(UnmemoizedObjectRow);

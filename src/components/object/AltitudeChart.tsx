@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import type { AltitudeSample, Equatorial } from '@/astronomy/astronomy.types';
+import { computeHorizontal } from '@/astronomy/coordinates';
+import type { Horizon } from '@/astronomy/horizon';
+import type { NightEphemeris } from '@/astronomy/night-ephemeris';
+import { isWithinSpan } from '@/astronomy/time-spans';
+import type { Visibility } from '@/astronomy/visibility';
+import { DotChip } from '@/components/DotChip';
+import { AXIS_SIZE, getAxisX, getAxisY } from '@/components/night/night-axis';
+import { NightAxis } from '@/components/night/NightAxis';
+import { Text } from '@/components/Text';
+import { formatQuantity, joinDetails } from '@/helpers/format-number';
+import { formatTime } from '@/helpers/format-time';
+
+import { AltitudeLines, GRID_ALTITUDES_DEG } from './AltitudeLines';
+
+const getLabelStyle = (altDeg: number) =>
+  ({ bottom: `${AXIS_SIZE - getAxisY(altDeg)}%` }) as const;
+
+interface Props {
+  position: Equatorial;
+  visibility: Visibility;
+  night: NightEphemeris;
+  horizon: Horizon;
+  nowMs: number;
+}
+
+export const AltitudeChart = ({
+  position,
+  visibility: { curve, peak },
+  night,
+  horizon,
+  nowMs,
+}: Props) => {
+  const [size, setSize] = useState<{ width: number; height: number }>();
+  const [selection, setSelection] = useState<AltitudeSample>();
+  const { timeZone } = night.site;
+
+  return (
+    <NightAxis
+      accessible
+      role="img"
+      aria-label={`Altitude curve, highest ${formatQuantity(peak.altDeg, '°')} at ${formatTime(peak.timeMs, timeZone)}`}
+      night={night}
+      nowMs={nowMs}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      className="h-[150px]"
+    >
+      {size && (
+        <AltitudeLines
+          curve={curve}
+          width={size.width}
+          height={size.height}
+          onSelect={setSelection}
+        />
+      )}
+      <View className="pointer-events-none absolute inset-0">
+        {GRID_ALTITUDES_DEG.map((altDeg) => (
+          <Text
+            key={altDeg}
+            variant="small"
+            color="textMuted"
+            className="absolute left-1.5"
+            style={getLabelStyle(altDeg)}
+          >
+            {formatQuantity(altDeg, '°')}
+          </Text>
+        ))}
+        <Text
+          variant="small"
+          color="textMuted"
+          className="absolute inset-x-0 mb-0.5 text-center"
+          style={getLabelStyle(horizon.minAltDeg)}
+        >
+          {horizon.hasProfile
+            ? 'Your horizon'
+            : `Your horizon ${formatQuantity(horizon.minAltDeg, '°')}`}
+        </Text>
+        {isWithinSpan(nowMs, night.span) && (
+          <View
+            className="absolute -ml-1 -mt-1 h-2 w-2 rounded-full bg-text"
+            style={{
+              left: `${getAxisX(night, nowMs)}%`,
+              top: `${getAxisY(computeHorizontal(position, night.site, nowMs).altDeg)}%`,
+            }}
+          />
+        )}
+        {selection && (
+          <DotChip
+            label={joinDetails(
+              formatTime(selection.timeMs, timeZone),
+              formatQuantity(selection.altDeg, '°'),
+            )}
+            className="absolute right-1.5 top-1.5"
+          />
+        )}
+      </View>
+    </NightAxis>
+  );
+};

@@ -1,0 +1,77 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { getObjectThumbnailUrl, useSkyImage } from '@/actions/catalog';
+import type { CatalogObject } from '@/api/types.gen';
+import { ARCMIN_PER_DEGREE } from '@/astronomy/angles';
+import { AuthenticatedImage } from '@/components/AuthenticatedImage';
+import { SkyImageCredit } from '@/components/catalog/SkyImageCredit';
+import { PictureScrim } from '@/components/PictureScrim';
+import { Text } from '@/components/Text';
+import { clamp } from '@/helpers/clamp';
+import { listOtherDesignations } from '@/helpers/describe-object';
+import { joinDetails } from '@/helpers/format-number';
+
+/** Below the status bar. */
+export const HERO_HEIGHT_PT = 210;
+
+/** The wide picture crops the square sky image, so the field leaves room around the object. */
+const FIELD_MARGIN_FACTOR = 1.7;
+const MIN_FIELD_DEG = 0.15;
+const MAX_FIELD_DEG = 30;
+const DEFAULT_SIZE_ARCMIN = 30;
+const MAX_DESIGNATION_COUNT = 2;
+
+const getFieldDeg = ({ sizeArcmin }: CatalogObject) =>
+  clamp(
+    ((sizeArcmin ?? DEFAULT_SIZE_ARCMIN) / ARCMIN_PER_DEGREE) *
+      FIELD_MARGIN_FACTOR,
+    MIN_FIELD_DEG,
+    MAX_FIELD_DEG,
+  );
+
+interface Props {
+  object: CatalogObject;
+}
+
+export const ObjectHero = ({ object }: Props) => {
+  const insets = useSafeAreaInsets();
+  const { data: skyImage, isError } = useSkyImage({
+    raHours: object.raHours,
+    decDeg: object.decDeg,
+    fieldDeg: getFieldDeg(object),
+  });
+  // Offline, the thumbnail is likely to be in the image cache.
+  const fallbackUrl = isError ? getObjectThumbnailUrl(object.id) : null;
+
+  return (
+    <AuthenticatedImage
+      url={skyImage?.imageUrl ?? fallbackUrl}
+      accessibilityLabel={`Picture of ${object.name}`}
+      className="-mx-4 justify-end px-4"
+      style={{ minHeight: insets.top + HERO_HEIGHT_PT }}
+    >
+      <PictureScrim color="background" />
+      {skyImage && (
+        <View
+          className="absolute right-4 h-14 max-w-[65%] justify-center"
+          style={{ top: insets.top }}
+        >
+          <SkyImageCredit
+            skyImage={skyImage}
+            className="rounded-md bg-backdrop px-1.5 py-0.5"
+          />
+        </View>
+      )}
+      <Text variant="title" role="heading">
+        {object.name}
+      </Text>
+      <Text variant="caption" color="textMuted">
+        {joinDetails(
+          ...listOtherDesignations(object).slice(0, MAX_DESIGNATION_COUNT),
+          `${object.type} in ${object.constellation}`,
+        )}
+      </Text>
+    </AuthenticatedImage>
+  );
+};

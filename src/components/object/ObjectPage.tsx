@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import type { CatalogObject } from '@/api/types.gen';
+import { Button } from '@/components/Button';
+import { ConnectionBanner } from '@/components/ConnectionBanner';
+import { SafeArea } from '@/components/SafeArea';
+import {
+  COLUMN_CLASSES,
+  ScreenScrollView,
+} from '@/components/ScreenScrollView';
+import { AddToSequenceSheet } from '@/components/sequence/AddToSequenceSheet';
+import { StackHeader } from '@/components/StackHeader';
+import { openFraming } from '@/helpers/planning-routes';
+import { useDisclosure } from '@/hooks/use-disclosure';
+import { mergeClasses } from '@/theme/merge-classes';
+
+import { ObjectDetails } from './ObjectDetails';
+import { HERO_HEIGHT_PT, ObjectHero } from './ObjectHero';
+
+/** From here on the object's name would run under the header, which then turns opaque. */
+const OPAQUE_HEADER_OFFSET_PT = HERO_HEIGHT_PT / 2;
+const SCROLL_EVENT_INTERVAL_MS = 32;
+
+interface Props {
+  object: CatalogObject;
+}
+
+export const ObjectPage = ({ object }: Props) => {
+  const [isHeaderOpaque, setIsHeaderOpaque] = useState(false);
+  const addSheet = useDisclosure();
+
+  return (
+    <SafeArea
+      edges={['left', 'right', 'bottom']}
+      className="flex-1 bg-background"
+    >
+      <ScreenScrollView
+        contentContainerClassName="pb-1"
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+        onScroll={({ nativeEvent }) =>
+          setIsHeaderOpaque(
+            nativeEvent.contentOffset.y > OPAQUE_HEADER_OFFSET_PT,
+          )
+        }
+      >
+        <ObjectHero object={object} />
+        <ObjectDetails object={object} />
+      </ScreenScrollView>
+      <SafeArea
+        edges={['top', 'left', 'right']}
+        pointerEvents="box-none"
+        className={mergeClasses(
+          'absolute inset-x-0 top-0',
+          isHeaderOpaque && 'bg-background',
+        )}
+      >
+        <StackHeader title={isHeaderOpaque ? object.name : undefined} />
+        <ConnectionBanner />
+      </SafeArea>
+      <View
+        className={mergeClasses(COLUMN_CLASSES, 'flex-row gap-2 px-4 py-3')}
+      >
+        <Button
+          label="Frame"
+          icon="crop-rotate"
+          variant="secondary"
+          onPress={() => openFraming(object.id)}
+          className="flex-1"
+        />
+        <Button
+          label="Add to sequence"
+          icon="plus"
+          onPress={addSheet.open}
+          className="min-w-[172px] flex-1"
+        />
+      </View>
+      <AddToSequenceSheet
+        isOpen={addSheet.isOpen}
+        object={object}
+        onClose={addSheet.close}
+      />
+    </SafeArea>
+  );
+};

@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+
+import { InlineMessage } from '@/components/InlineMessage';
+import { RowGroup } from '@/components/RowGroup';
+import { SectionHeader } from '@/components/SectionHeader';
+import { describeNight } from '@/helpers/describe-night';
+import type { PlanningNight } from '@/hooks/use-planning-night';
+import { useTargetFilter } from '@/hooks/use-target-filter';
+
+import { NoTargetsState } from './NoTargetsState';
+import { RankedTargetRow } from './RankedTargetRow';
+import { TargetFilterChips } from './TargetFilterChips';
+
+const LISTED_TARGET_COUNT = 6;
+
+interface Props {
+  planning: PlanningNight;
+}
+
+export const BestTonightSection = ({ planning }: Props) => {
+  const { filter, setFilter, rankedTargets } = useTargetFilter(planning);
+
+  return (
+    <>
+      <SectionHeader
+        title="Best tonight"
+        action={{
+          label: 'See all',
+          onPress: () =>
+            router.push({ pathname: '/best-tonight', params: { filter } }),
+        }}
+      />
+      <TargetFilterChips filter={filter} onChange={setFilter} />
+      {planning.night.kind !== 'regular' && (
+        <InlineMessage message={describeNight(planning.night)} />
+      )}
+      {rankedTargets.length === 0 ? (
+        <NoTargetsState planning={planning} />
+      ) : (
+        <RowGroup>
+          {rankedTargets.slice(0, LISTED_TARGET_COUNT).map((rankedTarget) => (
+            <RankedTargetRow
+              key={rankedTarget.target.id}
+              rankedTarget={rankedTarget}
+              planning={planning}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </>
+  );
+};

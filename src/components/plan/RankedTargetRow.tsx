@@ -1,0 +1,29 @@
+import type { RankedTarget } from '@/astronomy/rank-targets';
+import { ObjectRow } from '@/components/catalog/ObjectRow';
+import { formatDuration } from '@/helpers/format-duration';
+import { openObject } from '@/helpers/planning-routes';
+import type { PlanningNight } from '@/hooks/use-planning-night';
+
+interface Props {
+  rankedTarget: RankedTarget;
+  planning: PlanningNight;
+}
+
+export const RankedTargetRow = ({
+  rankedTarget: { target, visibility, remainingSec },
+  planning,
+}: Props) => {
+  const hasWindowOpened = visibility.darkSpans.some(
+    ({ startMs }) => startMs < planning.nowMs,
+  );
+  const duration = formatDuration(remainingSec);
+
+  return (
+    <ObjectRow
+      object={target}
+      detail={hasWindowOpened ? `${duration} left` : duration}
+      planning={planning}
+      onSelect={openObject}
+    />
+  );
+};

@@ -1,0 +1,45 @@
+import { FilterChips } from '@/components/FilterChips';
+import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { formatFieldOfView } from '@/helpers/describe-object';
+import { useDisclosure } from '@/hooks/use-disclosure';
+import { useSensorField } from '@/hooks/use-sensor-field';
+import { TARGET_FILTERS, type TargetFilter } from '@/hooks/use-target-filter';
+
+import { OpticsSheet } from './OpticsSheet';
+
+interface Props {
+  filter: TargetFilter;
+  onChange: (filter: TargetFilter) => void;
+}
+
+export const TargetFilterChips = ({ filter, onChange }: Props) => {
+  const { field, isFromRig } = useSensorField();
+  const opticsSheet = useDisclosure();
+
+  const selectFilter = (selectedFilter: TargetFilter) => {
+    if (selectedFilter === 'fitting' && !field) opticsSheet.open();
+    onChange(selectedFilter);
+  };
+
+  return (
+    <>
+      <FilterChips
+        options={TARGET_FILTERS}
+        value={filter}
+        onChange={selectFilter}
+      />
+      {filter === 'fitting' && field && !isFromRig && (
+        <RowGroup>
+          <Row
+            icon="crop-free"
+            title="Your field"
+            value={formatFieldOfView(field)}
+            onPress={opticsSheet.open}
+          />
+        </RowGroup>
+      )}
+      <OpticsSheet isOpen={opticsSheet.isOpen} onClose={opticsSheet.close} />
+    </>
+  );
+};
