@@ -1,0 +1,76 @@
+import type { CommandRequest } from '../../rig-protocol/commands.schemas.ts';
+import { isSequenceFlipping } from '../nina/event-history.ts';
+import { fetchEventHistory, fetchSequenceTree } from '../nina/nina-queries.ts';
+import { isSequenceRunning } from '../nina/sequence-tree.ts';
+import { findSlewProblem } from '../sky/slew-limits.ts';
+import type { CommandContext } from './command-context.ts';
+import { CommandError } from './command-errors.ts';
+import {
+  MOUNT_MOTION_TYPES,
+  TYPES_REFUSED_DURING_SEQUENCE,
+} from './command-rules.ts';
+
+/** Gives the reason for a refusal, or null. It reads the rig only for the commands that it covers. */
+type Guard = (
+  request: CommandRequest,
+  context: CommandContext,
+) => Promise<string | null> | string | null;
+
+const guardSequence: Guard = async ({ type }, { rig, concurrentTypes }) => {
+  if (!TYPES_REFUSED_DURING_SEQUENCE.includes(type)) return null;
+  const isRunning =
+    concurrentTypes.includes('startSequence') ||
+    rig.reporter.getOpenCapture()?.isAdvancedSequencer === false ||
+    isSequenceRunning(await fetchSequenceTree(rig.nina));
+  return isRunning ? 'A sequence is running. Stop it first.' : null;
+};
+
+const guardFlip: Guard = async ({ type }, { rig, concurrentTypes }) => {
+  if (type !== 'park') return null;
+  const isFlipping =
+    concurrentTypes.includes('flip') ||
+    isSequenceFlipping(await fetchEventHistory(rig.nina));
+  return isFlipping
+    ? 'The mount is in the middle of a meridian flip. Park it when the flip is over.'
+    : null;
+};
+
+const guardBusyMount: Guard = ({ type }, { rig, concurrentTypes }) => {
+  const needsMount =
+    type === 'startSequence' ||
+    (type !== 'park' && MOUNT_MOTION_TYPES.includes(type));
+  if (!needsMount) return null;
+  if (rig.aligner.isAligning())
+    return 'Polar alignment is running. Stop it first.';
+  const isMoving = concurrentTypes.some((other) =>
+    MOUNT_MOTION_TYPES.includes(other),
+  );
+  return isMoving
+    ? 'The mount is still moving. Wait for it, or abort the slew.'
+    : null;
+};
+
+const guardSky: Guard = async (request, { rig }) => {
+  if (request.type !== 'slew' && request.type !== 'slewAndCenter') return null;
+  return findSlewProblem(
+    request,
+    await rig.profile.refreshProfile(),
+    rig.runtime.clock.now(),
+  );
+};
+
+/** Refuses, in Culmina's name, what N.I.N.A.'s API would carry out without a check. */
+export async function checkGuards(
+  request: CommandRequest,
+  context: CommandContext,
+): Promise<void> {
+  for (const findRefusal of [
+    guardSequence,
+    guardFlip,
+    guardBusyMount,
+    guardSky,
+  ]) {
+    const reason = await findRefusal(request, context);
+    if (reason) throw new CommandError('refused', reason);
+  }
+}

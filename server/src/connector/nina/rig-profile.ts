@@ -1,0 +1,94 @@
+import type { z } from 'zod';
+
+import {
+  type RigProfile,
+  rigProfileSchema,
+} from '../../rig-protocol/profile.schemas.ts';
+import { toName } from '../support/text.ts';
+import { MAX_FILTER_COUNT } from './device-readings.ts';
+import type { DeviceInfo, Equipment } from './equipment.schemas.ts';
+import type { NinaHorizon, NinaProfile } from './profile.schemas.ts';
+import { keepPositive } from './readings.ts';
+
+const MAX_HORIZON_POINT_COUNT = 3601;
+
+export const sensorSchema = rigProfileSchema.shape.optics.omit({
+  focalLengthMm: true,
+  focalRatio: true,
+});
+
+type Sensor = z.infer<typeof sensorSchema>;
+
+export const UNKNOWN_SENSOR: Sensor = {
+  cameraName: null,
+  pixelSizeUm: null,
+  sensorWidthPx: null,
+  sensorHeightPx: null,
+  isColorSensor: null,
+};
+
+export interface ProfileSources {
+  profile: NinaProfile;
+  horizon: NinaHorizon;
+  sensor: Sensor;
+  mount: Equipment['mount'];
+  hasPolarAlignmentPlugin: boolean;
+}
+
+export function getSensor(camera: DeviceInfo<'camera'>): Sensor {
+  return {
+    cameraName: toName(camera.Name),
+    pixelSizeUm: keepPositive(camera.PixelSize),
+    sensorWidthPx: keepPositive(camera.XSize),
+    sensorHeightPx: keepPositive(camera.YSize),
+    isColorSensor: camera.SensorType
+      ? camera.SensorType !== 'Monochrome'
+      : null,
+  };
+}
+
+/** Latitude and longitude are both 0 until the user sets them. */
+function toSite(
+  lat: number | null,
+  lon: number | null,
+  elevationM: number | null,
+): RigProfile['site'] {
+  if (lat === 0 && lon === 0) return null;
+  const site = { lat, lon, elevationM: elevationM ?? 0 };
+  return rigProfileSchema.shape.site.safeParse(site).data ?? null;
+}
+
+function toHorizon({
+  Azimuths,
+  Altitudes,
+}: NinaHorizon): RigProfile['horizon'] {
+  const stride = Math.ceil(Azimuths.length / MAX_HORIZON_POINT_COUNT);
+  return Azimuths.flatMap((azDeg, index) => {
+    const altDeg = Altitudes[index] ?? null;
+    return azDeg === null || altDeg === null || index % stride !== 0
+      ? []
+      : [{ azDeg, altDeg }];
+  });
+}
+
+export function buildRigProfile(sources: ProfileSources): RigProfile {
+  const { profile, horizon, sensor, mount, hasPolarAlignmentPlugin } = sources;
+  const { Latitude, Longitude, Elevation } = profile.AstrometrySettings;
+  const filterNames = profile.FilterWheelSettings.FilterWheelFilters.flatMap(
+    (filter) => toName(filter.Name) ?? [],
+  );
+  return {
+    site:
+      toSite(Latitude, Longitude, Elevation) ??
+      (mount &&
+        toSite(mount.SiteLatitude, mount.SiteLongitude, mount.SiteElevation)),
+    horizon: toHorizon(horizon),
+    optics: {
+      focalLengthMm: keepPositive(profile.TelescopeSettings.FocalLength),
+      focalRatio: keepPositive(profile.TelescopeSettings.FocalRatio),
+      ...sensor,
+    },
+    filters: filterNames.slice(0, MAX_FILTER_COUNT),
+    hasPolarAlignmentPlugin,
+  };
+}

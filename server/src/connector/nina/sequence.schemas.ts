@@ -1,0 +1,54 @@
+import { z } from 'zod';
+
+import {
+  createListSchema,
+  numberSchema,
+  textSchema,
+} from './values.schemas.ts';
+
+/** An instruction, container, condition or trigger of the status tree. */
+export interface StatusNode {
+  /** In the language of N.I.N.A.'s user interface; only container names come from the file. */
+  Name: string;
+  Status: string;
+  /** Absent from everything but containers. */
+  Items?: StatusNode[];
+  Conditions: StatusNode[];
+  Triggers: StatusNode[];
+  Issues: string[];
+  ExposureTime: number | null;
+  Iterations: number | null;
+  CompletedIterations: number | null;
+}
+
+const nodeSchema: z.ZodType<StatusNode> = z.lazy(() =>
+  z.object({
+    Name: textSchema.transform((name) =>
+      name.replace(/_(Container|Condition|Trigger)$/, ''),
+    ),
+    Status: textSchema,
+    Items: z.array(nodeSchema).optional(),
+    Conditions: createListSchema(nodeSchema),
+    Triggers: createListSchema(nodeSchema),
+    Issues: createListSchema(textSchema),
+    ExposureTime: numberSchema,
+    Iterations: numberSchema,
+    CompletedIterations: numberSchema,
+  }),
+);
+
+export const sequenceTreeSchema = z
+  .tuple([
+    z.object({ GlobalTriggers: createListSchema(nodeSchema) }),
+    nodeSchema,
+    nodeSchema,
+    nodeSchema,
+  ])
+  .transform(([root, startArea, targetArea, endArea]) => ({
+    globalTriggers: root.GlobalTriggers,
+    startArea,
+    targetArea,
+    endArea,
+  }));
+
+export type SequenceTree = z.infer<typeof sequenceTreeSchema>;

@@ -1,0 +1,1 @@
+export const CONNECTOR_VERSION = '1.0.0';
