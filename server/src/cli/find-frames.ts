@@ -18,7 +18,8 @@ export interface UnreadableFile {
 const FRAME_FILE_PATTERN = /\.(fits?|fts|fz|xisf)$/i;
 const WORD_SEPARATOR = /[\s_.-]+/;
 /** "2026-04-23", "night1" and "300s" sort frames by something other than the filter. */
-const NON_FILTER_PATTERN = /\d|night|session|east|west/i;
+const SESSION_PATTERN = /^\d|\d{3}|night|session|day|east|west/i;
+const LUMINANCE_PATTERN = /^(l|lum|luminance|clear)$/i;
 const OPEN_FILE_LIMIT = 16;
 
 const nameCollator = new Intl.Collator('en', { numeric: true });
@@ -32,26 +33,31 @@ const inferFrameType = (file: string): FrameType =>
     .map(parseFrameType)
     .find((frameType) => frameType !== null) ?? 'light';
 
+/** `getFilterBand` gives L for every label that it does not know. */
+const isKnownFilter = (name: string): boolean =>
+  getFilterBand(name) !== 'L' || LUMINANCE_PATTERN.test(name);
+
 /** A single lowercase letter, as in "light_b", is more often a counter than a filter. */
 const findFilterWord = (name: string): string | null =>
   name
     .split(WORD_SEPARATOR)
-    .find((word) => getFilterBand(word) !== null && !/^[a-z]$/.test(word)) ??
-  null;
+    .find((word) => isKnownFilter(word) && !/^[a-z]$/.test(word)) ?? null;
 
 /** Accepts "Ha/lights", "lights/Ha", "lights_Ha" and, for other filters, "lights/L-eXtreme". */
 const inferDirectoryFilter = (file: string): string | null => {
   const names = listDirectoryNames(file);
   for (const name of names) {
-    if (getFilterBand(name) !== null) return name;
-    const word = parseFrameType(name) && findFilterWord(name);
+    const isTypeName = parseFrameType(name) !== null;
+    const word = isTypeName ? findFilterWord(name) : null;
     if (word) return word;
+    if (!isTypeName && !SESSION_PATTERN.test(name) && isKnownFilter(name))
+      return name;
   }
   const [name = '', parentName = ''] = names;
   const isFilterName =
     parseFrameType(parentName) &&
     !parseFrameType(name) &&
-    !NON_FILTER_PATTERN.test(name);
+    !SESSION_PATTERN.test(name);
   return isFilterName ? name : null;
 };
 

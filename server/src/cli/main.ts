@@ -8,6 +8,12 @@ const program = new Command('culmina')
   .addCommand(createDevelopCommand())
   .addCommand(createInspectCommand());
 
+// The operator commands load the whole database layer, which the imaging commands do without.
+if (!program.commands.some((command) => command.name() === process.argv[2])) {
+  const { createOperatorCommands } = await import('./operator.commands.ts');
+  for (const command of createOperatorCommands()) program.addCommand(command);
+}
+
 try {
   await program.parseAsync();
 } catch (error) {

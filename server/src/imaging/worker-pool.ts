@@ -53,7 +53,8 @@ const EXTENSION = extname(import.meta.url);
 const WORKER_URL = new URL(`./worker${EXTENSION}`, import.meta.url).href;
 const TSX_PRELOAD_URL = new URL('./register-tsx.js', import.meta.url).href;
 
-const createPiscina = (threadCount: number): Piscina => {
+/** Threads start on demand and end when idle. Each task names its own worker file. */
+export const createPiscina = (threadCount: number): Piscina => {
   const piscina = new Piscina({
     execArgv: EXTENSION === '.ts' ? ['--import', TSX_PRELOAD_URL] : [],
     minThreads: 0,

@@ -9,7 +9,7 @@ import {
   type Accumulator,
   addColorSpan,
   addMonoSpan,
-  getRecordLength,
+  getRecordLayout,
 } from './accumulator.ts';
 import { evaluateSurface, type Normalization } from './normalization.ts';
 import { resampleColorLine, resampleMonoLine } from './resample.ts';
@@ -173,7 +173,7 @@ export const accumulateBand = ({
   outputPath,
 }: AccumulateBandTask): void => {
   const rowLength =
-    accumulator.width * getRecordLength(accumulator.channelCount);
+    accumulator.width * getRecordLayout(accumulator.channelCount).recordLength;
   const height = rows.end - rows.start;
   const records = getRecordArray(height * rowLength);
   if (inputPath) readFloats(inputPath, records, rows.start * rowLength);

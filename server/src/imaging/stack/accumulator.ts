@@ -15,12 +15,20 @@ export interface Accumulator {
   skyLevel: number;
 }
 
-export const WEIGHT_SUM_FIELD = 0;
-export const HELD_FRAME_FIELD = 1;
-export const FIRST_SUM_FIELD = 2;
+const WEIGHT_SUM_FIELD = 0;
+const HELD_FRAME_FIELD = 1;
+const FIRST_SUM_FIELD = 2;
+const MONO_RECORD_LENGTH = 4;
+const COLOR_RECORD_LENGTH = 8;
 
-export const getRecordLength = (channelCount: number): number =>
-  FIRST_SUM_FIELD + 2 * channelCount;
+/** A function, because V8 reloads an exported constant on each use, which slows pixel loops. */
+export const getRecordLayout = (channelCount: number) => ({
+  recordLength: channelCount === 1 ? MONO_RECORD_LENGTH : COLOR_RECORD_LENGTH,
+  weightSumField: WEIGHT_SUM_FIELD,
+  heldFrameField: HELD_FRAME_FIELD,
+  sumField: FIRST_SUM_FIELD,
+  heldValueField: FIRST_SUM_FIELD + channelCount,
+});
 
 const ATTENUATION_THRESHOLD_SIGMA = 4;
 
@@ -56,7 +64,7 @@ export const addMonoSpan = (
   span: Span,
 ): void => {
   const { samples, pixelCount, frameNumber } = span;
-  const recordLength = getRecordLength(1);
+  const recordLength = MONO_RECORD_LENGTH;
   const frameWeight = weights[frameNumber]!;
 
   for (
@@ -102,7 +110,7 @@ export const addColorSpan = (
   span: Span,
 ): void => {
   const { samples, pixelCount, frameNumber } = span;
-  const recordLength = getRecordLength(3);
+  const recordLength = COLOR_RECORD_LENGTH;
   const frameWeight = weights[frameNumber]!;
 
   for (

@@ -1,10 +1,4 @@
-import {
-  type Accumulator,
-  FIRST_SUM_FIELD,
-  getRecordLength,
-  HELD_FRAME_FIELD,
-  WEIGHT_SUM_FIELD,
-} from './accumulator.ts';
+import { type Accumulator, getRecordLayout } from './accumulator.ts';
 
 /** Some consecutive rows of an accumulator. */
 export interface Band extends Accumulator {
@@ -37,24 +31,19 @@ const measureLocalRange = (
   x: number,
   y: number,
 ): number => {
+  const { recordLength, weightSumField, sumField } =
+    getRecordLayout(channelCount);
+  const right = Math.min(width - 1, x + 1);
+  const bottom = Math.min(height - 1, y + 1);
   let minimum = Infinity;
   let maximum = -Infinity;
-  for (
-    let row = Math.max(0, y - 1);
-    row <= Math.min(height - 1, y + 1);
-    row++
-  ) {
-    for (
-      let column = Math.max(0, x - 1);
-      column <= Math.min(width - 1, x + 1);
-      column++
-    ) {
-      const record = (row * width + column) * getRecordLength(channelCount);
-      const weightSum = records[record + WEIGHT_SUM_FIELD]!;
+  for (let row = Math.max(0, y - 1); row <= bottom; row++) {
+    for (let column = Math.max(0, x - 1); column <= right; column++) {
+      const record = (row * width + column) * recordLength;
+      const weightSum = records[record + weightSumField]!;
       if (weightSum === 0) continue;
       const mean =
-        readLuminance(records, record + FIRST_SUM_FIELD, channelCount) /
-        weightSum;
+        readLuminance(records, record + sumField, channelCount) / weightSum;
       minimum = Math.min(minimum, mean);
       maximum = Math.max(maximum, mean);
     }
@@ -69,8 +58,8 @@ const markOutlier = (
   x: number,
   y: number,
 ): void => {
-  const recordLength = getRecordLength(channelCount);
-  const heldFrame = records[(y * width + x) * recordLength + HELD_FRAME_FIELD];
+  const { recordLength, heldFrameField } = getRecordLayout(channelCount);
+  const heldFrame = records[(y * width + x) * recordLength + heldFrameField];
   const right = Math.min(width - 1, x + GROWTH_RADIUS_PX);
   const bottom = Math.min(height - 1, y + GROWTH_RADIUS_PX);
   for (let row = Math.max(0, y - GROWTH_RADIUS_PX); row <= bottom; row++) {
@@ -80,7 +69,7 @@ const markOutlier = (
       column++
     ) {
       const pixel = row * width + column;
-      if (records[pixel * recordLength + HELD_FRAME_FIELD] === heldFrame)
+      if (records[pixel * recordLength + heldFrameField] === heldFrame)
         mask[pixel] = 1;
     }
   }
@@ -88,29 +77,33 @@ const markOutlier = (
 
 const markRowOutliers = (band: Band, mask: Uint8Array, y: number): void => {
   const { records, width, channelCount, weights, skyLevel } = band;
-  const recordLength = getRecordLength(channelCount);
+  const {
+    recordLength,
+    weightSumField,
+    heldFrameField,
+    sumField,
+    heldValueField,
+  } = getRecordLayout(channelCount);
   for (
     let x = 0, record = y * width * recordLength;
     x < width;
     x++, record += recordLength
   ) {
-    const weightSum = records[record + WEIGHT_SUM_FIELD]!;
+    const weightSum = records[record + weightSumField]!;
     if (weightSum === 0) continue;
     const meanVariance = 1 / weightSum;
     const mean =
-      readLuminance(records, record + FIRST_SUM_FIELD, channelCount) *
-      meanVariance;
-    const held = readLuminance(
-      records,
-      record + FIRST_SUM_FIELD + channelCount,
-      channelCount,
-    );
-    const sigma = Math.sqrt(
-      meanVariance + 1 / weights[records[record + HELD_FRAME_FIELD]! | 0]!,
-    );
-    const excess = held - mean - REJECTION_THRESHOLD_SIGMA * sigma;
-    if (excess <= 0) continue;
+      readLuminance(records, record + sumField, channelCount) * meanVariance;
+    const deviation =
+      readLuminance(records, record + heldValueField, channelCount) - mean;
+    const heldWeight = weights[records[record + heldFrameField]! | 0]!;
+    const limitSquared =
+      REJECTION_THRESHOLD_SIGMA *
+      REJECTION_THRESHOLD_SIGMA *
+      (1 + heldWeight * meanVariance);
+    if (deviation * deviation * heldWeight <= limitSquared) continue;
 
+    const excess = deviation - Math.sqrt(limitSquared / heldWeight);
     const contrast =
       measureLocalRange(band, x, y) -
       NOISE_RANGE_SIGMA * Math.sqrt(meanVariance);

@@ -2,13 +2,7 @@ import { readFloats } from '../float-file.ts';
 import type { LinearImage } from '../frame.types.ts';
 import { createScratchArray } from '../scratch-array.ts';
 import { splitRange } from '../split-range.ts';
-import {
-  type Accumulator,
-  FIRST_SUM_FIELD,
-  getRecordLength,
-  HELD_FRAME_FIELD,
-  WEIGHT_SUM_FIELD,
-} from './accumulator.ts';
+import { type Accumulator, getRecordLayout } from './accumulator.ts';
 import {
   type Band,
   findOutliers,
@@ -27,35 +21,48 @@ const FULL_COVERAGE = 255;
 
 const getRecordArray = createScratchArray();
 
-/** Writes the weighted means from `firstPixel` of `band` on, until `planes` are full. */
-const writeMeans = (
+/** Fills one row of `planes` and `coverage` from the records that start at `firstPixel` of `band`. */
+const resolveRow = (
   band: Band,
+  outlierMask: Uint8Array,
   firstPixel: number,
-  planes: Float32Array[],
-  coverage: Uint8Array,
+  {
+    planes,
+    coverage,
+    totalWeight,
+  }: { planes: Float32Array[]; coverage: Uint8Array; totalWeight: number },
 ): void => {
   const { records, channelCount, weights } = band;
-  const recordLength = getRecordLength(channelCount);
-  const outlierMask = findOutliers(band);
-  const coveragePerWeight =
-    (FULL_COVERAGE - 1) / weights.reduce((sum, weight) => sum + weight);
+  const {
+    recordLength,
+    weightSumField,
+    heldFrameField,
+    sumField,
+    heldValueField,
+  } = getRecordLayout(channelCount);
+  const coveragePerWeight = (FULL_COVERAGE - 1) / totalWeight;
+  const first = planes[0]!;
+  const [, second = first, third = first] = planes;
 
-  for (let index = 0; index < coverage.length; index++) {
-    const record = (firstPixel + index) * recordLength;
-    const weightSum = records[record + WEIGHT_SUM_FIELD]!;
-    const heldWeight = weights[records[record + HELD_FRAME_FIELD]! | 0]!;
+  for (
+    let x = 0, record = firstPixel * recordLength;
+    x < coverage.length;
+    x++, record += recordLength
+  ) {
+    const weightSum = records[record + weightSumField]!;
+    const heldWeight = weights[records[record + heldFrameField]! | 0]!;
     if (heldWeight === 0) continue;
-    coverage[index] = 1.5 + (weightSum + heldWeight) * coveragePerWeight;
+    coverage[x] = 1 + (weightSum + heldWeight) * coveragePerWeight;
 
-    const acceptedWeight = outlierMask[firstPixel + index] ? 0 : heldWeight;
-    const inverseWeight = 1 / (weightSum + acceptedWeight);
-    for (let channel = 0; channel < channelCount; channel++) {
-      const sumField = record + FIRST_SUM_FIELD + channel;
-      planes[channel]![index] =
-        (records[sumField]! +
-          acceptedWeight * records[sumField + channelCount]!) *
-        inverseWeight;
-    }
+    const acceptedWeight = outlierMask[firstPixel + x] ? 0 : heldWeight;
+    const sumFactor = 1 / (weightSum + acceptedWeight);
+    const heldFactor = acceptedWeight * sumFactor;
+    const sum = record + sumField;
+    const held = record + heldValueField;
+    first[x] = sumFactor * records[sum]! + heldFactor * records[held]!;
+    if (channelCount === 1) continue;
+    second[x] = sumFactor * records[sum + 1]! + heldFactor * records[held + 1]!;
+    third[x] = sumFactor * records[sum + 2]! + heldFactor * records[held + 2]!;
   }
 };
 
@@ -64,8 +71,9 @@ export const resolveAccumulator = (
   accumulator: Accumulator,
   path: string,
 ): ResolvedStack => {
-  const { width, height, channelCount } = accumulator;
-  const rowLength = width * getRecordLength(channelCount);
+  const { width, height, channelCount, weights, skyLevel } = accumulator;
+  const rowLength = width * getRecordLayout(channelCount).recordLength;
+  const totalWeight = weights.reduce((sum, weight) => sum + weight);
   const planes = Array.from(
     { length: channelCount },
     () => new Float32Array(width * height),
@@ -77,12 +85,25 @@ export const resolveAccumulator = (
     const bandHeight = Math.min(height, end + REJECTION_MARGIN_PX) - top;
     const records = getRecordArray(bandHeight * rowLength);
     readFloats(path, records, top * rowLength);
-    writeMeans(
-      { ...accumulator, height: bandHeight, records },
-      (start - top) * width,
-      planes.map((plane) => plane.subarray(start * width, end * width)),
-      coverage.subarray(start * width, end * width),
-    );
+    const band = {
+      width,
+      height: bandHeight,
+      channelCount,
+      weights,
+      skyLevel,
+      records,
+    };
+    const outlierMask = findOutliers(band);
+
+    for (let y = start; y < end; y++) {
+      resolveRow(band, outlierMask, (y - top) * width, {
+        planes: planes.map((plane) =>
+          plane.subarray(y * width, (y + 1) * width),
+        ),
+        coverage: coverage.subarray(y * width, (y + 1) * width),
+        totalWeight,
+      });
+    }
   }
   return { image: { width, height, planes }, coverage };
 };
