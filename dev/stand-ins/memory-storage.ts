@@ -1,0 +1,13 @@
+import type { SecureStorage } from '@/services/secure-storage.service';
+
+export const createMemoryStorage = (
+  initialEntries: Record<string, string> = {},
+): SecureStorage => {
+  const entries = new Map(Object.entries(initialEntries));
+
+  return {
+    getItem: async (key) => entries.get(key) ?? null,
+    setItem: async (key, value) => void entries.set(key, value),
+    removeItem: async (key) => void entries.delete(key),
+  };
+};

@@ -1,0 +1,22 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
+
+import { getCalibrationLibrary } from '@/api/sdk.gen';
+import { unwrapResponse } from '@/services/http-client.service';
+import { setRecord } from '@/services/query-cache.service';
+
+import type { CacheUpdates } from './cache-updates.types';
+
+const calibrationQuery = queryOptions({
+  queryKey: ['calibration'],
+  queryFn: ({ signal }) => unwrapResponse(getCalibrationLibrary({ signal })),
+  select: (library) => library.sets,
+});
+
+export const calibrationCacheUpdates: CacheUpdates = {
+  changed: {
+    calibration: (queryClient, library) =>
+      setRecord(queryClient, calibrationQuery.queryKey, library),
+  },
+};
+
+export const useCalibrationSets = () => useQuery(calibrationQuery);

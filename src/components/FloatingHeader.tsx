@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import { ConnectionBanner } from './ConnectionBanner';
+import { SafeArea } from './SafeArea';
+import { StackHeader } from './StackHeader';
+
+interface Props {
+  title?: string;
+  trailing?: ReactNode;
+  dependsOnRig?: boolean;
+}
+
+/** The header of a screen whose picture runs to the edges; render it after the picture. */
+export const FloatingHeader = ({ title, trailing, dependsOnRig }: Props) => (
+  <SafeArea
+    edges={['top', 'left', 'right']}
+    pointerEvents="box-none"
+    className="absolute inset-x-0 top-0"
+  >
+    <StackHeader title={title} trailing={trailing} />
+    <ConnectionBanner dependsOnRig={dependsOnRig} />
+  </SafeArea>
+);

@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+
+import { mergeClasses } from '@/theme/merge-classes';
+
+import type { Option } from './option';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props<Value extends string> {
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  className?: string;
+}
+
+export const SegmentedControl = <Value extends string>({
+  options,
+  value,
+  onChange,
+  className,
+}: Props<Value>) => (
+  <View
+    role="tablist"
+    className={mergeClasses('flex-row rounded-control bg-surface', className)}
+  >
+    {options.map((option) => {
+      const isSelected = option.value === value;
+      return (
+        <Touchable
+          key={option.value}
+          role="tab"
+          aria-selected={isSelected}
+          onPress={() => onChange(option.value)}
+          className="flex-1 p-[3px]"
+        >
+          <View
+            className={mergeClasses(
+              'min-h-[38px] items-center justify-center rounded-lg px-1',
+              isSelected && 'bg-selection',
+            )}
+          >
+            <Text
+              variant={isSelected ? 'bodyStrong' : 'body'}
+              color={isSelected ? 'text' : 'textMuted'}
+              numberOfLines={1}
+              className="text-[14px] leading-5"
+            >
+              {option.label}
+            </Text>
+          </View>
+        </Touchable>
+      );
+    })}
+  </View>
+);

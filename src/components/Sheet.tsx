@@ -1,0 +1,19 @@
+import type { ComponentProps } from 'react';
+import { Portal } from 'react-native-paper';
+
+import { SheetPanel } from './SheetPanel';
+
+interface Props extends ComponentProps<typeof SheetPanel> {
+  isOpen: boolean;
+}
+
+/**
+ * A bottom sheet. Its children render in a portal and unmount when it closes;
+ * keep a form's state in a child component, or its inputs lag behind the keyboard.
+ */
+export const Sheet = ({ isOpen, ...panelProps }: Props) =>
+  isOpen && (
+    <Portal>
+      <SheetPanel {...panelProps} />
+    </Portal>
+  );

@@ -1,0 +1,103 @@
+import { type ReactNode, useEffect } from 'react';
+import {
+  BackHandler,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useSheetAnimation } from '@/hooks/use-sheet-animation';
+
+import { Text } from './Text';
+
+const styles = StyleSheet.create({ panel: { flexShrink: 1 } });
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  children?: ReactNode;
+  /** Stays below the scrolling content; for the sheet's buttons. */
+  footer?: ReactNode;
+}
+
+export const SheetPanel = ({
+  title,
+  subtitle,
+  onClose,
+  children,
+  footer,
+}: Props) => {
+  const insets = useSafeAreaInsets();
+  const { dragGesture, panelStyle, backdropStyle, slideOut } =
+    useSheetAnimation(onClose);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        slideOut();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [slideOut]);
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      className="absolute inset-0 overflow-hidden"
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
+        <View className="flex-1 bg-backdrop" />
+      </Animated.View>
+      <KeyboardAvoidingView behavior="padding" className="flex-1">
+        <Pressable
+          role="button"
+          aria-label="Close sheet"
+          onPress={slideOut}
+          className="grow outline-none"
+          style={{ minHeight: insets.top + 16 }}
+        />
+        <Animated.View style={[styles.panel, panelStyle]}>
+          <View
+            className="w-full max-w-xl shrink self-center rounded-t-sheet bg-surface"
+            style={{ paddingBottom: insets.bottom }}
+          >
+            <GestureDetector gesture={dragGesture}>
+              <View collapsable={false} className="gap-1 px-5 pb-3 pt-2">
+                <View className="mb-3 h-1 w-9 self-center rounded-full bg-borderStrong" />
+                <Text variant="metric" role="heading" numberOfLines={3}>
+                  {title}
+                </Text>
+                {Boolean(subtitle) && (
+                  <Text variant="caption" color="textMuted">
+                    {subtitle}
+                  </Text>
+                )}
+              </View>
+            </GestureDetector>
+            <ScrollView
+              alwaysBounceVertical={false}
+              showsVerticalScrollIndicator={false}
+              keyboardShouldPersistTaps="handled"
+              className="grow-0"
+              contentContainerClassName="gap-3 px-5 pb-4"
+            >
+              {children}
+            </ScrollView>
+            {footer && <View className="gap-3 px-5 pb-4">{footer}</View>}
+          </View>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+};

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { navigateBack } from '@/helpers/navigation';
+import { mergeClasses } from '@/theme/merge-classes';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface Props {
+  title?: string;
+  trailing?: ReactNode;
+  className?: string;
+}
+
+export const StackHeader = ({ title, trailing, className }: Props) => (
+  <View
+    pointerEvents="box-none"
+    className={mergeClasses(
+      'min-h-14 flex-row items-center gap-1 pl-1.5 pr-4',
+      className,
+    )}
+  >
+    <IconButton
+      icon="chevron-left"
+      iconSize={30}
+      color="text"
+      accessibilityLabel="Back"
+      onPress={navigateBack}
+    />
+    <View className="pointer-events-none flex-1 pr-2">
+      {Boolean(title) && (
+        <Text variant="heading" role="heading" numberOfLines={1}>
+          {title}
+        </Text>
+      )}
+    </View>
+    {trailing}
+  </View>
+);

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+
+import { mergeClasses } from '@/theme/merge-classes';
+
+import { ConnectionBanner } from './ConnectionBanner';
+import { SafeArea } from './SafeArea';
+import { COLUMN_CLASSES, ScreenScrollView } from './ScreenScrollView';
+import { StackHeader } from './StackHeader';
+
+interface Props {
+  title: string;
+  headerTrailing?: ReactNode;
+  /** Stays below the content and above the keyboard; for the main action. */
+  footer?: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  /** Pass false when the children scroll by themselves, as a ScreenList does. */
+  isScrollable?: boolean;
+  /** Whether the screen also shows the banner for an unreachable rig. */
+  dependsOnRig?: boolean;
+  children: ReactNode;
+}
+
+export const StackScreen = ({
+  title,
+  headerTrailing,
+  footer,
+  onRefresh,
+  isScrollable = true,
+  dependsOnRig,
+  children,
+}: Props) => (
+  <KeyboardAvoidingView behavior="padding" className="flex-1 bg-background">
+    <SafeArea className="flex-1">
+      <View className={COLUMN_CLASSES}>
+        <StackHeader title={title} trailing={headerTrailing} />
+        <ConnectionBanner dependsOnRig={dependsOnRig} />
+      </View>
+      {isScrollable ? (
+        <ScreenScrollView onRefresh={onRefresh}>{children}</ScreenScrollView>
+      ) : (
+        <View className="flex-1">{children}</View>
+      )}
+      {footer && (
+        <View className={mergeClasses(COLUMN_CLASSES, 'gap-3 px-4 py-3')}>
+          {footer}
+        </View>
+      )}
+    </SafeArea>
+  </KeyboardAvoidingView>
+);

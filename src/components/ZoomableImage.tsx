@@ -1,0 +1,46 @@
+import { Zoomable } from '@likashefqet/react-native-image-zoom';
+import { View } from 'react-native';
+
+import { mergeClasses } from '@/theme/merge-classes';
+
+import { AuthenticatedImage } from './AuthenticatedImage';
+
+const MAX_SCALE = 12;
+const DOUBLE_TAP_SCALE = 4;
+
+interface Props {
+  url: string | null;
+  placeholderUrl?: string | null;
+  accessibilityLabel: string;
+  onPress?: () => void;
+  /** Called when a pinch or double tap begins, for example to load a larger picture. */
+  onZoomStart?: () => void;
+  className?: string;
+}
+
+/** Fills its parent with a picture that zooms by pinch and double tap. */
+export const ZoomableImage = ({
+  onPress,
+  onZoomStart,
+  className,
+  ...imageProps
+}: Props) => (
+  <View className={mergeClasses('flex-1 overflow-hidden bg-inset', className)}>
+    <Zoomable
+      maxScale={MAX_SCALE}
+      doubleTapScale={DOUBLE_TAP_SCALE}
+      isDoubleTapEnabled
+      isSingleTapEnabled={Boolean(onPress)}
+      onSingleTap={() => onPress?.()}
+      onPinchStart={() => onZoomStart?.()}
+      onDoubleTap={() => onZoomStart?.()}
+    >
+      <AuthenticatedImage
+        {...imageProps}
+        contentFit="contain"
+        allowDownscaling={false}
+        className="flex-1"
+      />
+    </Zoomable>
+  </View>
+);

@@ -1,0 +1,14 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+const subscribeToAppState = (onChange: () => void) => {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+};
+
+/** An "inactive" app is still on screen, for example behind a system prompt. */
+export const useIsForeground = () =>
+  useSyncExternalStore(
+    subscribeToAppState,
+    () => AppState.currentState !== 'background',
+  );

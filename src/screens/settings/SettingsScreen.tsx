@@ -1,0 +1,8 @@
+import { SkeletonRows } from '@/components/SkeletonRows';
+import { TabScreen } from '@/components/TabScreen';
+
+export const SettingsScreen = () => (
+  <TabScreen title="Settings">
+    <SkeletonRows />
+  </TabScreen>
+);

@@ -1,0 +1,3 @@
+import { Mark } from '@/components/Mark';
+
+export const SignInScreen = () => <Mark />;

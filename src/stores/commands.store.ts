@@ -1,0 +1,18 @@
+import { create } from 'zustand';
+
+export type CommandRequest =
+  | { state: 'sending' }
+  | { state: 'accepted'; commandId: string }
+  | { state: 'failed'; error: unknown };
+
+/** This phone's latest request per control. It outlives the screen, so no refusal goes unseen. */
+export const useCommandsStore = create<
+  Record<string, CommandRequest | undefined>
+>(() => ({}));
+
+export const setCommandRequest = (
+  controlKey: string,
+  request: CommandRequest | undefined,
+) => useCommandsStore.setState({ [controlKey]: request });
+
+export const clearCommandRequests = () => useCommandsStore.setState({}, true);

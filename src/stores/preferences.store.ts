@@ -1,0 +1,43 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import type { AccountNotification } from '@/api/types.gen';
+
+import type { ServerChoice } from './session.store';
+
+export type NotificationCause = AccountNotification['cause'];
+
+export interface Preferences {
+  redLight: boolean;
+  followPhone: boolean;
+  notify: Record<NotificationCause, boolean>;
+  /** The server of the latest sign-in; it outlives the session. */
+  lastServer: ServerChoice | null;
+}
+
+const DEFAULT_PREFERENCES: Preferences = {
+  redLight: false,
+  followPhone: true,
+  notify: {
+    approval: true,
+    imageDone: true,
+    runFailed: true,
+    nightOver: true,
+    rigProblem: true,
+  },
+  lastServer: null,
+};
+
+export const usePreferencesStore = create<Preferences>()(
+  persist(() => DEFAULT_PREFERENCES, {
+    name: 'preferences',
+    storage: createJSONStorage(() => AsyncStorage),
+    // Start-up awaits the hydration, so that red light applies to the first frame.
+    skipHydration: true,
+  }),
+);
+
+export const updatePreferences = (changes: Partial<Preferences>) => {
+  usePreferencesStore.setState(changes);
+};
