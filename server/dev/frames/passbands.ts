@@ -14,9 +14,9 @@ const FILTER_PASSBANDS = new Map<string, Passband>([
   ['r', RED],
   ['g', GREEN],
   ['b', BLUE],
-  ['ha', { ...OPAQUE, red: 0.16, ha: 0.9 }],
-  ['oiii', { ...OPAQUE, green: 0.06, blue: 0.06, oiii: 0.9 }],
-  ['sii', { ...OPAQUE, red: 0.14, sii: 0.9 }],
+  ['ha', { ...OPAQUE, red: 0.16, ha: 0.45 }],
+  ['oiii', { ...OPAQUE, green: 0.06, blue: 0.06, oiii: 0.6 }],
+  ['sii', { ...OPAQUE, red: 0.14, sii: 0.6 }],
 ]);
 
 const BAYER_PASSBANDS: Record<BayerPattern, Passband[]> = {

@@ -1,6 +1,7 @@
 import type { ServerContext } from '../context.ts';
 import type { DeviceReading } from '../rig-protocol/devices.schemas.ts';
 import { publishMessage } from '../stream/message-bus.ts';
+import { recordCloudCover } from '../weather/weather.service.ts';
 import { upsertDevice } from './devices.repository.ts';
 
 export async function saveDeviceReadings(
@@ -20,5 +21,6 @@ export async function saveDeviceReadings(
       topic: 'device',
       id: reading.kind,
     });
+    await recordCloudCover(context, accountId, reading);
   }
 }

@@ -28,6 +28,7 @@ export interface RenderRequest {
 const SKY_RADIANCE: Color = { red: 0.022, green: 0.024, blue: 0.031 };
 /** Proportional to the side rather than the area, because a larger image is shown on the same screen. */
 const STARS_PER_SIDE_PX = 5;
+const NAKED_EYE_LIMIT_MAG = 6;
 const FAINTEST_STAR_FLUX = 0.16;
 const MAX_STAR_FLUX = 60_000;
 const MIN_STAR_RADIANCE = 0.002;
@@ -53,7 +54,10 @@ export async function renderSkyImage({
   paintModels(layer, objects);
   for (const photograph of photographs)
     await paintPhotograph(layer, photograph);
-  const limitingMag = getLimitingMag(view, STARS_PER_SIDE_PX * field.sizePx);
+  const limitingMag = Math.max(
+    NAKED_EYE_LIMIT_MAG,
+    getLimitingMag(view, STARS_PER_SIDE_PX * field.sizePx),
+  );
   paintStars(layer, listVisibleStars(layer, objects, limitingMag), limitingMag);
 
   return encodeImage(toDisplayImage(layer))

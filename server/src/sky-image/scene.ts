@@ -7,31 +7,57 @@ import {
   isInPhotograph,
 } from './photographs/find-photographs.ts';
 import type { SkyView } from './render/projection.ts';
-import { toVector } from './render/vector.ts';
+import { getSeparationRad, toVector } from './render/vector.ts';
 
 /** A photograph is too coarse for a view that is narrower than this many of its pixels. */
-const MIN_PHOTOGRAPH_PIXELS_PER_VIEW = 48;
+const MIN_PIXELS_PER_VIEW = 48;
+/** Below this, a photograph is used only if no sharper one covers the centre, which it would blur. */
+const SHARP_PIXELS_PER_VIEW = 200;
 
 /** What a view shows besides field stars. */
-export interface Scene {
-  /** True if a photograph covers the centre of the view. */
-  isPhotograph: boolean;
+interface Scene {
   photographs: Photograph[];
   /** The objects to draw as models. */
   objects: CatalogEntry[];
+}
+
+/** The photographs that are sharp enough for `view`, the most central first. */
+export async function selectPhotographs(
+  view: SkyView,
+  photographDirectory: string | null,
+): Promise<{ photographs: Photograph[]; coversCenter: boolean }> {
+  const getOffsetRad = ({ region }: Photograph) =>
+    getSeparationRad(region.center, view.center);
+  const getPixelsPerView = (photograph: Photograph) =>
+    (photograph.widthPx * view.widthPx) / getSpanPx(photograph, view);
+
+  const candidates = await findPhotographs(view, photographDirectory);
+  const hasSharpCenter = candidates.some(
+    (photograph) =>
+      getPixelsPerView(photograph) >= SHARP_PIXELS_PER_VIEW &&
+      isInPhotograph(view.center, photograph),
+  );
+  const minPixelsPerView = hasSharpCenter
+    ? SHARP_PIXELS_PER_VIEW
+    : MIN_PIXELS_PER_VIEW;
+  const photographs = candidates
+    .filter((photograph) => getPixelsPerView(photograph) >= minPixelsPerView)
+    .sort((first, second) => getOffsetRad(first) - getOffsetRad(second));
+  return {
+    photographs,
+    coversCenter: photographs.some((photograph) =>
+      isInPhotograph(view.center, photograph),
+    ),
+  };
 }
 
 export async function composeScene(
   view: SkyView,
   photographDirectory: string | null,
 ): Promise<Scene> {
-  const photographs = (await findPhotographs(view, photographDirectory)).filter(
-    (photograph) =>
-      (photograph.widthPx * view.widthPx) / getSpanPx(photograph, view) >=
-      MIN_PHOTOGRAPH_PIXELS_PER_VIEW,
-  );
-  const isPhotograph = photographs.some((photograph) =>
-    isInPhotograph(view.center, photograph),
+  const { photographs, coversCenter } = await selectPhotographs(
+    view,
+    photographDirectory,
   );
   const objects = findObjectsInView(view)
     .filter(
@@ -40,7 +66,7 @@ export async function composeScene(
           isInPhotograph(toVector(object), photograph),
         ),
     )
-    // The outline of a modelled nebula is invented, and would mislead beside a photographed one.
-    .filter((object) => !isPhotograph || object.category !== 'nebula');
-  return { isPhotograph, photographs, objects };
+    // The outline of a modelled nebula is invented, and would mislead in an image that counts as a photograph.
+    .filter((object) => !coversCenter || object.category !== 'nebula');
+  return { photographs, objects };
 }

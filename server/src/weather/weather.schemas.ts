@@ -3,9 +3,11 @@ import { z } from 'zod';
 import type { Operations } from '../http/operation.ts';
 import { timestampSchema } from '../rig-protocol/values.schemas.ts';
 
+export const cloudCoverSchema = z.number().min(0).max(100);
+
 const forecastHourSchema = z.object({
   at: timestampSchema.describe('Start of the hour'),
-  cloudCoverPercent: z.number().min(0).max(100),
+  cloudCoverPercent: cloudCoverSchema,
 });
 
 const cloudHourSchema = forecastHourSchema
@@ -36,4 +38,5 @@ export const weatherOperations = {
   },
 } satisfies Operations;
 
+export type ForecastHour = z.infer<typeof forecastHourSchema>;
 export type Weather = z.infer<typeof weatherSchema>;

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 
+import { computeQuantile } from '../../imaging/statistics.ts';
 import {
   clampValue,
   getSmoothStep,
@@ -12,8 +13,8 @@ import {
   toPixelCoordinate,
   toRegionCoordinate,
 } from '../render/projection.ts';
-import type { Edge, IndexedPhotograph } from './photograph-index.ts';
 import { decodeImage } from '../render/rgb-image.ts';
+import type { Edge, IndexedPhotograph } from './photograph-index.ts';
 
 /** A photograph with the measurements that blend it into the star field. Lengths are in region coordinates. */
 export interface Photograph extends IndexedPhotograph, PixelSize {
@@ -78,7 +79,8 @@ export async function analyzePhotograph(
 
 /** Falls from 1 inside the picture to 0 at its bounds, with rounded corners. */
 export function getEdgeFade(
-  { bounds, fadeWidth }: Photograph,
+  { bounds }: Photograph,
+  fadeWidth: number,
   x: number,
   y: number,
 ): number {
@@ -106,7 +108,7 @@ export function getCoverage(
   const column = toPixelCoordinate(x, CONTENT_GRID_SIZE.widthPx);
   const row = toPixelCoordinate(y, CONTENT_GRID_SIZE.heightPx);
   return (
-    getEdgeFade(photograph, x, y) *
+    getEdgeFade(photograph, photograph.fadeWidth, x, y) *
     sampleBilinear(photograph.contentGrid, CONTENT_GRID_SIZE, column, row)
   );
 }
@@ -169,9 +171,7 @@ function getBackground(samples: Color[]): Color {
 
 /** 0 for no values. */
 function getQuantile(values: number[], fraction: number): number {
-  return (
-    Float32Array.from(values).sort()[Math.floor(values.length * fraction)] ?? 0
-  );
+  return values.length > 0 ? computeQuantile(values, fraction) : 0;
 }
 
 function createContentGrid(points: Point[]): Float32Array {

@@ -1,12 +1,17 @@
-import sharp, { type Sharp } from 'sharp';
+import sharp from 'sharp';
 
-import { sampleBilinear } from '../render/interpolation.ts';
+import {
+  getSmoothStep,
+  interpolateLinear,
+  sampleBilinear,
+} from '../render/interpolation.ts';
 import type { Layer } from '../render/layer.ts';
-import { COLOR_CHANNELS, toRadiance } from '../render/light.ts';
+import { toRadiance } from '../render/light.ts';
 import {
   forEachPixelInRegion,
   toPixelCoordinate,
 } from '../render/projection.ts';
+import { decodeImage, type RgbImage } from '../render/rgb-image.ts';
 import { scaleVector } from '../render/vector.ts';
 import {
   getCoverage,
@@ -14,52 +19,96 @@ import {
   type Photograph,
 } from './analyze-photograph.ts';
 import { getSpanPx } from './find-photographs.ts';
-import { decodeImage } from '../render/rgb-image.ts';
 
 /** Up to this factor a photograph is enlarged with a cubic kernel; bilinear sampling does the rest. */
 const MAX_ENLARGEMENT = 3;
 const MAX_RESAMPLED_WIDTH_PX = 2048;
 /** Each picture is extended by this factor, which closes the gaps between the tiles of a mosaic. */
 const OVERSCAN = 1.01;
+/** Faint haze would outline the picture, so it fades over a wider border than bright detail does. */
+const HAZE_FADE_WIDTH = 0.7;
+const MAX_HAZE_LEVEL = 0.45;
+/** A photograph has lost its stars when reduced to the smaller fraction of the view, and drawn stars stand in. */
+const STARLESS_SPAN_FRACTION = 0.3;
+const STARRY_SPAN_FRACTION = 0.6;
 
 /**
  * Reprojects a photograph into `layer` and hides the drawn stars behind it.
- * Where photographs overlap, the brighter one shows. `image` replaces the file's pixels.
+ * Where photographs overlap, the brighter one shows. `source` replaces the file's pixels.
  */
 export async function paintPhotograph(
   layer: Layer,
   photograph: Photograph,
-  image: Sharp = sharp(photograph.filePath),
+  source = sharp(photograph.filePath),
 ): Promise<void> {
-  const { view, starOcclusion } = layer;
+  const spanPx = getSpanPx(photograph, layer.view);
   const widthPx = Math.min(
-    getSpanPx(photograph, view),
+    spanPx,
     MAX_ENLARGEMENT * photograph.widthPx,
     MAX_RESAMPLED_WIDTH_PX,
   );
-  const pixels = await decodeImage(image.resize(Math.ceil(widthPx)));
+  blendImage(
+    layer,
+    photograph,
+    await decodeImage(source.resize(Math.ceil(widthPx))),
+  );
 
-  for (const channel of COLOR_CHANNELS) {
-    const source = pixels[channel];
-    const target = layer.radiance[channel];
-    const background = photograph.background[channel];
-    forEachPixelInPhotograph(layer, photograph, (index, x, y) => {
-      const value = sampleBilinear(
-        source,
-        pixels,
-        toPixelCoordinate(x, pixels.widthPx),
-        toPixelCoordinate(y, pixels.heightPx),
-      );
-      const fadedValue =
-        ((value - background) / (1 - background)) *
-        getEdgeFade(photograph, x, y);
-      target[index] = Math.max(target[index]!, toRadiance(fadedValue));
-    });
-  }
+  const { starOcclusion } = layer;
+  const occlusion = getSmoothStep(
+    STARLESS_SPAN_FRACTION,
+    STARRY_SPAN_FRACTION,
+    spanPx / layer.view.widthPx,
+  );
   forEachPixelInPhotograph(layer, photograph, (index, x, y) => {
     starOcclusion[index] = Math.max(
       starOcclusion[index]!,
-      getCoverage(photograph, x, y),
+      occlusion * getCoverage(photograph, x, y),
+    );
+  });
+}
+
+function blendImage(
+  layer: Layer,
+  photograph: Photograph,
+  image: RgbImage,
+): void {
+  const { radiance } = layer;
+  const { background } = photograph;
+  const sampleSignal = (
+    plane: Float32Array,
+    backgroundLevel: number,
+    x: number,
+    y: number,
+  ) => {
+    const value = sampleBilinear(
+      plane,
+      image,
+      toPixelCoordinate(x, image.widthPx),
+      toPixelCoordinate(y, image.heightPx),
+    );
+    return (value - backgroundLevel) / (1 - backgroundLevel);
+  };
+
+  forEachPixelInPhotograph(layer, photograph, (index, x, y) => {
+    const red = sampleSignal(image.red, background.red, x, y);
+    const green = sampleSignal(image.green, background.green, x, y);
+    const blue = sampleSignal(image.blue, background.blue, x, y);
+    const fade = interpolateLinear(
+      getEdgeFade(photograph, HAZE_FADE_WIDTH, x, y),
+      getEdgeFade(photograph, photograph.fadeWidth, x, y),
+      getSmoothStep(0, MAX_HAZE_LEVEL, Math.max(red, green, blue)),
+    );
+    radiance.red[index] = Math.max(
+      radiance.red[index]!,
+      toRadiance(red * fade),
+    );
+    radiance.green[index] = Math.max(
+      radiance.green[index]!,
+      toRadiance(green * fade),
+    );
+    radiance.blue[index] = Math.max(
+      radiance.blue[index]!,
+      toRadiance(blue * fade),
     );
   });
 }

@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { access, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import JSON5 from 'json5';
@@ -63,13 +63,15 @@ export async function readPhotographIndex(
       `${indexPath} is not a photograph index:\n${z.prettifyError(result.error)}`,
     );
 
-  return result.data.subTiles.map(
+  const photographs = result.data.subTiles.map(
     ({ imageUrl, imageCredits, worldCoords: [corners] }) => ({
       filePath: path.join(directory, imageUrl),
       credit: imageCredits.short ?? imageCredits.Short ?? null,
       region: toRegion(corners),
     }),
   );
+  await Promise.all(photographs.map(({ filePath }) => access(filePath)));
+  return photographs;
 }
 
 /** The edges along which `photograph` adjoins another tile of a mosaic. */

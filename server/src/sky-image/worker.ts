@@ -1,0 +1,1 @@
+export { renderSkyImage as default } from './render-sky-image.ts';
