@@ -26,7 +26,7 @@ const withIosExceptions = (config) =>
     return iosConfig;
   });
 
-// Android cannot limit cleartext to address ranges; parseServerUrl enforces them.
+// Android cannot limit cleartext to address ranges; serverUrlSchema enforces them.
 const withAndroidCleartext = (config) =>
   withAndroidManifest(config, (androidConfig) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { clearCommandRequests } from '@/stores/commands.store';
 import { resetConnection } from '@/stores/connection.store';
+import { resetPlanning } from '@/stores/planning.store';
 import { usePreferencesStore } from '@/stores/preferences.store';
 import { useSessionStore } from '@/stores/session.store';
 import { hideToast } from '@/stores/toast.store';
@@ -39,6 +40,7 @@ beforeEach(async () => {
   useSessionStore.setState(useSessionStore.getInitialState());
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
   resetConnection();
+  resetPlanning();
   clearCommandRequests();
   hideToast();
   await AsyncStorage.clear();

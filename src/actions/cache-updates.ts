@@ -6,8 +6,12 @@ import { approvalCacheUpdates } from './approvals';
 import type { CacheUpdates, RecordByType } from './cache-updates.types';
 import { calibrationCacheUpdates } from './calibration';
 import { commandCacheUpdates } from './commands';
+import { deviceCacheUpdates } from './devices';
+import { frameCacheUpdates } from './frames';
 import { nightCacheUpdates } from './nights';
+import { polarAlignmentCacheUpdates } from './polar-alignment';
 import { rigCacheUpdates } from './rig';
+import { runCacheUpdates } from './runs';
 import { sequenceCacheUpdates } from './sequences';
 import { siteCacheUpdates } from './site';
 import { storageCacheUpdates } from './storage';
@@ -17,8 +21,12 @@ const DOMAIN_CACHE_UPDATES: CacheUpdates[] = [
   approvalCacheUpdates,
   calibrationCacheUpdates,
   commandCacheUpdates,
+  deviceCacheUpdates,
+  frameCacheUpdates,
   nightCacheUpdates,
+  polarAlignmentCacheUpdates,
   rigCacheUpdates,
+  runCacheUpdates,
   sequenceCacheUpdates,
   siteCacheUpdates,
   storageCacheUpdates,

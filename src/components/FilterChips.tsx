@@ -2,6 +2,7 @@ import { ScrollView, View } from 'react-native';
 
 import { mergeClasses } from '@/theme/merge-classes';
 
+import { Icon } from './Icon';
 import type { Option } from './option';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -27,6 +28,7 @@ export const FilterChips = <Value extends string>({
   >
     {options.map((option) => {
       const isSelected = option.value === value;
+      const color = isSelected ? 'text' : 'textMuted';
       return (
         <Touchable
           key={option.value}
@@ -36,13 +38,14 @@ export const FilterChips = <Value extends string>({
         >
           <View
             className={mergeClasses(
-              'min-h-8 min-w-11 items-center justify-center rounded-full px-3',
+              'min-h-8 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full px-3',
               isSelected ? 'bg-primary' : 'bg-surface',
             )}
           >
+            {option.icon && <Icon name={option.icon} size={14} color={color} />}
             <Text
               variant="caption"
-              color={isSelected ? 'text' : 'textMuted'}
+              color={color}
               className={mergeClasses(isSelected && 'font-inter-semibold')}
             >
               {option.label}

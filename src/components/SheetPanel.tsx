@@ -1,18 +1,13 @@
-import { type ReactNode, useEffect } from 'react';
-import {
-  BackHandler,
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import type { ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBackButton } from '@/hooks/use-back-button';
 import { useSheetAnimation } from '@/hooks/use-sheet-animation';
 
+import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
 import { Text } from './Text';
 
 const styles = StyleSheet.create({ panel: { flexShrink: 1 } });
@@ -36,22 +31,12 @@ export const SheetPanel = ({
   const insets = useSafeAreaInsets();
   const { dragGesture, panelStyle, backdropStyle, slideOut } =
     useSheetAnimation(onClose);
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        slideOut();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [slideOut]);
+  useBackButton(slideOut);
 
   return (
     <View
       role="dialog"
-      aria-modal
+      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={onClose}
       className="absolute inset-0 overflow-hidden"
@@ -59,12 +44,12 @@ export const SheetPanel = ({
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
         <View className="flex-1 bg-backdrop" />
       </Animated.View>
-      <KeyboardAvoidingView behavior="padding" className="flex-1">
+      <KeyboardAvoidingArea>
         <Pressable
           role="button"
           aria-label="Close sheet"
           onPress={slideOut}
-          className="grow outline-none"
+          className="grow"
           style={{ minHeight: insets.top + 16 }}
         />
         <Animated.View style={[styles.panel, panelStyle]}>
@@ -97,7 +82,7 @@ export const SheetPanel = ({
             {footer && <View className="gap-3 px-5 pb-4">{footer}</View>}
           </View>
         </Animated.View>
-      </KeyboardAvoidingView>
+      </KeyboardAvoidingArea>
     </View>
   );
 };

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { mergeClasses } from '@/theme/merge-classes';
 
 import { ConnectionBanner } from './ConnectionBanner';
+import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
 import { SafeArea } from './SafeArea';
 import { COLUMN_CLASSES, ScreenScrollView } from './ScreenScrollView';
 import { StackHeader } from './StackHeader';
@@ -30,7 +31,7 @@ export const StackScreen = ({
   dependsOnRig,
   children,
 }: Props) => (
-  <KeyboardAvoidingView behavior="padding" className="flex-1 bg-background">
+  <KeyboardAvoidingArea>
     <SafeArea className="flex-1">
       <View className={COLUMN_CLASSES}>
         <StackHeader title={title} trailing={headerTrailing} />
@@ -47,5 +48,5 @@ export const StackScreen = ({
         </View>
       )}
     </SafeArea>
-  </KeyboardAvoidingView>
+  </KeyboardAvoidingArea>
 );

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useIsLandscape } from '@/hooks/use-is-landscape';
 
 import { ConnectionBanner } from './ConnectionBanner';
 import { RedLightButton } from './RedLightButton';
+import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
 import { SafeArea } from './SafeArea';
 import { COLUMN_CLASSES, ScreenScrollView } from './ScreenScrollView';
 import { Text } from './Text';
@@ -32,7 +33,7 @@ export const TabScreen = ({
   const uncoveredEdge = useIsLandscape() ? 'bottom' : 'left';
 
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-background">
+    <KeyboardAvoidingArea>
       <SafeArea edges={['top', 'right', uncoveredEdge]} className="flex-1">
         <View className={COLUMN_CLASSES}>
           <View className="min-h-[76px] flex-row items-center gap-3 px-4 pb-3.5 pt-2.5">
@@ -56,6 +57,6 @@ export const TabScreen = ({
           children
         )}
       </SafeArea>
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingArea>
   );
 };

@@ -14,6 +14,8 @@ export interface TextFieldProps extends TextInputProps {
   /** Leaves the label to screen readers. */
   isLabelHidden?: boolean;
   error?: string;
+  /** Marks an error by the border alone, for a field too narrow for its message. */
+  isErrorHidden?: boolean;
   hint?: string;
   icon?: IconName;
   trailing?: ReactNode;
@@ -24,6 +26,7 @@ export const TextField = ({
   label,
   isLabelHidden = false,
   error,
+  isErrorHidden = false,
   hint,
   icon,
   trailing,
@@ -62,12 +65,14 @@ export const TextField = ({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          className="min-h-12 w-0 flex-1 p-0 font-inter-regular text-[16px] text-text outline-none"
+          className="min-h-12 w-0 flex-1 p-0 font-inter-regular text-[16px] text-text"
           {...inputProps}
         />
         {trailing}
       </View>
-      {error ? <InlineMessage tone="error" message={error} /> : null}
+      {error && !isErrorHidden ? (
+        <InlineMessage tone="error" message={error} />
+      ) : null}
       {!error && Boolean(hint) && (
         <Text variant="small" color="textMuted">
           {hint}

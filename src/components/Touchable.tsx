@@ -20,7 +20,7 @@ export const Touchable = ({
     aria-busy={isBusy}
     disabled={isDisabled || isBusy}
     className={mergeClasses(
-      'outline-none active:opacity-60',
+      'active:opacity-60',
       isDisabled && !isBusy && 'opacity-40',
       className,
     )}

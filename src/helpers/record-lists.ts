@@ -9,7 +9,7 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
-export type PagedList<Item> = InfiniteData<Page<Item>>;
+export type PagedList<Item> = InfiniteData<Page<Item>, string | undefined>;
 
 type Comparator<Item> = (first: Item, second: Item) => number;
 

@@ -8,11 +8,14 @@ import {
 } from 'formik';
 import type { z } from 'zod';
 
+import type { ErrorCode } from '@/api/types.gen';
+import { getApiError, getErrorMessage } from '@/helpers/api-error';
+
 interface FormOptions<Values, Output> {
   initialValues: NoInfer<Values>;
   schema: z.ZodType<Output, Values>;
-  /** Receives the schema's output. Report a failure through the mutation's state. */
-  onSubmit: (output: Output, helpers: FormikHelpers<Values>) => void;
+  /** Receives the schema's output. The form is submitting until a returned promise settles. */
+  onSubmit: (output: Output, helpers: FormikHelpers<Values>) => unknown;
 }
 
 const collectErrors = <Values>(issues: z.core.$ZodIssue[]) =>
@@ -21,6 +24,21 @@ const collectErrors = <Values>(issues: z.core.$ZodIssue[]) =>
     (errors, issue) => setIn(errors, issue.path.join('.'), issue.message),
     {},
   );
+
+/** Shows a failed request beside the field that its error code names, or else as the form's `submitError`. */
+export const reportSubmitError = <Values>(
+  helpers: FormikHelpers<Values>,
+  error: unknown,
+  fieldsByErrorCode: Partial<Record<ErrorCode, string>>,
+) => {
+  const errorCode = getApiError(error)?.code;
+  const fieldName = errorCode && fieldsByErrorCode[errorCode];
+  if (fieldName) {
+    helpers.setFieldError(fieldName, getErrorMessage(error));
+  } else {
+    helpers.setStatus(getErrorMessage(error));
+  }
+};
 
 /** Formik with a zod schema. Spread `bindField(name)` on a TextField. */
 export const useForm = <Values extends FormikValues, Output>({
@@ -45,5 +63,16 @@ export const useForm = <Values extends FormikValues, Output>({
     onChangeText: (text: string) => void formik.setFieldValue(name, text),
   });
 
-  return { ...formik, bindField };
+  const handleSubmit = () => {
+    if (formik.isSubmitting) return;
+    formik.setStatus(undefined);
+    formik.handleSubmit();
+  };
+
+  return {
+    ...formik,
+    bindField,
+    handleSubmit,
+    submitError: formik.status as string | undefined,
+  };
 };

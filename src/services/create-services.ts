@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 
 import { clearCommandRequests } from '@/stores/commands.store';
 import { resetConnection } from '@/stores/connection.store';
+import { resetPlanning } from '@/stores/planning.store';
 import { usePreferencesStore } from '@/stores/preferences.store';
 import { getAccountKey, getSession } from '@/stores/session.store';
 
@@ -52,6 +53,7 @@ export const createServices = (adapters: Adapters) => {
     queryClient.clear();
     clearCommandRequests();
     resetConnection();
+    resetPlanning();
     await Promise.all([
       cachePersistence.clear(),
       notificationFeed.reset(),

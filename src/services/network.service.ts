@@ -1,18 +1,29 @@
-import { addNetworkStateListener } from 'expo-network';
+import {
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  type NetworkState,
+} from 'expo-network';
 
 export interface NetworkMonitor {
   /** Calls `listener` when the phone loses, gains or switches its network. Returns the unsubscribe function. */
   onChange: (listener: () => void) => () => void;
 }
 
+const getNetworkKey = ({ type, isConnected }: NetworkState) =>
+  `${type} ${isConnected}`;
+
 export const nativeNetwork: NetworkMonitor = {
   onChange: (listener) => {
-    // Both platforms report the current state first, and repeat it when only the signal changes.
-    let previousState: string | undefined;
-    const subscription = addNetworkStateListener(({ type, isConnected }) => {
-      const state = `${type} ${isConnected}`;
-      if (previousState !== undefined && state !== previousState) listener();
-      previousState = state;
+    // Not every event is a change: iOS starts with the current state, and Android repeats it as the signal varies.
+    let previousKey: string | undefined;
+    void getNetworkStateAsync().then((state) => {
+      previousKey ??= getNetworkKey(state);
+    });
+
+    const subscription = addNetworkStateListener((state) => {
+      const key = getNetworkKey(state);
+      if (previousKey !== undefined && key !== previousKey) listener();
+      previousKey = key;
     });
     return () => subscription.remove();
   },

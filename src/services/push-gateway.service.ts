@@ -47,7 +47,8 @@ const displayNotification = async (notification: AccountNotification) => {
     content: {
       title: notification.title,
       body: notification.body,
-      data: notification,
+      // As JSON text, null fields survive the native conversions.
+      data: { record: JSON.stringify(notification) },
       sound: true,
     },
     trigger: { channelId: CHANNEL_ID },
@@ -58,12 +59,13 @@ const subscribeToTaps: PushGateway['onMessage'] = (listener) => {
   const handleResponse = (
     response: Notifications.NotificationResponse | null,
   ) => {
-    const { data: notification } = zAccountNotification.safeParse(
-      response?.notification.request.content.data,
-    );
-    if (!notification) return;
+    const record = response?.notification.request.content.data?.record;
+    if (typeof record !== 'string') return;
     Notifications.clearLastNotificationResponse();
-    listener(notification);
+    const { data: notification } = zAccountNotification.safeParse(
+      JSON.parse(record),
+    );
+    if (notification) listener(notification);
   };
 
   // The tap that launched the app precedes every listener.

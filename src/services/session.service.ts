@@ -86,8 +86,8 @@ export const createSessionService = (
             : null,
         });
       } catch {
-        // An entry can be unreadable, for example after the Android keystore was reset.
-        await endSession(true);
+        // The entry stays, because a keychain that is locked now can be read at the next start.
+        useSessionStore.setState({ session: null, hasExpired: true });
       }
     },
     start: async (session) => {

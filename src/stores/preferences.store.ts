@@ -12,6 +12,8 @@ export interface Preferences {
   redLight: boolean;
   followPhone: boolean;
   notify: Record<NotificationCause, boolean>;
+  /** Whether the app has shown the system's notification prompt. */
+  hasRequestedNotifications: boolean;
   /** The server of the latest sign-in; it outlives the session. */
   lastServer: ServerChoice | null;
 }
@@ -26,6 +28,7 @@ const DEFAULT_PREFERENCES: Preferences = {
     nightOver: true,
     rigProblem: true,
   },
+  hasRequestedNotifications: false,
   lastServer: null,
 };
 

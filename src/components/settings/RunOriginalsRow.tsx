@@ -1,0 +1,44 @@
+import type { Run } from '@/api/types.gen';
+import { IconButton } from '@/components/IconButton';
+import { Row } from '@/components/Row';
+import { Thumbnail } from '@/components/Thumbnail';
+import { formatBytes, joinDetails } from '@/helpers/format-number';
+import { formatNightDate } from '@/helpers/format-time';
+import { useIsOffline } from '@/stores/connection.store';
+
+interface Props {
+  run: Run;
+  isDeleting: boolean;
+  onDelete: () => void;
+}
+
+export const RunOriginalsRow = ({ run, isDeleting, onDelete }: Props) => {
+  const isOffline = useIsOffline();
+  const hasOriginals = run.originalBytes > 0;
+  const isInUse = run.state === 'running';
+
+  return (
+    <Row
+      leading={<Thumbnail url={run.thumbUrl} />}
+      title={run.name}
+      subtitle={joinDetails(
+        formatNightDate(run.nightDate),
+        hasOriginals ? formatBytes(run.originalBytes) : 'No originals',
+      )}
+      value={isInUse ? 'In use' : undefined}
+      action={
+        hasOriginals &&
+        !isInUse && (
+          <IconButton
+            icon="trash-can-outline"
+            accessibilityLabel={`Delete the originals of ${run.name}`}
+            isBusy={isDeleting}
+            isDisabled={isOffline}
+            onPress={onDelete}
+            className="-mr-2"
+          />
+        )
+      }
+    />
+  );
+};

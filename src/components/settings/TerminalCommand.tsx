@@ -1,0 +1,48 @@
+import { setStringAsync } from 'expo-clipboard';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { showToast } from '@/stores/toast.store';
+import { mergeClasses } from '@/theme/merge-classes';
+
+const styles = StyleSheet.create({
+  command: { fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace' },
+});
+
+interface Props {
+  command: string;
+  /** Completes the label "Copy …". */
+  name: string;
+  className?: string;
+}
+
+export const TerminalCommand = ({ command, name, className }: Props) => {
+  const copyCommand = async () => {
+    await setStringAsync(command);
+    showToast('Command copied');
+  };
+
+  return (
+    <View
+      className={mergeClasses(
+        'flex-row items-center rounded-control bg-inset pl-3',
+        className,
+      )}
+    >
+      <Text
+        variant="small"
+        className="flex-1 py-2.5 leading-[18px]"
+        style={styles.command}
+      >
+        {command}
+      </Text>
+      <IconButton
+        icon="content-copy"
+        iconSize={18}
+        accessibilityLabel={`Copy ${name}`}
+        onPress={copyCommand}
+      />
+    </View>
+  );
+};

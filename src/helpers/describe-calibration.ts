@@ -1,0 +1,60 @@
+import type { CalibrationSet } from '@/api/types.gen';
+
+import { formatExposure } from './format-duration';
+import {
+  formatCount,
+  formatQuantity,
+  isKnown,
+  joinDetails,
+} from './format-number';
+import { sumBy } from './sum-by';
+
+const FRAME_TYPES = [
+  { frameType: 'dark', title: 'Darks', singular: 'dark', plural: 'darks' },
+  { frameType: 'flat', title: 'Flats', singular: 'flat', plural: 'flats' },
+  { frameType: 'bias', title: 'Biases', singular: 'bias', plural: 'biases' },
+] as const;
+
+/** The frame types that the library has, each with its sets. */
+export const groupCalibrationSets = (sets: CalibrationSet[]) =>
+  FRAME_TYPES.map((type) => ({
+    ...type,
+    sets: sets.filter((set) => set.frameType === type.frameType),
+  })).filter((group) => group.sets.length > 0);
+
+/** "30 darks · 25 flats". */
+export const summarizeCalibrationLibrary = (sets: CalibrationSet[]) => {
+  const counts = groupCalibrationSets(sets).map((group) =>
+    formatCount(
+      sumBy(group.sets, (set) => set.frameCount),
+      group.singular,
+      group.plural,
+    ),
+  );
+  return counts.length > 0
+    ? joinDetails(...counts)
+    : 'No darks, flats or biases yet';
+};
+
+/** "30 frames · 300 s" or "Master · Ha". */
+export const formatCalibrationTitle = (set: CalibrationSet) =>
+  joinDetails(
+    set.isMaster ? 'Master' : formatCount(set.frameCount, 'frame'),
+    set.frameType === 'dark' &&
+      isKnown(set.exposureSec) &&
+      formatExposure(set.exposureSec),
+    set.frameType === 'flat' && set.filter,
+  );
+
+export const formatCalibrationSettings = ({
+  gain,
+  offset,
+  sensorTempC,
+  binning,
+}: CalibrationSet) =>
+  joinDetails(
+    isKnown(gain) && `Gain ${gain}`,
+    isKnown(offset) && `Offset ${offset}`,
+    isKnown(sensorTempC) && formatQuantity(sensorTempC, '°C'),
+    isKnown(binning) && binning > 1 && `Bin ${binning}`,
+  );
