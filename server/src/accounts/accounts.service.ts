@@ -1,6 +1,7 @@
+import { enqueueJob } from '../jobs/job.ts';
 import { endAllSessions, type Session } from '../auth/auth.service.ts';
 import { hashPassword, verifyPassword } from '../auth/passwords.ts';
-import type { DatabaseContext } from '../context.ts';
+import type { DatabaseContext, ServerContext } from '../context.ts';
 import { runInTransaction } from '../database/transaction.ts';
 import { ApiError } from '../http/api-error.ts';
 import { unpairRig } from '../rigs/pairing.service.ts';
@@ -47,7 +48,7 @@ export async function changePassword(
 }
 
 export async function deleteAccount(
-  context: DatabaseContext,
+  context: ServerContext,
   accountId: string,
   password: string,
 ): Promise<void> {
@@ -56,8 +57,9 @@ export async function deleteAccount(
     await endAllSessions(transaction, accountId);
     await unpairRig(transaction, accountId);
     await deleteAccountRows(transaction.database, accountId);
-    await deleteAccountDirectoryJob.enqueue(
+    await enqueueJob(
       transaction.database,
+      deleteAccountDirectoryJob,
       accountId,
       {},
     );

@@ -1,11 +1,13 @@
 import {
   type Database,
   queryOptionalRow,
+  queryRow,
   queryRows,
 } from '../database/queries.ts';
 import type {
   CommandRequest,
   CommandStatus,
+  SequenceValidation,
 } from '../rig-protocol/commands.schemas.ts';
 import { COMMAND_COMPLETION_TIMEOUTS_MS } from '../rig-protocol/timeouts.ts';
 import type { RigConnection } from '../rigs/rigs.repository.ts';
@@ -62,6 +64,21 @@ export function findCommandByKey(
     database,
     `${SELECT_COMMANDS} and idempotency_key = $2`,
     [accountId, idempotencyKey],
+  );
+}
+
+export interface CommandResult extends Pick<Command, 'state' | 'reason'> {
+  validation: SequenceValidation | null;
+}
+
+export function getCommandResult(
+  database: Database,
+  commandId: string,
+): Promise<CommandResult> {
+  return queryRow(
+    database,
+    'select state, reason, validation from commands where id = $1',
+    [commandId],
   );
 }
 

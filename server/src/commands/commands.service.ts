@@ -1,3 +1,4 @@
+import { applyCommandStatus } from '../runs/command-outcomes.ts';
 import type { ServerContext } from '../context.ts';
 import { runInTransaction } from '../database/transaction.ts';
 import { requireRecord } from '../http/api-error.ts';
@@ -89,6 +90,7 @@ export function saveCommandStatus(
       status,
     );
     if (!command) return;
+    await applyCommandStatus(transaction, accountId, command.request, status);
     await publishMessage(transaction.database, {
       accountId,
       topic: 'command',

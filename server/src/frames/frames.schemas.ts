@@ -86,6 +86,8 @@ const frameSeriesSchema = z
   })
   .meta({ id: 'FrameSeries' });
 
+const frameImageSizeSchema = z.enum(['thumbnail', 'preview', 'full']);
+
 export const frameOperations = {
   listFrames: {
     method: 'get',
@@ -126,10 +128,12 @@ export const frameOperations = {
     path: '/api/frames/{id}/images/{size}',
     summary: 'Get a frame as a stretched picture',
     params: idParamsSchema.extend({
-      size: z.enum(['thumbnail', 'preview', 'full']),
+      size: frameImageSizeSchema,
     }),
     responseMediaType: 'image/jpeg',
   },
 } satisfies Operations;
 
 export type Frame = z.infer<typeof frameSchema>;
+export type FrameSeries = z.infer<typeof frameSeriesSchema>;
+export type FrameImageSize = z.infer<typeof frameImageSizeSchema>;

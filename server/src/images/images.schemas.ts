@@ -99,3 +99,4 @@ export const imageOperations = {
 } satisfies Operations;
 
 export type FinishedImage = z.infer<typeof finishedImageSchema>;
+export type GallerySummary = z.infer<typeof gallerySummarySchema>;

@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 
 import {
+  type JobHelpers,
   Logger as WorkerLogger,
   run as runWorker,
   type TaskList,
@@ -29,7 +30,8 @@ function createTaskList(context: ServerContext): TaskList {
   return Object.fromEntries(
     JOB_HANDLERS.map(({ name, handleJob }) => [
       name,
-      (storedJob: unknown) => handleJob(context, storedJob),
+      (storedJob: unknown, { job }: JobHelpers) =>
+        handleJob(context, storedJob, job.attempts),
     ]),
   );
 }

@@ -1,3 +1,8 @@
+import { expireOverdueApprovals } from '../approvals/approvals.service.ts';
+import { failOverdueNights } from '../nights/end-night.ts';
+import { notifyRigOutages } from '../runs/rig-outages.ts';
+import { restackWithNewCalibration } from '../calibration/calibration.service.ts';
+import { deleteIdleStacks } from '../processing/cleanup.jobs.ts';
 import { deleteExpiredSessions } from '../auth/auth.service.ts';
 import { settleOverdueCommands } from '../commands/commands.service.ts';
 import type { ServerContext } from '../context.ts';
@@ -7,5 +12,10 @@ import { disconnectSilentRigs } from '../rigs/rigs.service.ts';
 export async function runMaintenance(context: ServerContext): Promise<void> {
   await disconnectSilentRigs(context);
   await settleOverdueCommands(context);
+  await expireOverdueApprovals(context);
+  await failOverdueNights(context);
+  await notifyRigOutages(context);
+  await restackWithNewCalibration(context);
+  await deleteIdleStacks(context);
   await deleteExpiredSessions(context);
 }

@@ -105,3 +105,4 @@ export const nightOperations = {
 
 export type Night = z.infer<typeof nightSchema>;
 export type NightState = z.infer<typeof nightStateSchema>;
+export type NightSummary = z.infer<typeof nightSummarySchema>;

@@ -1,3 +1,4 @@
+import { syncSavedSequences } from '../sequences/sequences.service.ts';
 import { saveCommandStatus } from '../commands/commands.service.ts';
 import type { ServerContext } from '../context.ts';
 import { saveDeviceReadings } from '../devices/devices.service.ts';
@@ -23,6 +24,8 @@ export async function saveConnectorMessage(
       return saveConnectorStatus(context, connection, message.status);
     case 'profile':
       return saveRigProfile(context, accountId, message.profile);
+    case 'savedSequences':
+      return syncSavedSequences(context, accountId, message.names);
     case 'devices':
       return saveDeviceReadings(context, accountId, message.devices);
     case 'polarAlignment':

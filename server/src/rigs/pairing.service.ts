@@ -1,10 +1,11 @@
+import { releaseRigRuns } from '../runs/unpaired-rig.ts';
 import {
   generateCode,
   generateToken,
   hashCode,
   hashToken,
 } from '../auth/secrets.ts';
-import type { DatabaseContext } from '../context.ts';
+import type { DatabaseContext, ServerContext } from '../context.ts';
 import { runInTransaction } from '../database/transaction.ts';
 import { listDevices } from '../devices/devices.repository.ts';
 import { ApiError } from '../http/api-error.ts';
@@ -35,9 +36,11 @@ export async function createPairingCode(
 
 /** Revokes the rig's token, deletes its devices and closes its socket in every process. */
 export async function unpairRig(
-  { database }: DatabaseContext,
+  context: ServerContext,
   accountId: string,
 ): Promise<void> {
+  const { database } = context;
+  await releaseRigRuns(context, accountId);
   const devices = await listDevices(database, accountId);
   await deleteRig(database, accountId);
   await publishMessage(database, { accountId, topic: 'rigUnpaired' });
@@ -47,7 +50,7 @@ export async function unpairRig(
 }
 
 export function pairRig(
-  context: DatabaseContext,
+  context: ServerContext,
   code: string,
 ): Promise<{ rigToken: string }> {
   return runInTransaction(context, async (transaction) => {

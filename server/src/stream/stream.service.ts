@@ -21,7 +21,7 @@ async function loadStreamEvent(
 ): Promise<StreamEvent | null> {
   const type = recordTypeSchema.safeParse(topic).data;
   if (!type) return null;
-  const record = await RECORD_LOADERS[type]?.(context, accountId, id);
+  const record = await RECORD_LOADERS[type](context, accountId, id);
   return record
     ? ({ type, record } as StreamEvent)
     : { type: 'deleted', recordType: type, id };

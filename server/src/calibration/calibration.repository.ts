@@ -1,0 +1,99 @@
+import {
+  type Database,
+  executeStatement,
+  queryRows,
+} from '../database/queries.ts';
+import type { FrameHeader } from '../imaging/frame.types.ts';
+import type { CalibrationLibrary } from './calibration.schemas.ts';
+
+export function listCalibrationFrames(
+  database: Database,
+  accountId: string,
+): Promise<{ sha256: string; header: FrameHeader }[]> {
+  return queryRows(
+    database,
+    'select sha256, header from calibration_frames where account_id = $1 order by at, id',
+    [accountId],
+  );
+}
+
+/** Flats group by filter and day, darks by exposure and temperature. Each master is a set of its own. */
+export async function getCalibrationLibrary(
+  database: Database,
+  accountId: string,
+): Promise<CalibrationLibrary> {
+  const sets = await queryRows<CalibrationLibrary['sets'][number]>(
+    database,
+    `select (array_agg(id order by at))[1] as id, frame_type, count(*) as frame_count,
+       "isMaster" as is_master, "cameraName" as camera_name, gain, "offset", binning,
+       min(keywords.filter) filter (where frame_type = 'flat') as filter,
+       round(avg("exposureSec"), 6) as exposure_sec, round(avg("sensorTempC"), 1) as sensor_temp_c,
+       max(coalesce("observedAt", at)) as captured_at, sum(size_bytes) as size_bytes
+     from calibration_frames, jsonb_to_record(header) as keywords (
+       "isMaster" boolean, "cameraName" text, width integer, height integer, binning numeric, gain numeric,
+       "offset" numeric, filter text, "exposureSec" numeric, "sensorTempC" numeric, "observedAt" timestamptz)
+     where account_id = $1
+     group by frame_type, "isMaster", "cameraName", width, height, binning, gain, "offset",
+       case
+         when "isMaster" then id::text
+         when frame_type = 'flat' then concat(lower(keywords.filter), ' ', coalesce("observedAt", at)::date)
+         when frame_type = 'dark' then concat("exposureSec", ' ', round("sensorTempC" / 5))
+       end
+     order by captured_at desc`,
+    [accountId],
+  );
+  return { sets };
+}
+
+export async function upsertCalibrationChange(
+  database: Database,
+  accountId: string,
+  changedAt: Date,
+): Promise<void> {
+  await executeStatement(
+    database,
+    `insert into calibration_changes (account_id, changed_at) values ($1, $2)
+     on conflict (account_id) do update set changed_at = $2`,
+    [accountId, changedAt],
+  );
+}
+
+/** Removes the changes of the accounts that received no calibration frame since `quietSince` and expect none. */
+export function deleteSettledCalibrationChanges(
+  database: Database,
+  quietSince: Date,
+): Promise<{ accountId: string }[]> {
+  return queryRows(
+    database,
+    `delete from calibration_changes
+     where changed_at < $1
+       and not exists (select from pending_frames where account_id = calibration_changes.account_id and night_id is null)
+     returning account_id`,
+    [quietSince],
+  );
+}
+
+/**
+ * Lists the stacks that follow the calibration library: those of runs that captured after `capturedSince`,
+ * unless the user chose to keep the result, and those for which the user chose to wait for flats.
+ */
+export function listRecalibratedStacks(
+  database: Database,
+  accountId: string,
+  capturedSince: Date,
+  now: Date,
+): Promise<{ id: string }[]> {
+  return queryRows(
+    database,
+    `select stacks.id from stacks
+     join runs on runs.id = stacks.run_id
+     left join approvals on approvals.run_id = runs.id and kind = 'developWithoutFlats'
+     where stacks.account_id = $1
+       and case
+         when approvals.state = 'rejected' then true
+         when approvals.state = 'approved' or approvals.expires_at <= $3 then false
+         else coalesce(capture_ended_at, $3) > $2
+       end`,
+    [accountId, capturedSince, now],
+  );
+}

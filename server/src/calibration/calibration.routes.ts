@@ -1,0 +1,8 @@
+import { defineRoutes } from '../http/route.ts';
+import { getCalibrationLibrary } from './calibration.repository.ts';
+import { calibrationOperations } from './calibration.schemas.ts';
+
+export const calibrationRoutes = defineRoutes(calibrationOperations, {
+  getCalibrationLibrary: ({ database }, { accountId }) =>
+    getCalibrationLibrary(database, accountId),
+});

@@ -1,0 +1,37 @@
+import { type Database, queryRows } from '../database/queries.ts';
+import type { RunRow } from './runs.repository.ts';
+
+export type OutageCause = 'offline' | 'ninaUnreachable' | 'stalled';
+
+export interface OutageChange extends Pick<
+  RunRow,
+  'id' | 'accountId' | 'name' | 'outageStartedAt' | 'isOutageNotified'
+> {
+  /** Null when the outage is over. */
+  cause: OutageCause | null;
+}
+
+/**
+ * Lists the capturing runs whose outage is not yet notified, or is over. A run is stalled when its
+ * exposure should have ended before `stallCutoff`. A null `accountId` means all accounts.
+ */
+export function listOutageChanges(
+  database: Database,
+  stallCutoff: Date,
+  accountId: string | null,
+): Promise<OutageChange[]> {
+  return queryRows(
+    database,
+    `select * from (
+       select runs.id, account_id, name, outage_started_at, is_outage_notified,
+         case
+           when rigs.state <> 'online' then rigs.state
+           when extract(epoch from $1 - active_at) > (latest_report ->> 'exposureSec')::numeric then 'stalled'
+         end as cause
+       from runs join rigs using (account_id)
+       where capture_state in ('running', 'ending') and ($2::uuid is null or account_id = $2)
+     ) as capturing_runs
+     where case when cause is null then outage_started_at is not null else not is_outage_notified end`,
+    [stallCutoff, accountId],
+  );
+}

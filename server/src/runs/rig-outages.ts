@@ -1,0 +1,105 @@
+import type { ServerContext } from '../context.ts';
+import { runWithAccountLock } from '../database/account-lock.ts';
+import { recordNotice } from '../events/events.service.ts';
+import { sendNotification } from '../notifications/notifications.service.ts';
+import {
+  addMilliseconds,
+  getElapsedMs,
+  MINUTE_MS,
+  SECOND_MS,
+} from '../time.ts';
+import {
+  listOutageChanges,
+  type OutageCause,
+  type OutageChange,
+} from './rig-outages.repository.ts';
+import { changeRun } from './run-state.ts';
+
+/** Lets a connector reconnect unnoticed. With the socket's idle timeout it stays below one minute. */
+const OUTAGE_GRACE_PERIOD_MS = 18 * SECOND_MS;
+
+/** Allows for a download, a dither, an autofocus run and a flip after the exposure. */
+const STALL_TIMEOUT_MS = 15 * MINUTE_MS;
+
+function describeOutage(
+  cause: OutageCause,
+  runName: string,
+): { title: string; body: string } {
+  switch (cause) {
+    case 'offline':
+      return {
+        title: 'Rig not reachable',
+        body: `The rig went silent during ${runName}. N.I.N.A. may still be capturing.`,
+      };
+    case 'ninaUnreachable':
+      return {
+        title: 'Rig not reachable',
+        body: `N.I.N.A. stopped answering during ${runName}. Check the rig and its mount.`,
+      };
+    case 'stalled':
+      return {
+        title: 'Capture has stalled',
+        body: `The next frame of ${runName} is more than ${STALL_TIMEOUT_MS / MINUTE_MS} minutes late.`,
+      };
+  }
+}
+
+async function applyOutageChange(
+  locked: ServerContext,
+  outage: OutageChange,
+): Promise<void> {
+  const { id: runId, accountId, cause, outageStartedAt } = outage;
+  if (!cause) {
+    await changeRun(locked, runId, {
+      outageStartedAt: null,
+      isOutageNotified: false,
+    });
+    if (outage.isOutageNotified)
+      await recordNotice(locked, accountId, {
+        type: 'info',
+        summary: 'The rig is reporting again',
+        detail: null,
+        runId,
+      });
+  } else if (!outageStartedAt) {
+    await changeRun(locked, runId, {
+      outageStartedAt: locked.clock.now().toISOString(),
+    });
+  } else if (
+    getElapsedMs(locked.clock, outageStartedAt) >= OUTAGE_GRACE_PERIOD_MS
+  ) {
+    const { title, body } = describeOutage(cause, outage.name);
+    await changeRun(locked, runId, { isOutageNotified: true });
+    await recordNotice(locked, accountId, {
+      type: 'error',
+      summary: title,
+      detail: body,
+      runId,
+    });
+    await sendNotification(locked, accountId, {
+      cause: 'rigProblem',
+      title,
+      body,
+      subjectId: null,
+    });
+  }
+}
+
+/** Notifies once per outage of a rig that goes silent or stalls during a run. */
+export async function notifyRigOutages(context: ServerContext): Promise<void> {
+  const stallCutoff = addMilliseconds(context.clock.now(), -STALL_TIMEOUT_MS);
+  for (const { accountId } of await listOutageChanges(
+    context.database,
+    stallCutoff,
+    null,
+  )) {
+    await runWithAccountLock(context, accountId, async (locked) => {
+      for (const outage of await listOutageChanges(
+        locked.database,
+        stallCutoff,
+        accountId,
+      ))
+        await applyOutageChange(locked, outage);
+    });
+  }
+}

@@ -1,0 +1,87 @@
+import {
+  type Database,
+  executeStatement,
+  queryRow,
+  queryRows,
+} from '../database/queries.ts';
+import type { FrameRow } from '../frames/frame-rows.repository.ts';
+import type { Rejection } from '../imaging/frame.types.ts';
+import type { FrameKey } from '../storage/storage-paths.ts';
+
+/** Holds the upload's lock until the transaction ends. Returns false while another request holds it. */
+export async function tryLockUpload(
+  database: Database,
+  { accountId, sha256 }: FrameKey,
+): Promise<boolean> {
+  const { isLocked } = await queryRow<{ isLocked: boolean }>(
+    database,
+    'select pg_try_advisory_xact_lock(hashtextextended($1, 0)) as is_locked',
+    [accountId + sha256],
+  );
+  return isLocked;
+}
+
+export async function updateReceivedBytes(
+  database: Database,
+  frameId: string,
+  receivedBytes: number,
+): Promise<void> {
+  await executeStatement(
+    database,
+    'update frames set received_bytes = $2 where id = $1',
+    [frameId, receivedBytes],
+  );
+}
+
+export async function updateUploadState(
+  database: Database,
+  frameId: string,
+  uploadState: FrameRow['uploadState'],
+): Promise<void> {
+  await executeStatement(
+    database,
+    'update frames set upload_state = $2 where id = $1',
+    [frameId, uploadState],
+  );
+}
+
+/** A null `sha256` cancels every pending upload of the account. */
+export function markUploadsCancelled(
+  database: Database,
+  accountId: string,
+  sha256: string | null,
+  rejection: Rejection,
+): Promise<FrameRow[]> {
+  return queryRows(
+    database,
+    `update frames set upload_state = 'cancelled', rejection = $3
+     where account_id = $1 and upload_state = 'pending' and not is_inspected and ($2::text is null or sha256 = $2)
+     returning *`,
+    [accountId, sha256, rejection],
+  );
+}
+
+/** Leaves the run's calibration frames alone. Returns the size of the affected originals in bytes. */
+export async function markRunOriginalsDeleted(
+  database: Database,
+  runId: string,
+): Promise<number> {
+  const frames = await queryRows<{ sizeBytes: number }>(
+    database,
+    `update frames set upload_state = 'deleted'
+     where run_id = $1 and night_id is not null and upload_state = 'stored' returning size_bytes`,
+    [runId],
+  );
+  return frames.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+}
+
+export function listDeletedOriginals(
+  database: Database,
+  runId: string,
+): Promise<FrameKey[]> {
+  return queryRows(
+    database,
+    `select account_id, sha256 from frames where run_id = $1 and upload_state = 'deleted'`,
+    [runId],
+  );
+}
