@@ -3,10 +3,11 @@ import { computeSmoothstep } from './pixel-math.ts';
 import { SKY_BRIGHTNESS } from './tone-curve.ts';
 
 /** Display values between which saturation moves from the sky's to the objects' to the cores'. */
-const OBJECT_BRIGHTNESS = 0.24;
-const CORE_BRIGHTNESS = 0.5;
+const OBJECT_BRIGHTNESS = 0.18;
+const CORE_START_BRIGHTNESS = 0.3;
+const CORE_BRIGHTNESS = 0.95;
 /** Chroma approaches, and never exceeds, this share of the distance to black. */
-const MAX_SATURATION = 0.8;
+const MAX_SATURATION = 0.62;
 
 /** Factors on the linear color ratios. */
 export interface Saturation {
@@ -64,10 +65,11 @@ function getSaturation(
   brightness: number,
   { sky, objects, cores }: Saturation,
 ): number {
-  return brightness < CORE_BRIGHTNESS
+  return brightness < CORE_START_BRIGHTNESS
     ? sky +
         (objects - sky) *
           computeSmoothstep(brightness, SKY_BRIGHTNESS, OBJECT_BRIGHTNESS)
     : objects +
-        (cores - objects) * computeSmoothstep(brightness, CORE_BRIGHTNESS, 1);
+        (cores - objects) *
+          computeSmoothstep(brightness, CORE_START_BRIGHTNESS, CORE_BRIGHTNESS);
 }

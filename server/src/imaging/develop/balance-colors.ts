@@ -8,7 +8,7 @@ import { findMaximum } from './pixel-math.ts';
 /** Bands in which stars are detected, in order of preference. */
 const REFERENCE_BANDS: Band[] = ['L', 'G', 'R', 'Ha', 'OIII'];
 /** A central strip of this many pixels holds enough stars. */
-const MAX_SEARCHED_PIXEL_COUNT = 2_500_000;
+const MAX_SEARCHED_PIXEL_COUNT = 2_000_000;
 const MIN_STAR_COUNT = 3;
 const MAX_STAR_COUNT = 150;
 /** Stars above this share of the brightest pixel may be saturated. */

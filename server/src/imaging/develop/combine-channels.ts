@@ -26,11 +26,14 @@ const NEBULA_QUANTILE = 0.99;
 const NEBULA_BLUR_SCALE_COUNT = 1;
 /** Limits the boost of a weak line, and the share of the strongest line that it may reach. */
 const MAX_NEBULA_GAIN = 5;
-const WEAK_LINE_LEVEL_SHARE = 0.9;
+const HUBBLE_LEVEL_SHARE = 0.9;
+const BICOLOR_LEVEL_SHARE = 0.6;
 /** Fainter structure than this share of the pixel noise is not boosted. */
 const MIN_NEBULA_SIGMA = 0.25;
 /** Share of Ha in red and of OIII in green, which turns a green SHO image gold and blue. */
 const HUBBLE_MIX_SHARE = 0.45;
+/** Share of red in green, which turns pink and cyan stars toward orange and blue. */
+const BICOLOR_MIX_SHARE = 0.12;
 
 /** Synthesizes a missing color, then blends emission lines into their natural colors. */
 export function combineBroadband(composite: Composite): void {
@@ -61,14 +64,17 @@ export function combineBroadband(composite: Composite): void {
   EMISSION_BANDS.forEach((band) => bands.delete(band));
 }
 
-/** Maps three lines to red, green and blue, or two lines to red and cyan. */
+/** Maps three lines to red, green and blue, or two lines to red and teal. */
 export function combineNarrowband(composite: Composite): void {
   const lines = EMISSION_BANDS.filter((band) => composite.bands.has(band)).map(
     (band) => measureLine(composite, band),
   );
   const luminance = mixLuminance(lines);
-  const targetLevel =
-    WEAK_LINE_LEVEL_SHARE * Math.max(...lines.map(({ level }) => level));
+  const levelShare =
+    lines.length === EMISSION_BANDS.length
+      ? HUBBLE_LEVEL_SHARE
+      : BICOLOR_LEVEL_SHARE;
+  const targetLevel = levelShare * Math.max(...lines.map(({ level }) => level));
   lines.forEach((line) => boostNebula(line, targetLevel));
 
   const colors = mapLinesToColors(composite);
@@ -85,8 +91,11 @@ function mapLinesToColors({ bands }: Composite): ColorPixels {
     blendPixels(hydrogen, oxygen, HUBBLE_MIX_SHARE);
     return [sulfur, hydrogen, oxygen];
   }
-  const cyan = (oxygen ?? sulfur)!;
-  return [(hydrogen ?? sulfur)!, cyan, cyan.slice()];
+  const red = (hydrogen ?? sulfur)!;
+  const blue = (oxygen ?? sulfur)!;
+  const green = blue.slice();
+  blendPixels(green, red, BICOLOR_MIX_SHARE);
+  return [red, green, blue];
 }
 
 function setColors({ bands }: Composite, colors: ColorPixels): void {

@@ -2,14 +2,10 @@ import type { DevelopLevel, Palette } from '../engine.types.ts';
 
 import { balanceColors } from './balance-colors.ts';
 import { combineBroadband, combineNarrowband } from './combine-channels.ts';
-import { COLOR_BANDS, getColorPixels, getPlane } from './composite.ts';
+import { COLOR_BANDS } from './composite.ts';
 import type { Band, Composite } from './develop.types.ts';
 import { neutralizeBackground } from './neutralize-background.ts';
-import {
-  COLOR_NOISE_SCALES,
-  LUMINANCE_NOISE_SCALES,
-  reduceNoise,
-} from './reduce-noise.ts';
+import { reduceNoise } from './reduce-noise.ts';
 import { removeGradient } from './remove-gradient.ts';
 import { isNarrowband } from './select-palette.ts';
 import {
@@ -18,18 +14,21 @@ import {
   stretchLuminance,
   type StretchStyle,
 } from './stretch.ts';
+import { trimCorners } from './trim-corners.ts';
 
-const QUICK_DISPLAY_NOISE = 0.012;
+const QUICK_STRENGTH = { displayNoise: 0.011, objectGain: 1.6 };
 
 const STRETCH_STYLES: Record<'standard' | 'full', StretchStyle> = {
   standard: {
-    displayNoise: 0.016,
-    saturation: { sky: 0.4, objects: 0.8, cores: 0.4 },
+    displayNoise: 0.015,
+    objectGain: 3.2,
+    saturation: { sky: 0.4, objects: 1.05, cores: 0.3 },
     hasLocalContrast: false,
   },
   full: {
-    displayNoise: 0.007,
-    saturation: { sky: 0.4, objects: 1.2, cores: 0.4 },
+    displayNoise: 0.021,
+    objectGain: 3.2,
+    saturation: { sky: 0.35, objects: 1.4, cores: 0.3 },
     hasLocalContrast: true,
   },
 };
@@ -49,66 +48,60 @@ export function planSteps(
   bandCount: number,
 ): DevelopStep[] {
   const isColor = palette !== 'mono';
-  const steps: DevelopStep[] = [];
-  if (level !== 'quick') {
-    steps.push({
-      label: 'Removing gradient',
-      cost: 4 * bandCount,
-      apply: removeGradient,
-    });
-  }
-  steps.push({
-    label: 'Neutralising background',
-    cost: bandCount,
-    apply: neutralizeBackground,
-  });
-  if (isColor) {
-    steps.push(
+  const linearSteps = [
+    {
+      label: 'Neutralising background',
+      cost: bandCount,
+      apply: neutralizeBackground,
+    },
+    ...(isColor ? planColorSteps(palette, bandCount) : []),
+  ];
+  if (level === 'quick') {
+    return [
+      ...linearSteps,
       {
-        label: 'Balancing colour on stars',
-        cost: 2 * bandCount,
-        apply: balanceColors,
+        label: 'Stretching',
+        cost: 3 * bandCount,
+        apply: (composite) => stretchChannels(composite, QUICK_STRENGTH),
       },
-      {
-        label: 'Combining channels',
-        cost: bandCount,
-        apply: isNarrowband(palette) ? combineNarrowband : combineBroadband,
-      },
-    );
+    ];
   }
-  if (isColor && level !== 'quick') {
-    steps.push({
+  return [
+    { label: 'Removing gradient', cost: 4 * bandCount, apply: removeGradient },
+    { label: 'Removing gradient', cost: 1, apply: trimCorners },
+    ...linearSteps,
+    ...(isColor
+      ? [{ label: 'Combining channels', cost: 15, apply: separateLuminance }]
+      : []),
+    ...(level === 'full' ? planNoiseSteps(isColor) : []),
+    {
+      label: 'Stretching',
+      cost: 6 * bandCount,
+      apply: (composite) => stretchLuminance(composite, STRETCH_STYLES[level]),
+    },
+  ];
+}
+
+function planColorSteps(palette: Palette, bandCount: number): DevelopStep[] {
+  return [
+    {
+      label: 'Balancing colour on stars',
+      cost: 2 * bandCount,
+      apply: balanceColors,
+    },
+    {
       label: 'Combining channels',
-      cost: 10,
-      apply: separateLuminance,
-    });
-  }
-  if (level === 'full') {
-    const bands: Band[] = isColor ? ['L', ...COLOR_BANDS] : ['L'];
-    steps.push(...bands.map(createNoiseStep));
-  }
-  return [...steps, createStretchStep(level, bandCount)];
+      cost: bandCount,
+      apply: isNarrowband(palette) ? combineNarrowband : combineBroadband,
+    },
+  ];
 }
 
-function createNoiseStep(band: Band): DevelopStep {
-  const scales = band === 'L' ? LUMINANCE_NOISE_SCALES : COLOR_NOISE_SCALES;
-  return {
+function planNoiseSteps(isColor: boolean): DevelopStep[] {
+  const bands: Band[] = isColor ? ['L', ...COLOR_BANDS] : ['L'];
+  return bands.map((band) => ({
     label: 'Reducing noise',
-    cost: 5 * scales.length,
-    apply: (composite) => reduceNoise(getPlane(composite, band), scales),
-  };
-}
-
-function createStretchStep(
-  level: DevelopLevel,
-  bandCount: number,
-): DevelopStep {
-  return {
-    label: 'Stretching',
-    cost: 4 * bandCount,
-    apply: (composite) =>
-      level === 'quick'
-        ? stretchChannels(composite, QUICK_DISPLAY_NOISE)
-        : stretchLuminance(composite, STRETCH_STYLES[level]),
-  };
+    cost: 40,
+    apply: (composite) => reduceNoise(composite, band),
+  }));
 }

@@ -20,4 +20,6 @@ export interface Composite {
   width: number;
   height: number;
   bands: Map<Band, Float32Array>;
+  /** Sky noise of L before noise reduction, which still limits how far it can be stretched. */
+  originalNoise?: number;
 }

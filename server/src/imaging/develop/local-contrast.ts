@@ -1,42 +1,34 @@
 import type { Plane } from '../frame.types.ts';
-import { subtractMesh } from '../mesh.ts';
-import { measureStarlessMesh } from './measure-plane.ts';
+import { subtractStarless } from './measure-plane.ts';
 import { computeSmoothstep } from './pixel-math.ts';
-import { blurPlane } from './plane-filters.ts';
 import { SKY_BRIGHTNESS } from './tone-curve.ts';
 
-const STRUCTURE_SCALE_COUNT = 1;
-const SURROUND_SCALE_COUNT = 4;
-const CONTRAST_STRENGTH = 2.5;
-/** Display value above which an object gets the full effect. */
-const OBJECT_BRIGHTNESS = 0.2;
+const SURROUND_SCALE_COUNT = 3;
+const CONTRAST_STRENGTH = 4;
+/** Detail far above this display difference is a star, and gains little. */
+const MAX_DETAIL = 0.16;
+/** Display value of a surround that gets the full effect. */
+const OBJECT_BRIGHTNESS = 0.22;
 
 /**
- * Strengthens medium-sized structure in a stretched plane. The structure is measured without
- * stars and its effect vanishes at the sky level and at white, so nothing rings or clips.
+ * Strengthens structure in the objects of a stretched plane. Each pixel is compared with a
+ * starless surround, so stars get no dark rings; the effect vanishes at the sky and at white.
  */
 export function enhanceLocalContrast(plane: Plane): void {
-  const starless = measureStarlessMesh(plane);
-  const structure = blurPlane(starless, STRUCTURE_SCALE_COUNT).pixels;
-  const surround = blurPlane(starless, SURROUND_SCALE_COUNT).pixels;
-  const deficits = structure.map(
-    (value, cell) =>
-      (surround[cell]! - value) *
-      computeSmoothstep(value, SKY_BRIGHTNESS, OBJECT_BRIGHTNESS),
-  );
   const { pixels } = plane;
-  const contrasts = new Float32Array(pixels.length);
-  subtractMesh(
-    { ...plane, pixels: contrasts },
-    { ...starless, pixels: deficits },
-  );
+  const details = subtractStarless(plane, SURROUND_SCALE_COUNT);
   for (let index = 0; index < pixels.length; index++) {
     const value = pixels[index]!;
-    if (value > SKY_BRIGHTNESS) {
-      const gain = CONTRAST_STRENGTH * contrasts[index]!;
-      pixels[index] =
-        value +
-        (gain / (1 + Math.abs(gain))) * (value - SKY_BRIGHTNESS) * (1 - value);
-    }
+    const detail = details[index]!;
+    const objectWeight = computeSmoothstep(
+      value - detail,
+      SKY_BRIGHTNESS,
+      OBJECT_BRIGHTNESS,
+    );
+    const midtoneWeight = Math.max(0, value - SKY_BRIGHTNESS) * (1 - value);
+    const limitedDetail =
+      detail / (1 + (detail * detail) / (MAX_DETAIL * MAX_DETAIL));
+    pixels[index] =
+      value + CONTRAST_STRENGTH * objectWeight * midtoneWeight * limitedDetail;
   }
 }

@@ -1,7 +1,7 @@
 import type { Plane } from '../frame.types.ts';
-import { measureCellMedians } from '../mesh.ts';
+import { measureCellMedians, subtractMesh } from '../mesh.ts';
 import { estimateNoise } from '../statistics.ts';
-import { dilateMesh, erodeMesh } from './plane-filters.ts';
+import { blurPlane, dilateMesh, erodeMesh } from './plane-filters.ts';
 
 /** Keeps ratios finite for an image without noise. */
 const MIN_NOISE = 1e-7;
@@ -16,12 +16,12 @@ interface MeshLayout {
 const SKY_LAYOUT: MeshLayout = {
   cellCount: 48,
   minCellSizePx: 8,
-  maxSamplesPerAxis: 20,
+  maxSamplesPerAxis: 16,
 };
 const STARLESS_LAYOUT: MeshLayout = {
   cellCount: 160,
   minCellSizePx: 5,
-  maxSamplesPerAxis: 6,
+  maxSamplesPerAxis: 4,
 };
 
 export function measureNoise({ pixels, width }: Plane): number {
@@ -36,6 +36,19 @@ export function measureSkyMesh(plane: Plane): Plane {
 /** A finer mesh of galaxies and nebulae. A morphological opening removes bright stars. */
 export function measureStarlessMesh(plane: Plane): Plane {
   return dilateMesh(erodeMesh(measureMesh(plane, STARLESS_LAYOUT)));
+}
+
+/** Returns the pixels less the starless mesh, which is blurred by `scaleCount` scales. */
+export function subtractStarless(
+  plane: Plane,
+  scaleCount: number,
+): Float32Array {
+  const pixels = plane.pixels.slice();
+  subtractMesh(
+    { ...plane, pixels },
+    blurPlane(measureStarlessMesh(plane), scaleCount),
+  );
+  return pixels;
 }
 
 function measureMesh(

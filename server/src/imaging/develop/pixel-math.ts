@@ -42,3 +42,10 @@ export function findMaximum(pixels: Float32Array): number {
   }
   return maximum;
 }
+
+export function subtractPixels(
+  minuend: Float32Array,
+  subtrahend: Float32Array,
+): Float32Array {
+  return minuend.map((value, index) => value - subtrahend[index]!);
+}

@@ -1,40 +1,75 @@
 import type { Plane } from '../frame.types.ts';
 import { samplePlane, selectQuantile } from '../statistics.ts';
-import { blurInto } from './plane-filters.ts';
+import { getPlane } from './composite.ts';
+import type { Band, Composite } from './develop.types.ts';
+import { measureNoise, subtractStarless } from './measure-plane.ts';
+import { blurInto, blurPlane } from './plane-filters.ts';
 
 /** Settings of one wavelet scale; the first scale holds the finest detail. */
-export interface NoiseScale {
-  /** Local energy, in units of the sky's median energy, below which detail counts as noise. */
+interface NoiseScale {
+  /** Local energy, in units of the quietest sky's, below which detail counts as noise. */
   threshold: number;
   /** Share of the noise that stays; a little grain looks more natural than none. */
   minGain: number;
 }
 
-export const LUMINANCE_NOISE_SCALES: NoiseScale[] = [
-  { threshold: 3, minGain: 0.25 },
-  { threshold: 3, minGain: 0.25 },
-  { threshold: 2.5, minGain: 0.35 },
-  { threshold: 2, minGain: 0.55 },
+const LUMINANCE_NOISE_SCALES: NoiseScale[] = [
+  { threshold: 4, minGain: 0.25 },
+  { threshold: 3.5, minGain: 0.25 },
+  { threshold: 3, minGain: 0.3 },
+  { threshold: 2.5, minGain: 0.45 },
 ];
 
-export const COLOR_NOISE_SCALES: NoiseScale[] = [
-  { threshold: 5, minGain: 0 },
-  { threshold: 5, minGain: 0 },
-  { threshold: 4, minGain: 0 },
-  { threshold: 3, minGain: 0.1 },
-  { threshold: 2, minGain: 0.3 },
+const COLOR_NOISE_SCALES: NoiseScale[] = [
+  { threshold: 8, minGain: 0 },
+  { threshold: 8, minGain: 0 },
+  { threshold: 12, minGain: 0 },
+  { threshold: 12, minGain: 0.1 },
+  { threshold: 10, minGain: 0.3 },
 ];
 
 /** From one scale to the next, noise energy falls at least by this factor; more is structure. */
-const MAX_NOISE_ENERGY_RATIO = 0.5;
+const MAX_NOISE_ENERGY_RATIO = 0.4;
 /** Demosaicing and registration smooth the first scale, so the limit starts at the third. */
 const FIRST_LIMITED_SCALE = 2;
+/** Low, so that it falls between the stars of a crowded field. */
+const NOISE_ENERGY_QUANTILE = 0.15;
+const MIN_OUTLIER_SIGMA = 0.2;
+/** Anything deeper is a dust lane, and keeps the rest of its depth. */
+const MAX_OUTLIER_SIGMA = 2.5;
+const OUTLIER_SURROUND_SCALE_COUNT = 2;
+
+/** Color is smoothed far more than luminance, which carries the detail. */
+export function reduceNoise(composite: Composite, band: Band): void {
+  const plane = getPlane(composite, band);
+  if (band === 'L') {
+    composite.originalNoise = measureNoise(plane);
+    attenuateScales(plane, LUMINANCE_NOISE_SCALES);
+    raiseDarkOutliers(plane, composite.originalNoise);
+  } else {
+    attenuateScales(plane, COLOR_NOISE_SCALES);
+  }
+}
+
+/** Noise survives beside stars, where its dark pixels would look like a ring on a smooth sky. */
+function raiseDarkOutliers(plane: Plane, noise: number): void {
+  const { pixels } = plane;
+  const surround = blurPlane(plane, OUTLIER_SURROUND_SCALE_COUNT).pixels;
+  const details = subtractStarless(plane, 1);
+  for (let index = 0; index < pixels.length; index++) {
+    const depth = Math.min(-details[index]!, surround[index]! - pixels[index]!);
+    const correction = depth - MIN_OUTLIER_SIGMA * noise;
+    if (correction > 0) {
+      pixels[index]! += Math.min(correction, MAX_OUTLIER_SIGMA * noise);
+    }
+  }
+}
 
 /**
  * Attenuates each à trous wavelet scale where its local energy is no more than noise (a local
  * Wiener filter). On linear data the change stays within the noise, so stars cannot ring.
  */
-export function reduceNoise(
+function attenuateScales(
   { width, height, pixels }: Plane,
   scales: NoiseScale[],
 ): void {
@@ -56,7 +91,7 @@ export function reduceNoise(
         : Infinity;
     noiseEnergy = Math.min(
       maxNoiseEnergy,
-      selectQuantile(samplePlane(energy), 0.5),
+      selectQuantile(samplePlane(energy), NOISE_ENERGY_QUANTILE),
     );
     attenuateDetail(
       pixels,

@@ -9,7 +9,7 @@ import { stretchChannels } from './stretch.ts';
 import { createRaster, writeJpeg } from './write-image.ts';
 
 /** Harder than a finished image: a preview is for judging faint signal and flaws. */
-const DISPLAY_NOISE = 0.018;
+const PREVIEW_STRENGTH = { displayNoise: 0.018, objectGain: 2 };
 const JPEG_QUALITY = 82;
 
 interface ImagePreviewRequest extends Omit<PreviewRequest, 'framePath'> {
@@ -47,7 +47,7 @@ export async function renderPreview({
   if (isColor) {
     balanceColors(composite);
   }
-  stretchChannels(composite, DISPLAY_NOISE);
+  stretchChannels(composite, PREVIEW_STRENGTH);
   await writeJpeg(createRaster(composite, isBottomUp), outputPath, {
     quality: JPEG_QUALITY,
     maxSizePx,

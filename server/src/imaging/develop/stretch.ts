@@ -14,11 +14,17 @@ import { enhanceLocalContrast } from './local-contrast.ts';
 import { measureNoise } from './measure-plane.ts';
 import { averagePixels } from './pixel-math.ts';
 import { blurInto } from './plane-filters.ts';
-import { applyToneCurve, fitToneCurve, getPedestal } from './tone-curve.ts';
+import {
+  applyToneCurve,
+  fitToneCurve,
+  getPedestal,
+  type StretchStrength,
+} from './tone-curve.ts';
 
-export interface StretchStyle {
-  /** Standard deviation of the stretched sky, as a share of white. */
-  displayNoise: number;
+/** Gray that is added before colors are compared; less of it gives faint signal more color. */
+const COLOR_PEDESTAL_SHARE = 0.6;
+
+export interface StretchStyle extends StretchStrength {
   saturation: Saturation;
   hasLocalContrast: boolean;
 }
@@ -26,7 +32,7 @@ export interface StretchStyle {
 /** Stretches each channel through one curve: fast, but bright colors fade toward white. */
 export function stretchChannels(
   composite: Composite,
-  displayNoise: number,
+  strength: StretchStrength,
 ): void {
   const isColor = composite.bands.has('R');
   if (isColor && composite.bands.has('L')) {
@@ -34,7 +40,7 @@ export function stretchChannels(
   }
   const planes = listPlanes(composite);
   const noise = Math.hypot(...planes.map(measureNoise)) / planes.length;
-  const curve = fitToneCurve(planes, noise, displayNoise);
+  const curve = fitToneCurve(planes, noise, strength);
   planes.forEach(({ pixels }) => applyToneCurve(pixels, curve));
 }
 
@@ -55,13 +61,13 @@ export function separateLuminance(composite: Composite): void {
 /** Stretches the luminance alone and colors the result, which preserves hue and saturation. */
 export function stretchLuminance(
   composite: Composite,
-  { displayNoise, saturation, hasLocalContrast }: StretchStyle,
+  { saturation, hasLocalContrast, ...strength }: StretchStyle,
 ): void {
   const luminance = getPlane(composite, 'L');
   const curve = fitToneCurve(
     [luminance],
-    measureNoise(luminance),
-    displayNoise,
+    composite.originalNoise ?? measureNoise(luminance),
+    strength,
   );
   applyToneCurve(luminance.pixels, curve);
   if (hasLocalContrast) {
@@ -70,7 +76,12 @@ export function stretchLuminance(
   if (composite.bands.has('R')) {
     const colors = getColorPixels(composite);
     removeGreenCast(colors);
-    applyColorRatios(colors, luminance.pixels, getPedestal(curve), saturation);
+    applyColorRatios(
+      colors,
+      luminance.pixels,
+      COLOR_PEDESTAL_SHARE * getPedestal(curve),
+      saturation,
+    );
     composite.bands.delete('L');
   }
 }

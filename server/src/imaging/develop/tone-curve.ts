@@ -4,18 +4,18 @@ import { measureStarlessMesh } from './measure-plane.ts';
 import { averagePixels, findMaximum } from './pixel-math.ts';
 
 /** Display value of the sky: dark, with room for its noise below. */
-export const SKY_BRIGHTNESS = 0.09;
+export const SKY_BRIGHTNESS = 0.08;
 
 /** Upper limits of the display value at quantiles of the starless image. */
 const BRIGHTNESS_LIMITS = [
-  { quantile: 0.5, maxBrightness: 0.24 },
-  { quantile: 0.9, maxBrightness: 0.52 },
+  { quantile: 0.5, maxBrightness: 0.22 },
+  { quantile: 0.9, maxBrightness: 0.48 },
   { quantile: 1, maxBrightness: 0.95 },
 ];
 /** The brightest extended object stays below this, if a softer shoulder can achieve it. */
 const HIGHLIGHT_BRIGHTNESS = 0.86;
 /** 1 is the midtones transfer function; toward 0 the curve becomes logarithmic. */
-const SHOULDERS = [1, 0.7, 0.5, 0.35, 0.2];
+const SHOULDERS = [0.7, 0.5, 0.35, 0.2, 0.1];
 const SLOPE_REDUCTION_FACTOR = 0.95;
 /** An image without stars or objects is not stretched to white. */
 const MIN_WHITE_SIGMA = 100;
@@ -23,10 +23,18 @@ const MIN_WHITE_SIGMA = 100;
 const SHADOW_DEPTH = 6;
 const TABLE_INTERVAL_COUNT = 16_384;
 
+export interface StretchStrength {
+  /** Standard deviation of the stretched sky, as a share of white. */
+  displayNoise: number;
+  /** Signal well above the sky is stretched this many times more than the sky's noise. */
+  objectGain: number;
+}
+
 /** Maps linear values, with the sky at 0, to display values from 0 to 1. */
-export interface ToneCurve {
+interface ToneCurve {
   /** Derivative at the sky level, before normalization to `whiteLevel`. */
   slope: number;
+  objectGain: number;
   shoulder: number;
   whiteLevel: number;
 }
@@ -38,7 +46,7 @@ export interface ToneCurve {
 export function fitToneCurve(
   planes: Plane[],
   noise: number,
-  displayNoise: number,
+  { displayNoise, objectGain }: StretchStrength,
 ): ToneCurve {
   const starless = averagePixels(
     planes.map((plane) => measureStarlessMesh(plane).pixels),
@@ -52,7 +60,12 @@ export function fitToneCurve(
     level: computeQuantile(starless, limit.quantile),
   }));
   const curves = SHOULDERS.map((shoulder) => {
-    const curve = { slope: displayNoise / noise, shoulder, whiteLevel };
+    const curve = {
+      slope: displayNoise / noise,
+      objectGain,
+      shoulder,
+      whiteLevel,
+    };
     while (
       curve.slope * whiteLevel > 1 &&
       limits.some(
@@ -109,11 +122,20 @@ function evaluateCurve(curve: ToneCurve, value: number): number {
   if (value <= 0) {
     return SKY_BRIGHTNESS * Math.exp(value / getPedestal(curve));
   }
-  const { slope, shoulder, whiteLevel } = curve;
-  const compressLevel = (level: number) =>
-    1 - (1 + (slope * level) / (shoulder * (1 - SKY_BRIGHTNESS))) ** -shoulder;
   return (
     SKY_BRIGHTNESS +
-    ((1 - SKY_BRIGHTNESS) * compressLevel(value)) / compressLevel(whiteLevel)
+    ((1 - SKY_BRIGHTNESS) * compressSignal(curve, value)) /
+      compressSignal(curve, curve.whiteLevel)
+  );
+}
+
+function compressSignal(
+  { slope, objectGain, shoulder }: ToneCurve,
+  value: number,
+): number {
+  const signal = slope * value;
+  const gain = 1 + ((objectGain - 1) * signal) / (signal + SKY_BRIGHTNESS);
+  return (
+    1 - (1 + (gain * signal) / (shoulder * (1 - SKY_BRIGHTNESS))) ** -shoulder
   );
 }
