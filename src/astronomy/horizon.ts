@@ -5,7 +5,8 @@ import { FULL_CIRCLE_DEG, normalizeDegrees } from './angles';
 export interface Horizon {
   /** The site's horizon altitude, which applies in every direction. */
   minAltDeg: number;
-  hasProfile: boolean;
+  /** The rig's profile; empty without one. */
+  profile: HorizonPoint[];
   /** The altitude that a target must exceed at `azDeg` (0 to 360, east of north). */
   getAltDeg: (azDeg: number) => number;
 }
@@ -45,7 +46,7 @@ export const createHorizon = (
 
   return {
     minAltDeg,
-    hasProfile: altitudesDeg.some((altDeg) => altDeg > minAltDeg),
+    profile,
     getAltDeg: (azDeg) =>
       altitudesDeg[Math.round(azDeg) % FULL_CIRCLE_DEG] ?? minAltDeg,
   };

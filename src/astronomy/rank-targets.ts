@@ -46,8 +46,6 @@ export interface ImagingTarget extends CatalogObject {
 export interface RankedTarget {
   target: ImagingTarget;
   visibility: Visibility;
-  /** The dark time above the horizon that is still to come. */
-  remainingSec: number;
   fitsField: boolean;
   score: number;
 }
@@ -121,7 +119,6 @@ const rankTarget = (
   return {
     target,
     visibility,
-    remainingSec: sumDurationsSec(spans),
     fitsField: fill >= MIN_FITTING_FILL && fill <= MAX_FITTING_FILL,
     score:
       target.popularity *

@@ -1,4 +1,5 @@
 import { computeHorizontal } from './coordinates';
+import { createHorizon } from './horizon';
 import { computeNightEphemeris } from './night-ephemeris';
 import { estimateSchedule } from './schedule';
 
@@ -23,14 +24,15 @@ const createTarget = ({ raHours, decDeg }, count) => ({
   exposures: [{ filter: null, exposureSec: 180, count, gain: null }],
 });
 
+const estimateWithDefaults = (targets, options = {}, conditions = {}) =>
+  estimateSchedule(
+    { targets, options: { ...OPTIONS, ...options } },
+    { night, horizon: createHorizon(0), nowMs: AFTERNOON_MS, ...conditions },
+  );
+
 describe('estimateSchedule', () => {
   it('starts at dusk and adds overheads to the exposure time', () => {
-    const { span, frameCount } = estimateSchedule(
-      [createTarget(M31, 20)],
-      OPTIONS,
-      night,
-      AFTERNOON_MS,
-    );
+    const { span, frameCount } = estimateWithDefaults([createTarget(M31, 20)]);
 
     expect(frameCount).toBe(20);
     expect(span.startMs).toBe(night.duskMs);
@@ -41,18 +43,15 @@ describe('estimateSchedule', () => {
     const nowMs = Date.parse('2026-10-10T22:00:00Z');
 
     expect(
-      estimateSchedule([createTarget(M31, 20)], OPTIONS, night, nowMs).span
-        .startMs,
+      estimateWithDefaults([createTarget(M31, 20)], {}, { nowMs }).span.startMs,
     ).toBe(nowMs);
   });
 
   it('lets a later target wait for the minimum altitude', () => {
-    const { targets } = estimateSchedule(
-      [createTarget(M31, 20), createTarget(M42, 20)],
-      OPTIONS,
-      night,
-      AFTERNOON_MS,
-    );
+    const { targets } = estimateWithDefaults([
+      createTarget(M31, 20),
+      createTarget(M42, 20),
+    ]);
 
     expect(
       computeHorizontal(M42, BAVARIA, targets[1].span.startMs).altDeg,
@@ -60,12 +59,7 @@ describe('estimateSchedule', () => {
   });
 
   it('counts only the frames that fit before dawn', () => {
-    const schedule = estimateSchedule(
-      [createTarget(M31, 500)],
-      OPTIONS,
-      night,
-      AFTERNOON_MS,
-    );
+    const schedule = estimateWithDefaults([createTarget(M31, 500)]);
 
     expect(schedule).toMatchObject({
       frameCount: 177,
@@ -75,25 +69,34 @@ describe('estimateSchedule', () => {
   });
 
   it("stops at the end time on the site's clock", () => {
-    const { span } = estimateSchedule(
-      [createTarget(M31, 500)],
-      { ...OPTIONS, endTime: '01:30' },
-      night,
-      AFTERNOON_MS,
-    );
+    const { span } = estimateWithDefaults([createTarget(M31, 500)], {
+      endTime: '01:30',
+    });
 
     expect(span.endMs).toBe(Date.parse('2026-10-11T01:30:00+02:00'));
   });
 
   it('has no span for a target that stays below the minimum altitude', () => {
-    const schedule = estimateSchedule(
-      [createTarget(M42, 20)],
-      { ...OPTIONS, minAltitudeDeg: 50 },
-      night,
-      AFTERNOON_MS,
-    );
+    const schedule = estimateWithDefaults([createTarget(M42, 20)], {
+      minAltitudeDeg: 50,
+    });
 
     expect(schedule).toMatchObject({ span: null, frameCount: 0 });
+  });
+
+  it("waits for the rig's horizon profile, but not for the site's horizon altitude", () => {
+    const horizon = createHorizon(35, [{ azDeg: 0, altDeg: 30 }]);
+
+    const { span } = estimateWithDefaults(
+      [createTarget(M42, 20)],
+      {},
+      { horizon },
+    );
+
+    expect(computeHorizontal(M42, BAVARIA, span.startMs).altDeg).toBeCloseTo(
+      30,
+      1,
+    );
   });
 
   it('captures in the darkest hours of a night without darkness', () => {
@@ -104,8 +107,11 @@ describe('estimateSchedule', () => {
     const target = createTarget({ raHours: 20.99, decDeg: 44.53 }, 10);
 
     expect(
-      estimateSchedule([target], OPTIONS, summerNight, summerNight.sunsetMs)
-        .frameCount,
+      estimateWithDefaults(
+        [target],
+        {},
+        { night: summerNight, nowMs: summerNight.sunsetMs },
+      ).frameCount,
     ).toBe(10);
   });
 });

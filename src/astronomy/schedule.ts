@@ -1,5 +1,6 @@
 import type {
   ExposureRow,
+  SequenceInput,
   SequenceOptions,
   SequenceTarget,
 } from '@/api/types.gen';
@@ -8,7 +9,7 @@ import { sumBy } from '@/helpers/sum-by';
 import { MINUTE_MS, SECOND_MS } from '@/helpers/time-units';
 
 import type { TimeSpan } from './astronomy.types';
-import { createHorizon } from './horizon';
+import { createHorizon, type Horizon } from './horizon';
 import { resolveClockTime } from './local-time';
 import type { NightEphemeris } from './night-ephemeris';
 import { clipSpans } from './time-spans';
@@ -31,6 +32,12 @@ export interface TargetSchedule {
 export interface Schedule extends TargetSchedule {
   /** In the order of the sequence's targets. */
   targets: TargetSchedule[];
+}
+
+interface ScheduleConditions {
+  night: NightEphemeris;
+  horizon: Horizon;
+  nowMs: number;
 }
 
 const getFrameDurationMs = (
@@ -70,14 +77,15 @@ const fitExposures = (
 const scheduleTarget = (
   target: SequenceTarget,
   options: SequenceOptions,
-  night: NightEphemeris,
+  { night, horizon }: ScheduleConditions,
   limit: TimeSpan,
 ): TargetSchedule => {
   const position = { raHours: target.centerRa, decDeg: target.centerDec };
+  // N.I.N.A. knows its own horizon profile, but not the site's horizon altitude.
   const { darkSpans } = computeVisibility(
     position,
     night,
-    createHorizon(options.minAltitudeDeg),
+    createHorizon(options.minAltitudeDeg, horizon.profile),
   );
   const [available] = clipSpans(darkSpans, limit);
 
@@ -94,11 +102,10 @@ const scheduleTarget = (
  * darkness and its minimum altitude, and ends early when it sinks, at the end time or at dawn.
  */
 export const estimateSchedule = (
-  targets: SequenceTarget[],
-  options: SequenceOptions,
-  night: NightEphemeris,
-  nowMs: number,
+  { targets, options }: Pick<SequenceInput, 'targets' | 'options'>,
+  conditions: ScheduleConditions,
 ): Schedule => {
+  const { night, nowMs } = conditions;
   const endMs =
     options.endTime === null
       ? Infinity
@@ -107,7 +114,7 @@ export const estimateSchedule = (
   let cursorMs = nowMs;
 
   for (const target of targets) {
-    const schedule = scheduleTarget(target, options, night, {
+    const schedule = scheduleTarget(target, options, conditions, {
       startMs: cursorMs,
       endMs,
     });

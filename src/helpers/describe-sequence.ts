@@ -52,6 +52,6 @@ export const describeScheduleShortfall = ({
 }: TargetSchedule) => {
   if (frameCount === plannedFrameCount) return null;
   if (frameCount === 0)
-    return 'No dark time is left above the minimum altitude tonight.';
+    return 'No frame fits tonight. Check the minimum altitude and the end time.';
   return `About ${formatNumber(frameCount)} of ${formatCount(plannedFrameCount, 'frame')} fit tonight.`;
 };

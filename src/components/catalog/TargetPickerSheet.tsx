@@ -23,7 +23,9 @@ const TargetPicker = ({ onSelect }: Pick<Props, 'onSelect'>) => {
   return (
     <View className="gap-3" style={{ minHeight: windowHeight }}>
       <CatalogSearchField value={query} onChangeText={setQuery} />
-      <CatalogResults query={query} onSelect={onSelect} />
+      <View className="-mx-5 -mb-4 grow gap-3 bg-background px-4 pb-4 pt-3">
+        <CatalogResults query={query} onSelect={onSelect} />
+      </View>
     </View>
   );
 };

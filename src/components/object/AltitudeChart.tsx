@@ -13,8 +13,21 @@ import { NightAxis } from '@/components/night/NightAxis';
 import { Text } from '@/components/Text';
 import { formatQuantity, joinDetails } from '@/helpers/format-number';
 import { formatTime } from '@/helpers/format-time';
+import { mergeClasses } from '@/theme/merge-classes';
 
 import { AltitudeLines, GRID_ALTITUDES_DEG } from './AltitudeLines';
+
+/** The extent of a grid label on the plot. */
+const LABEL_SAMPLE_COUNT = 8;
+const LABEL_HEIGHT_DEG = 10;
+
+const crossesLeftLabel = (curve: AltitudeSample[], labelAltDeg: number) =>
+  curve
+    .slice(0, LABEL_SAMPLE_COUNT)
+    .some(
+      ({ altDeg }) =>
+        altDeg >= labelAltDeg && altDeg <= labelAltDeg + LABEL_HEIGHT_DEG,
+    );
 
 const getLabelStyle = (altDeg: number) =>
   ({ bottom: `${AXIS_SIZE - getAxisY(altDeg)}%` }) as const;
@@ -37,6 +50,7 @@ export const AltitudeChart = ({
   const [size, setSize] = useState<{ width: number; height: number }>();
   const [selection, setSelection] = useState<AltitudeSample>();
   const { timeZone } = night.site;
+  const middleSample = curve[Math.floor(curve.length / 2)];
 
   return (
     <NightAxis
@@ -62,7 +76,10 @@ export const AltitudeChart = ({
             key={altDeg}
             variant="small"
             color="textMuted"
-            className="absolute left-1.5"
+            className={mergeClasses(
+              'absolute',
+              crossesLeftLabel(curve, altDeg) ? 'right-1.5' : 'left-1.5',
+            )}
             style={getLabelStyle(altDeg)}
           >
             {formatQuantity(altDeg, '°')}
@@ -72,9 +89,9 @@ export const AltitudeChart = ({
           variant="small"
           color="textMuted"
           className="absolute inset-x-0 mb-0.5 text-center"
-          style={getLabelStyle(horizon.minAltDeg)}
+          style={getLabelStyle(middleSample?.horizonAltDeg ?? 0)}
         >
-          {horizon.hasProfile
+          {horizon.profile.length > 0
             ? 'Your horizon'
             : `Your horizon ${formatQuantity(horizon.minAltDeg, '°')}`}
         </Text>

@@ -13,7 +13,7 @@ import { listOtherDesignations } from '@/helpers/describe-object';
 import { joinDetails } from '@/helpers/format-number';
 
 /** Below the status bar. */
-export const HERO_HEIGHT_PT = 210;
+export const HERO_HEIGHT_PT = 220;
 
 /** The wide picture crops the square sky image, so the field leaves room around the object. */
 const FIELD_MARGIN_FACTOR = 1.7;

@@ -1,4 +1,5 @@
 import type { RankedTarget } from '@/astronomy/rank-targets';
+import { clipSpans, sumDurationsSec } from '@/astronomy/time-spans';
 import { ObjectRow } from '@/components/catalog/ObjectRow';
 import { formatDuration } from '@/helpers/format-duration';
 import { openObject } from '@/helpers/planning-routes';
@@ -10,13 +11,17 @@ interface Props {
 }
 
 export const RankedTargetRow = ({
-  rankedTarget: { target, visibility, remainingSec },
+  rankedTarget: { target, visibility },
   planning,
 }: Props) => {
   const hasWindowOpened = visibility.darkSpans.some(
     ({ startMs }) => startMs < planning.nowMs,
   );
-  const duration = formatDuration(remainingSec);
+  const remainingSpans = clipSpans(visibility.darkSpans, {
+    startMs: planning.nowMs,
+    endMs: Infinity,
+  });
+  const duration = formatDuration(sumDurationsSec(remainingSpans));
 
   return (
     <ObjectRow

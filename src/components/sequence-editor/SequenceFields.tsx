@@ -34,15 +34,7 @@ interface Props {
 export const SequenceFields = ({ form }: Props) => {
   const planning = usePlanningNight();
   const content = useLastValidContent(form.values);
-  const schedule =
-    planning &&
-    content &&
-    estimateSchedule(
-      content.targets,
-      content.options,
-      planning.night,
-      planning.nowMs,
-    );
+  const schedule = planning && content && estimateSchedule(content, planning);
   const targetHours = schedule
     ? schedule.targets.map(
         ({ span }) => span && formatSpan(span, planning.night),

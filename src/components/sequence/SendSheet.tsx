@@ -32,12 +32,7 @@ const describeForecast = (
   if (!options)
     return { summary: 'Runs as saved in N.I.N.A.', shortfall: null };
   if (!planning) return { summary: formatFrames(targets), shortfall: null };
-  const schedule = estimateSchedule(
-    targets,
-    options,
-    planning.night,
-    planning.nowMs,
-  );
+  const schedule = estimateSchedule({ targets, options }, planning);
   return {
     summary: joinDetails(
       formatFrames(targets),
@@ -62,7 +57,7 @@ const describeEffect = (
 
 /** N.I.N.A. itself lets the user start in spite of its validation issues. */
 const isValidationIssue = ({ subject, status }: SendCheck) =>
-  subject === 'validation' && status === 'blocked';
+  subject === 'validation' && status === 'warning';
 
 interface Props {
   sequence: Sequence;
@@ -96,9 +91,7 @@ export const SendSheet = ({
     ({ subject, status }) => subject === 'dome' && status !== 'passed',
   );
   const ignoreIssues = checks.some(isValidationIssue);
-  const isBlocked = checks.some(
-    (check) => check.status === 'blocked' && !isValidationIssue(check),
-  );
+  const isBlocked = checks.some(({ status }) => status === 'blocked');
 
   const sendSequence = () => {
     sendCommand.send({ id: sequence.id, developLevel, ignoreIssues });
