@@ -19,6 +19,9 @@ import { startPeriodicTask } from './periodic-task.ts';
 
 const CONCURRENT_JOB_COUNT = 3;
 
+/** A new job wakes a worker, but the next job of a queue that was locked is found only by polling. */
+const POLL_INTERVAL_MS = 150;
+
 function createWorkerLogger(logger: Logger): WorkerLogger {
   return new WorkerLogger(() => (level: string, message) => {
     if (level === 'error') logger.error(message);
@@ -48,6 +51,7 @@ export async function startJobRunner(
     connectionString: context.settings.databaseUrl,
     concurrency: CONCURRENT_JOB_COUNT,
     maxPoolSize: CONCURRENT_JOB_COUNT,
+    pollInterval: POLL_INTERVAL_MS,
     noHandleSignals: true,
     logger: createWorkerLogger(context.logger),
     taskList: createTaskList(context),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { ServerContext } from '../context.ts';
-import { type Database, executeStatement } from '../database/queries.ts';
+import { type Database, queryRow } from '../database/queries.ts';
 
 /** An attempt ends with an error, or with the death of its process. */
 const MAX_ATTEMPT_COUNT = 3;
@@ -77,9 +77,13 @@ export async function enqueueJob<Payload>(
   payload: NoInfer<Payload>,
 ): Promise<void> {
   const storedJob = JSON.stringify({ accountId, payload });
-  await executeStatement(
-    database,
-    `select graphile_worker.add_job($1, $2::json, queue_name := $3, job_key := $4, job_key_mode := 'preserve_run_at')`,
-    [name, storedJob, accountId, `${name}:${storedJob}`],
-  );
+  let job: { id: number | null };
+  // add_job adds nothing when a worker takes the job of the same key at that moment.
+  do {
+    job = await queryRow(
+      database,
+      `select id from graphile_worker.add_job($1, $2::json, queue_name := $3, job_key := $4, job_key_mode := 'preserve_run_at')`,
+      [name, storedJob, accountId, `${name}:${storedJob}`],
+    );
+  } while (job.id === null);
 }
