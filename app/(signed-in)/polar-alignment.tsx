@@ -1,0 +1,1 @@
+export { PolarAlignmentScreen as default } from '@/screens/telescope/PolarAlignmentScreen';

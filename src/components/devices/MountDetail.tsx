@@ -1,0 +1,66 @@
+import type { MountStatus } from '@/api/types.gen';
+import { Metric } from '@/components/Metric';
+import { MetricRow } from '@/components/MetricRow';
+import {
+  formatDeclination,
+  formatRightAscension,
+} from '@/helpers/format-coordinates';
+import { formatCountdown } from '@/helpers/format-duration';
+import { formatQuantity, UNKNOWN_VALUE } from '@/helpers/format-number';
+import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '@/helpers/time-units';
+import { useRemainingSec } from '@/hooks/use-remaining-sec';
+
+import { SkyDial } from './dials/SkyDial';
+import { MountActions } from './MountActions';
+import { ReadingsCard } from './ReadingsCard';
+
+const PIER_SIDE_NAMES = { east: 'East', west: 'West', unknown: UNKNOWN_VALUE };
+
+interface Props {
+  status: MountStatus;
+  updatedAt: string;
+}
+
+/** Hours and minutes, or minutes and seconds within the last hour. */
+const FlipCountdown = ({ status, updatedAt }: Props) => {
+  const remainingSec = useRemainingSec(
+    status.tracking ? status.timeToFlipSec : null,
+    updatedAt,
+  );
+
+  return remainingSec !== null && remainingSec >= SECONDS_PER_HOUR ? (
+    <Metric
+      label="Flip in"
+      value={formatCountdown(remainingSec / SECONDS_PER_MINUTE)}
+      unit="h"
+    />
+  ) : (
+    <Metric label="Flip in" value={formatCountdown(remainingSec)} unit="min" />
+  );
+};
+
+export const MountDetail = ({ status, updatedAt }: Props) => (
+  <>
+    <ReadingsCard
+      dial={<SkyDial status={status} />}
+      metrics={[
+        {
+          label: 'Right ascension',
+          value: formatRightAscension(status.raHours),
+        },
+        { label: 'Declination', value: formatDeclination(status.decDeg) },
+      ]}
+    >
+      <MetricRow className="gap-x-2">
+        <Metric
+          label="Altitude"
+          value={formatQuantity(status.altDeg, '°', 1)}
+        />
+        <Metric label="Azimuth" value={formatQuantity(status.azDeg, '°', 1)} />
+        <Metric label="Pier side" value={PIER_SIDE_NAMES[status.pierSide]} />
+        <FlipCountdown status={status} updatedAt={updatedAt} />
+      </MetricRow>
+    </ReadingsCard>
+    <MountActions status={status} />
+  </>
+);

@@ -1,0 +1,47 @@
+import { memo } from 'react';
+
+import type { Frame } from '@/api/types.gen';
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Row';
+import { Thumbnail } from '@/components/Thumbnail';
+import {
+  formatFrameTitle,
+  summarizeFrameMetrics,
+} from '@/helpers/describe-frame';
+import { joinDetails } from '@/helpers/format-number';
+import { openFrame } from '@/helpers/frame-routes';
+
+import { describeQuality } from './frame-quality';
+
+interface Props {
+  frame: Frame;
+  timeZone: string;
+  /** The filter that the list is limited to. */
+  listFilter: string | null;
+}
+
+const FrameRowContent = ({ frame, timeZone, listFilter }: Props) => {
+  const { label, icon, color } = describeQuality(frame);
+  const isFlagged = frame.qualityStatus === 'rejected';
+
+  return (
+    <Row
+      title={joinDetails(formatFrameTitle(frame, timeZone), frame.filter)}
+      subtitle={isFlagged ? label : summarizeFrameMetrics(frame) || label}
+      subtitleColor={isFlagged ? color : 'textMuted'}
+      leading={<Thumbnail url={frame.thumbUrl} className="h-11 w-14" />}
+      trailing={
+        <Icon
+          name={icon}
+          size={20}
+          color={color}
+          accessibilityLabel={isFlagged ? 'Flagged' : label}
+        />
+      }
+      hasChevron={false}
+      onPress={() => openFrame(frame.id, listFilter)}
+    />
+  );
+};
+
+export const FrameRow = memo(FrameRowContent);

@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { useIsSequenceRunning } from '@/actions/nights';
+import { EmptyState } from '@/components/EmptyState';
+import { NextFrameChip } from '@/components/telescope/NextFrameChip';
+
+export const NoFramesState = () => {
+  const isSequenceRunning = useIsSequenceRunning();
+
+  return isSequenceRunning ? (
+    <EmptyState
+      icon="camera-iris"
+      title="Waiting for the first frame"
+      message="It appears here the moment N.I.N.A. saves it."
+    >
+      <View className="flex-row justify-center">
+        <NextFrameChip />
+      </View>
+    </EmptyState>
+  ) : (
+    <EmptyState
+      icon="camera-iris"
+      title="No frames yet"
+      message="Send a sequence, and each frame appears here as it is taken."
+      action={{
+        label: 'Plan a sequence',
+        onPress: () => router.navigate('/plan'),
+      }}
+    />
+  );
+};

@@ -1,0 +1,10 @@
+import { Metric } from '@/components/Metric';
+import { formatCountdown } from '@/helpers/format-duration';
+
+import { useExposureRemainingSec } from './use-exposure-remaining-sec';
+
+export const NextFrameMetric = () => {
+  const remainingSec = useExposureRemainingSec();
+
+  return <Metric label="Next frame" value={formatCountdown(remainingSec)} />;
+};

@@ -1,0 +1,61 @@
+import { ScrollView } from 'react-native';
+
+import { useDevice } from '@/actions/devices';
+import type { GuiderStatus } from '@/api/types.gen';
+import { MountChip } from '@/components/devices/MountChip';
+import { Readings } from '@/components/devices/Readings';
+import type { DotState } from '@/components/Dot';
+import { DotChip } from '@/components/DotChip';
+import {
+  describeGuiderState,
+  formatTemperature,
+} from '@/helpers/describe-device';
+import { isKnown } from '@/helpers/format-number';
+
+const getGuiderChip = (
+  status: GuiderStatus,
+): { label: string; dot: DotState } => {
+  if (status.state === null || status.state === 'stopped')
+    return { label: 'Not guiding', dot: 'off' };
+  return {
+    label: describeGuiderState(status),
+    dot: status.state === 'guiding' ? 'on' : 'warning',
+  };
+};
+
+interface Props {
+  className?: string;
+}
+
+export const RigChips = ({ className }: Props) => {
+  const camera = useDevice('camera')?.status;
+  const mount = useDevice('mount')?.status;
+  const guider = useDevice('guider')?.status;
+  const safetyMonitor = useDevice('safetymonitor')?.status;
+
+  return (
+    <Readings className={className}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="min-h-[30px] gap-1.5 px-4"
+      >
+        {safetyMonitor?.safe === false && (
+          <DotChip label="Unsafe" icon="alert" color="error" />
+        )}
+        {isKnown(camera?.temperatureC) && (
+          <DotChip label={formatTemperature(camera.temperatureC)} />
+        )}
+        {camera?.canCool && (
+          <DotChip
+            label={camera.coolerOn ? 'Cooling' : 'Cooler off'}
+            dot={camera.coolerOn ? 'on' : 'off'}
+          />
+        )}
+        {mount && <MountChip status={mount} />}
+        {mount === null && <DotChip label="Mount not connected" dot="off" />}
+        {guider && <DotChip {...getGuiderChip(guider)} />}
+      </ScrollView>
+    </Readings>
+  );
+};
