@@ -1,12 +1,11 @@
 import { NavigationBar } from 'expo-navigation-bar';
-import { ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { vars } from 'nativewind';
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
-import { createNavigationTheme, createPaperTheme } from './library-themes';
+import { createPaperTheme } from './library-themes';
 import type { Palette } from './tokens';
 import { useColors, useIsRedLight } from './use-colors';
 
@@ -24,7 +23,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Applies the active palette to NativeWind, Paper and the navigator. */
+/** Applies the active palette to NativeWind, Paper and the system bars. */
 export const AppThemeProvider = ({ children }: Props) => {
   const colors = useColors();
   const isRedLight = useIsRedLight();
@@ -32,7 +31,6 @@ export const AppThemeProvider = ({ children }: Props) => {
     () => ({
       variables: createColorVariables(colors),
       paper: createPaperTheme(colors),
-      navigation: createNavigationTheme(colors),
     }),
     [colors],
   );
@@ -42,9 +40,7 @@ export const AppThemeProvider = ({ children }: Props) => {
       {/* System bars cannot be tinted, so red light hides them. */}
       <StatusBar style="light" hidden={isRedLight} />
       <NavigationBar hidden={isRedLight} />
-      <PaperProvider theme={themes.paper}>
-        <ThemeProvider value={themes.navigation}>{children}</ThemeProvider>
-      </PaperProvider>
+      <PaperProvider theme={themes.paper}>{children}</PaperProvider>
     </View>
   );
 };

@@ -1,18 +1,23 @@
-import { Stack } from 'expo-router';
+import { Stack, ThemeProvider } from 'expo-router';
 
 import { useSessionStore } from '@/stores/session.store';
+import { createNavigationTheme } from '@/theme/library-themes';
+import { useColors } from '@/theme/use-colors';
 
 export const RootNavigator = () => {
   const isSignedIn = useSessionStore((state) => state.session !== null);
+  const colors = useColors();
 
   return (
-    <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
-      <Stack.Protected guard={isSignedIn}>
-        <Stack.Screen name="(signed-in)" />
-      </Stack.Protected>
-      <Stack.Protected guard={!isSignedIn}>
-        <Stack.Screen name="sign-in" />
-      </Stack.Protected>
-    </Stack>
+    <ThemeProvider value={createNavigationTheme(colors)}>
+      <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+        <Stack.Protected guard={isSignedIn}>
+          <Stack.Screen name="(signed-in)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isSignedIn}>
+          <Stack.Screen name="sign-in" />
+        </Stack.Protected>
+      </Stack>
+    </ThemeProvider>
   );
 };

@@ -78,7 +78,7 @@ export const RigDetails = ({
         <Row
           icon="cloud-upload-outline"
           title="Uploads"
-          value={connector ? describeBacklog(connector) : UNKNOWN_VALUE}
+          subtitle={connector ? describeBacklog(connector) : UNKNOWN_VALUE}
         />
         <Row
           icon="application-outline"

@@ -67,7 +67,7 @@ export const StorageScreen = () => {
             <QueryState
               query={usageQuery}
               subject="your storage"
-              skeleton={<Skeleton className="h-[182px]" />}
+              skeleton={<Skeleton className="h-[188px]" />}
             >
               {(usage) => <StorageSummary usage={usage} />}
             </QueryState>
