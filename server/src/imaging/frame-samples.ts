@@ -30,7 +30,7 @@ export const catchUnreadable = async <Result>(
 
 /** Decodes `frame` into `samples`, plane after plane. The returned planes are views of `samples`. */
 export const readFrameInto = async (
-  { path, header }: FrameFile,
+  { path, header }: Omit<FrameFile, 'id'>,
   samples: Float32Array,
 ): Promise<LinearImage | FrameFailure> => {
   const frame = await catchUnreadable(

@@ -1,10 +1,8 @@
 import { extname } from 'node:path';
-import { MessageChannel } from 'node:worker_threads';
 
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 
-import type { ProgressListener } from './engine.types.ts';
 import type * as worker from './worker.ts';
 
 type Tasks = typeof worker;
@@ -17,12 +15,6 @@ export interface WorkerPool {
     name: Name,
     input: TaskInput<Name>,
   ) => Promise<TaskOutput<Name>>;
-  /** Adds a `progressPort` to `input`, and passes its messages to `onProgress`. */
-  runTaskWithProgress: <Name extends TaskName>(
-    name: Name,
-    input: Omit<TaskInput<Name>, 'progressPort'>,
-    onProgress?: ProgressListener,
-  ) => Promise<TaskOutput<Name>>;
   /**
    * Queues one task per thread at a time, so that other callers' tasks run in between.
    * Rejects only after every started task has ended, since those may write to shared memory.
@@ -33,20 +25,21 @@ export interface WorkerPool {
     onTaskDone?: () => void,
   ) => Promise<TaskOutput<Name>[]>;
   /**
-   * Lends at least `minCount` arrays in memory that all threads share, with unspecified
-   * content. Callers take turns, which bounds memory for any number of frames and stacks.
+   * Lends one array per frame of a batch, plus `extraCount`, in memory that all threads share.
+   * Their content is unspecified. Callers take turns, first come first served, which bounds
+   * memory for any number of frames and stacks.
    */
   withSharedArrays: <Result>(
-    size: { length: number; minCount: number },
+    size: { length: number; extraCount?: number },
     operation: (arrays: Float32Array[]) => Promise<Result>,
   ) => Promise<Result>;
   close: () => Promise<void>;
 }
 
 const IDLE_TIMEOUT_MS = 60_000;
-/** Eight frames of 26 megapixels. The system commits only the pages that are written. */
-const SHARED_MEMORY_BYTES = 840_000_000;
-const MAX_SHARED_ARRAY_COUNT = 8;
+/** Five frames of 26 megapixels. The system commits only the pages that are written. */
+const SHARED_MEMORY_BYTES = 530_000_000;
+const MAX_BATCH_SIZE = 8;
 
 const EXTENSION = extname(import.meta.url);
 /** Passed with each task, so that a failure to load it rejects that task. */
@@ -68,6 +61,12 @@ export const createPiscina = (threadCount: number): Piscina => {
   return piscina;
 };
 
+/** A multiple of `threadCount` where memory allows, so that no thread idles while frames load. */
+const selectBatchSize = (capacity: number, threadCount: number): number => {
+  const size = Math.max(1, Math.min(MAX_BATCH_SIZE, capacity));
+  return size > threadCount ? size - (size % threadCount) : size;
+};
+
 export const createWorkerPool = (threadCount: number): WorkerPool => {
   const piscina = createPiscina(threadCount);
   const runExclusively = pLimit(1);
@@ -78,21 +77,6 @@ export const createWorkerPool = (threadCount: number): WorkerPool => {
 
   const runTask: WorkerPool['runTask'] = (name, input) =>
     piscina.run(input, { filename: WORKER_URL, name });
-
-  const runTaskWithProgress: WorkerPool['runTaskWithProgress'] = (
-    name,
-    input,
-    onProgress,
-  ) => {
-    const { port1: receivingPort, port2: progressPort } = new MessageChannel();
-    if (onProgress) receivingPort.on('message', onProgress);
-    return piscina
-      .run(
-        { ...input, progressPort },
-        { filename: WORKER_URL, name, transferList: [progressPort] },
-      )
-      .finally(() => receivingPort.close());
-  };
 
   const runTasks: WorkerPool['runTasks'] = async (name, inputs, onTaskDone) => {
     const limit = pLimit(threadCount);
@@ -115,18 +99,17 @@ export const createWorkerPool = (threadCount: number): WorkerPool => {
   };
 
   const withSharedArrays: WorkerPool['withSharedArrays'] = (
-    { length, minCount },
+    { length, extraCount = 0 },
     operation,
   ) =>
     runExclusively(() => {
       const arrayBytes = length * Float32Array.BYTES_PER_ELEMENT;
-      const totalBytes = Math.max(SHARED_MEMORY_BYTES, minCount * arrayBytes);
+      const capacity =
+        Math.floor(SHARED_MEMORY_BYTES / arrayBytes) - extraCount;
+      const count = extraCount + selectBatchSize(capacity, threadCount);
+      const totalBytes = Math.max(SHARED_MEMORY_BYTES, count * arrayBytes);
       if (sharedMemory.byteLength < totalBytes)
         sharedMemory = new SharedArrayBuffer(totalBytes);
-      const count = Math.min(
-        MAX_SHARED_ARRAY_COUNT,
-        Math.floor(totalBytes / arrayBytes),
-      );
       return operation(
         Array.from(
           { length: count },
@@ -138,7 +121,6 @@ export const createWorkerPool = (threadCount: number): WorkerPool => {
 
   return {
     runTask,
-    runTaskWithProgress,
     runTasks,
     withSharedArrays,
     close: () => piscina.destroy(),

@@ -5,11 +5,7 @@ export {
 } from './calibration/combine-frames.ts';
 export { loadCalibrationFrame } from './calibration/load-calibration-frame.ts';
 export { planCalibration } from './calibration/plan-calibration.ts';
-export { inspectFrame, renderFramePreview } from './single-frame.ts';
+export { inspectFrame } from './quality/inspect-frame.ts';
 export { accumulateBand } from './stack/accumulate-band.ts';
 export { alignLight } from './stack/align-light.ts';
 export { loadLight } from './stack/load-light.ts';
-export {
-  developStoredStack,
-  renderStoredStack,
-} from './stack/stack-outputs.ts';

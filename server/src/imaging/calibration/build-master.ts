@@ -85,7 +85,7 @@ export const buildMaster = (
   const chunks = splitRange(length, CHUNK_LENGTH);
 
   return pool.withSharedArrays(
-    { length, minCount: COMBINATION_ARRAY_COUNT + 1 },
+    { length, extraCount: COMBINATION_ARRAY_COUNT },
     async (arrays) => {
       const { noises, failureReasons } = await combineFrames(
         pool,

@@ -190,7 +190,7 @@ export const addLights = async (
   try {
     const queue = [...lights];
     while (queue.length > 0) {
-      await update.pool.withSharedArrays({ length, minCount: 1 }, (arrays) =>
+      await update.pool.withSharedArrays({ length }, (arrays) =>
         addBatch(
           update,
           stack,

@@ -14,7 +14,15 @@ export interface Normalization {
   weight: number;
 }
 
+interface Cell {
+  center: Point;
+  /** By channel. */
+  offsets: number[];
+}
+
 const SCALE_STAR_COUNT = 100;
+const OUTLIER_RESIDUAL_RATIO = 4;
+const CLIPPING_PASS_COUNT = 2;
 /** Shares of the grid that a frame must cover for its offset to be a plane, or curved. */
 const MIN_LINEAR_COVERAGE = 0.2;
 const MIN_QUADRATIC_COVERAGE = 0.7;
@@ -47,6 +55,36 @@ export const evaluateSurface = (
 const countSurfaceTerms = (coverage: number): number => {
   if (coverage >= MIN_QUADRATIC_COVERAGE) return 6;
   return coverage >= MIN_LINEAR_COVERAGE ? 3 : 1;
+};
+
+const fitSurfaces = (cells: Cell[], termCount: number): number[][] =>
+  solve(
+    cells.map(({ center }) => listSurfaceTerms(center).slice(0, termCount)),
+    cells.map(({ offsets }) => offsets),
+    true,
+  )
+    .transpose()
+    .to2DArray();
+
+/** Leaves out the cells that a trail, a bright star or a dust shadow dominates in either frame. */
+const fitSurfacesRobustly = (cells: Cell[], termCount: number): number[][] => {
+  let surfaces = fitSurfaces(cells, termCount);
+  for (let pass = 0; pass < CLIPPING_PASS_COUNT; pass++) {
+    const residuals = cells.map(({ center, offsets }) =>
+      Math.hypot(
+        ...surfaces.map(
+          (surface, channel) =>
+            offsets[channel]! - evaluateSurface(surface, center),
+        ),
+      ),
+    );
+    const limit = OUTLIER_RESIDUAL_RATIO * computeMedian(residuals);
+    surfaces = fitSurfaces(
+      cells.filter((_, index) => residuals[index]! <= limit),
+      termCount,
+    );
+  }
+  return surfaces;
 };
 
 const computeScale = (photometry: Photometry, baseline: Photometry): number => {
@@ -83,16 +121,12 @@ export const computeNormalization = (
   const termCount = countSurfaceTerms(
     cells.length / photometry.cellLevels.length,
   );
-  const coefficients = solve(
-    cells.map(({ center }) => listSurfaceTerms(center).slice(0, termCount)),
-    cells.map(({ offsets }) => offsets),
-  );
   const noise =
     Math.max(MIN_NOISE, source.noise) *
     (source.bayerPattern ? DEMOSAIC_NOISE_RATIO : 1);
   return {
     scale,
-    offsetSurfaces: coefficients.transpose().to2DArray(),
+    offsetSurfaces: fitSurfacesRobustly(cells, termCount),
     weight: 1 / (scale * noise) ** 2,
   };
 };

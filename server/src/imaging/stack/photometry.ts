@@ -1,11 +1,11 @@
+import { listSiteOffsets } from '../bayer-cells.ts';
 import type { Point } from '../frame.types.ts';
 import type { SourceFrame } from '../patch.ts';
 import type {
   ReferenceField,
   Registration,
 } from '../registration/register-stars.ts';
-import type { Transform } from '../registration/transform.ts';
-import { computeAreaRatio } from '../registration/transform.ts';
+import { computeAreaRatio, type Transform } from '../registration/transform.ts';
 import { isUnsaturated } from '../stars/measure-frame.ts';
 import { selectQuantile } from '../statistics.ts';
 import type { LoadedLight } from './load-light.ts';
@@ -39,10 +39,7 @@ const getChannelOffsets = ({
       { length: channelCount },
       (_, channel) => channel * width * height,
     );
-  const siteOffsets = [0, 1, width, width + 1];
-  return ['R', 'G', 'B'].map(
-    (color) => siteOffsets[bayerPattern.indexOf(color)]!,
-  );
+  return listSiteOffsets(bayerPattern, width).map(({ first }) => first);
 };
 
 /** Indices in `samples` of a cell's sample points, or null if any of them is outside the frame. */

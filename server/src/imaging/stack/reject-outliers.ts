@@ -13,9 +13,14 @@ const NOISE_RANGE_SIGMA = 3;
 /** Covers the photon noise and the normalization error of bright objects. */
 const SIGNAL_TOLERANCE = 0.03;
 const GROWTH_RADIUS_PX = 2;
+/** A weaker sample is an outlier too if its frame is high all around it, as on a faint trail. */
+const CLUSTER_SEED_SIGMA = 1.6;
+const CLUSTER_SUM_SIGMA = 21;
+/** A frame with a smaller share of the weight cannot make so faint a trail visible. */
+const MIN_CLUSTER_WEIGHT_SHARE = 0.05;
 
 /** Rows beyond a band that influence which of its samples are rejected. */
-export const REJECTION_MARGIN_PX = GROWTH_RADIUS_PX + 1;
+export const REJECTION_MARGIN_PX = 2 * GROWTH_RADIUS_PX;
 
 const readLuminance = (
   records: Float32Array,
@@ -51,17 +56,17 @@ const measureLocalRange = (
   return maximum - minimum;
 };
 
-/** Also marks the neighbors that hold the same frame: the faint edges and gaps of a trail. */
-const markOutlier = (
+/** The pixels around (`x`, `y`) that hold the same frame: on a trail, its faint edges and gaps. */
+const findCluster = (
   { records, width, height, channelCount }: Band,
-  mask: Uint8Array,
   x: number,
   y: number,
-): void => {
+): number[] => {
   const { recordLength, heldFrameField } = getRecordLayout(channelCount);
   const heldFrame = records[(y * width + x) * recordLength + heldFrameField];
   const right = Math.min(width - 1, x + GROWTH_RADIUS_PX);
   const bottom = Math.min(height - 1, y + GROWTH_RADIUS_PX);
+  const pixels: number[] = [];
   for (let row = Math.max(0, y - GROWTH_RADIUS_PX); row <= bottom; row++) {
     for (
       let column = Math.max(0, x - GROWTH_RADIUS_PX);
@@ -70,9 +75,29 @@ const markOutlier = (
     ) {
       const pixel = row * width + column;
       if (records[pixel * recordLength + heldFrameField] === heldFrame)
-        mask[pixel] = 1;
+        pixels.push(pixel);
     }
   }
+  return pixels;
+};
+
+/** How far the held samples of `pixels` exceed the means of the other samples, in total. */
+const sumDeviations = (
+  { records, channelCount }: Band,
+  pixels: number[],
+): number => {
+  const { recordLength, weightSumField, sumField, heldValueField } =
+    getRecordLayout(channelCount);
+  let sum = 0;
+  for (const pixel of pixels) {
+    const record = pixel * recordLength;
+    const weightSum = records[record + weightSumField]!;
+    if (weightSum === 0) continue;
+    const mean =
+      readLuminance(records, record + sumField, channelCount) / weightSum;
+    sum += readLuminance(records, record + heldValueField, channelCount) - mean;
+  }
+  return sum;
 };
 
 const markRowOutliers = (band: Band, mask: Uint8Array, y: number): void => {
@@ -97,20 +122,30 @@ const markRowOutliers = (band: Band, mask: Uint8Array, y: number): void => {
     const deviation =
       readLuminance(records, record + heldValueField, channelCount) - mean;
     const heldWeight = weights[records[record + heldFrameField]! | 0]!;
-    const limitSquared =
-      REJECTION_THRESHOLD_SIGMA *
-      REJECTION_THRESHOLD_SIGMA *
-      (1 + heldWeight * meanVariance);
-    if (deviation * deviation * heldWeight <= limitSquared) continue;
+    const sigma = Math.sqrt(meanVariance + 1 / heldWeight);
+    const isFaintTrailVisible =
+      heldWeight > MIN_CLUSTER_WEIGHT_SHARE * weightSum;
+    const seedLimit =
+      (isFaintTrailVisible ? CLUSTER_SEED_SIGMA : REJECTION_THRESHOLD_SIGMA) *
+      sigma;
+    if (deviation <= seedLimit) continue;
 
-    const excess = deviation - Math.sqrt(limitSquared / heldWeight);
     const contrast =
       measureLocalRange(band, x, y) -
       NOISE_RANGE_SIGMA * Math.sqrt(meanVariance);
-    const tolerance =
-      CONTRAST_TOLERANCE * Math.max(0, contrast) +
+    const excess =
+      deviation -
+      CONTRAST_TOLERANCE * Math.max(0, contrast) -
       SIGNAL_TOLERANCE * Math.max(0, mean - skyLevel);
-    if (excess > tolerance) markOutlier(band, mask, x, y);
+    if (excess <= seedLimit) continue;
+
+    const cluster = findCluster(band, x, y);
+    if (
+      excess > REJECTION_THRESHOLD_SIGMA * sigma ||
+      sumDeviations(band, cluster) > CLUSTER_SUM_SIGMA * sigma
+    ) {
+      for (const pixel of cluster) mask[pixel] = 1;
+    }
   }
 };
 

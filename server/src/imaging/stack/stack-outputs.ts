@@ -2,7 +2,6 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { MessagePort } from 'node:worker_threads';
 
-import type { Master } from '../develop/develop.types.ts';
 import { developMasters } from '../develop/develop-masters.ts';
 import { renderLiveStack } from '../develop/render-live-stack.ts';
 import type {
@@ -12,17 +11,8 @@ import type {
   Progress,
 } from '../engine.types.ts';
 import { encodeFits } from '../formats/encode-fits.ts';
-import {
-  describeAccumulator,
-  readManifest,
-  sumExposureSec,
-} from './manifest.ts';
 import { createMasterFileNames } from './master-file-names.ts';
-import { resolveAccumulator } from './resolve-accumulator.ts';
-
-interface StackedMaster extends Master {
-  frameCount: number;
-}
+import { readMasters, type StackedMaster } from './read-masters.ts';
 
 interface DevelopTask extends Omit<DevelopRequest, 'onProgress'> {
   progressPort: MessagePort;
@@ -30,27 +20,6 @@ interface DevelopTask extends Omit<DevelopRequest, 'onProgress'> {
 
 /** Share of a development that reading the stack and writing the linear masters take. */
 const MASTER_WORK_SHARE = 0.2;
-
-const readMasters = async (stackDirectory: string) => {
-  const { reference, filterStacks } = await readManifest(stackDirectory);
-  if (!reference) throw new Error('No frames have been stacked');
-
-  const masters = filterStacks.flatMap((stack): StackedMaster | [] => {
-    const { filter, frames, fileName } = stack;
-    if (!fileName) return [];
-    const resolved = resolveAccumulator(
-      describeAccumulator(reference, stack),
-      join(stackDirectory, fileName),
-    );
-    return {
-      ...resolved,
-      filter,
-      integrationSec: sumExposureSec(frames),
-      frameCount: frames.length,
-    };
-  });
-  return { masters, isBottomUp: reference.isBottomUp };
-};
 
 const encodeMaster = (
   { image, filter, integrationSec, frameCount }: StackedMaster,

@@ -1,0 +1,358 @@
+import { afterAll, describe, expect, it } from 'vitest';
+
+import {
+  createBayerResponse,
+  createStars,
+  HEIGHT,
+  moveStars,
+  NOISE,
+  renderFrame,
+  SKY_LEVEL,
+  STAR_HFR_PX,
+  WIDTH,
+} from '../../../test/star-frames.ts';
+import { createTestStack } from '../../../test/test-stack.ts';
+import { createImagingEngine } from '../engine.ts';
+import { computeDistance } from '../registration/transform.ts';
+import { detectStars } from '../stars/detect-stars.ts';
+import { measureFrame } from '../stars/measure-frame.ts';
+
+const STARS = createStars();
+const TRUE_PIXELS = renderFrame({ noise: 0 }).pixels;
+const BIAS_LEVEL = 0.02;
+
+const engine = createImagingEngine({ threadCount: 2 });
+afterAll(() => engine.close());
+
+/** Dithered frames; the first has the geometry of `STARS`. */
+const renderLights = (length, getOptions = () => ({})) =>
+  Array.from({ length }, (_, index) => {
+    const { rotationDeg, ...options } = getOptions(index);
+    const stars = moveStars(STARS, {
+      rotationDeg,
+      shiftX: 3 * Math.sin(2 * index),
+      shiftY: 3 * Math.sin(index),
+    });
+    return renderFrame({ stars, seed: index, ...options });
+  });
+
+const renderUniformFrames = (length, getLevel, seed) =>
+  Array.from({ length }, (_, index) =>
+    renderFrame({
+      stars: [],
+      seed: seed + index,
+      mapPixel: (_value, x, y) => getLevel(x, y, index),
+    }),
+  );
+
+const stackImages = async (images, header) => {
+  const stack = await createTestStack(engine);
+  const { skippedFrames } = await stack.updateStack(
+    await stack.saveFrames(images, header),
+  );
+  expect(skippedFrames).toEqual([]);
+  return (await stack.readImages())[0];
+};
+
+/** Error of the selected starless pixels, in units of one frame's noise. */
+const measureSkyError = (
+  pixels,
+  isSelected = () => true,
+  expectedLevel = SKY_LEVEL,
+) => {
+  const errors = [...pixels]
+    .filter(
+      (_, index) =>
+        TRUE_PIXELS[index] < SKY_LEVEL + NOISE / 100 &&
+        isSelected(index % WIDTH, Math.floor(index / WIDTH)),
+    )
+    .map((value) => (value - expectedLevel) / NOISE);
+  return {
+    bias: Math.abs(errors.reduce((sum, error) => sum + error) / errors.length),
+    rms: Math.hypot(...errors) / Math.sqrt(errors.length),
+    maximum: Math.max(...errors.map(Math.abs)),
+  };
+};
+
+const getTrailDistance = (x, y) => y - 20 - x / 2;
+const isOnTrail = (x, y) =>
+  Math.abs(getTrailDistance(x, y)) < 1.5 && x > 5 && x < WIDTH - 5;
+const createTrail = (peak) => (value, x, y) =>
+  value + peak * Math.exp(-(getTrailDistance(x, y) ** 2) / 4);
+
+describe('stacking', () => {
+  it('reduces noise by the square root of the frame count or more', async () => {
+    const { planes } = await stackImages(renderLights(9));
+
+    expect(measureSkyError(planes[0]).rms).toBeLessThan(1 / 3);
+  });
+
+  it('returns a single frame unchanged', async () => {
+    const light = renderFrame();
+
+    const { planes } = await stackImages([light]);
+
+    expect(planes[0]).toEqual(light.pixels);
+  });
+
+  it('aligns frames across a meridian flip', async () => {
+    const image = await stackImages(
+      renderLights(10, (index) => ({ rotationDeg: index < 5 ? 0 : 180.3 })),
+    );
+
+    const { stars } = detectStars(image);
+    expect(stars).toHaveLength(STARS.length);
+    for (const star of stars) {
+      expect(
+        Math.min(...STARS.map((expected) => computeDistance(star, expected))),
+      ).toBeLessThan(0.1);
+    }
+    expect(measureFrame(image, false).hfr).toBeLessThan(1.07 * STAR_HFR_PX);
+  });
+
+  it('gives a noisy frame less weight', async () => {
+    const { planes } = await stackImages(
+      renderLights(2, (index) => ({ noise: index === 0 ? NOISE : 6 * NOISE })),
+    );
+
+    expect(measureSkyError(planes[0]).rms).toBeLessThan(1);
+  });
+
+  it('shows no seam where a rotated frame with a brighter, sloping sky ends', async () => {
+    const moonlitOptions = {
+      rotationDeg: 69,
+      mapPixel: (value, x) => value + 0.03 + x / 20_000,
+    };
+
+    const { planes } = await stackImages(
+      renderLights(4, (index) => (index < 2 ? {} : moonlitOptions)),
+    );
+
+    expect(measureSkyError(planes[0]).rms).toBeLessThan(0.6);
+  });
+
+  it('keeps the flux of stars under changing transparency and seeing', async () => {
+    const lights = renderLights(5, (index) => ({
+      sigmaX: 1.4 - 0.08 * index,
+      mapPixel: (value) => value * (1 - 0.05 * index),
+    }));
+
+    const image = await stackImages(lights);
+
+    expect(
+      detectStars(image).stars[0].flux / detectStars(lights[0]).stars[0].flux,
+    ).toBeCloseTo(1, 1);
+  });
+
+  it('keeps the color of a mosaic across a flip', async () => {
+    const mapPixel = createBayerResponse('GBRG', { R: 1, G: 0.6, B: 0.3 });
+
+    const image = await stackImages(
+      renderLights(4, (index) => ({
+        mapPixel,
+        rotationDeg: 180 * (index % 2),
+      })),
+      { bayerPattern: 'GBRG' },
+    );
+
+    const [red, green, blue] = image.planes.map(
+      (plane) => detectStars({ ...image, planes: [plane] }).stars[0].flux,
+    );
+    expect([green / red, blue / red]).toEqual([
+      expect.closeTo(0.6, 1),
+      expect.closeTo(0.3, 1),
+    ]);
+    expect(measureFrame(image, false).elongation).toBeLessThan(1.05);
+  });
+
+  it('stacks frames that have three planes', async () => {
+    const gains = [1, 0.5, 0.25];
+    const lights = renderLights(3).map((light) => ({
+      ...light,
+      planes: gains.map((gain) => light.pixels.map((value) => gain * value)),
+    }));
+
+    const { planes } = await stackImages(lights, { channelCount: 3 });
+
+    gains.forEach((gain, channel) => {
+      expect(
+        measureSkyError(planes[channel], undefined, gain * SKY_LEVEL).rms,
+      ).toBeLessThan(0.6);
+    });
+  });
+});
+
+describe('outlier rejection', () => {
+  it.each([
+    { frameCount: 3, trailIndices: [0] },
+    { frameCount: 3, trailIndices: [1] },
+    { frameCount: 3, trailIndices: [2] },
+    { frameCount: 6, trailIndices: [0] },
+    { frameCount: 6, trailIndices: [1, 4] },
+  ])(
+    'removes a satellite from frames $trailIndices of $frameCount',
+    async ({ frameCount, trailIndices }) => {
+      const lights = renderLights(frameCount, (index) =>
+        trailIndices.includes(index)
+          ? { stars: STARS, mapPixel: createTrail(0.2) }
+          : {},
+      );
+
+      const { planes } = await stackImages(lights);
+
+      expect(measureSkyError(planes[0], isOnTrail).bias).toBeLessThan(0.2);
+    },
+  );
+
+  it('removes a satellite that is barely above the noise', async () => {
+    const lights = renderLights(4, (index) =>
+      index === 2
+        ? {
+            stars: moveStars(STARS, { shiftX: 0.4, shiftY: 0.3 }),
+            mapPixel: createTrail(3 * NOISE),
+          }
+        : {},
+    );
+
+    const { planes } = await stackImages(lights);
+
+    expect(measureSkyError(planes[0], isOnTrail).bias).toBeLessThan(0.15);
+  });
+
+  it('removes a satellite from every channel of a color stack', async () => {
+    const lights = renderLights(3, (index) =>
+      index === 0 ? { mapPixel: createTrail(0.05) } : {},
+    );
+
+    const { planes } = await stackImages(lights, { bayerPattern: 'RGGB' });
+
+    for (const plane of planes)
+      expect(measureSkyError(plane, isOnTrail).bias).toBeLessThan(0.2);
+  });
+
+  it('removes hot pixels from undithered frames without a dark', async () => {
+    const mapPixel = (value, x, y) =>
+      x % 31 === 5 && y % 29 === 5 && value === SKY_LEVEL ? 0.7 : value;
+
+    const { planes } = await stackImages(
+      renderLights(3, () => ({ stars: STARS, mapPixel })),
+    );
+
+    expect(measureSkyError(planes[0]).maximum).toBeLessThan(4);
+  });
+});
+
+describe('calibration', () => {
+  const getVignetting = (x, y) =>
+    1 + 0.4 * ((x + 0.5) / WIDTH - 0.5) + 0.2 * ((y + 0.5) / HEIGHT - 0.5);
+  const getDarkLevel = (x, y) => BIAS_LEVEL + (x < 30 && y < 30 ? 0.03 : 0);
+  const expose = (value, x, y) =>
+    value * getVignetting(x, y) + getDarkLevel(x, y);
+
+  const stackCalibrated = async (saveCalibrationFrames) => {
+    const stack = await createTestStack(engine);
+    const lights = await stack.saveFrames(
+      renderLights(4, (index) => ({
+        mapPixel: expose,
+        rotationDeg: index < 2 ? 0 : 180.3,
+      })),
+    );
+    const calibrationFrames = (
+      await Promise.all(saveCalibrationFrames(stack))
+    ).flat();
+    const { calibrationNotes } = await stack.updateStack(lights, {
+      calibrationFrames,
+    });
+    const [image] = await stack.readImages();
+    return {
+      calibrationNotes,
+      ...measureSkyError(
+        image.planes[0],
+        undefined,
+        measureFrame(image, false).background,
+      ),
+    };
+  };
+
+  const saveLibrary = (
+    stack,
+    darks = renderUniformFrames(5, getDarkLevel, 100),
+  ) => [
+    stack.saveFrames(darks, { frameType: 'dark' }),
+    stack.saveFrames(
+      renderUniformFrames(
+        7,
+        (x, y, index) => BIAS_LEVEL + (0.2 + index / 30) * getVignetting(x, y),
+        200,
+      ),
+      { frameType: 'flat', exposureSec: 1 },
+    ),
+    stack.saveFrames(
+      renderUniformFrames(3, () => BIAS_LEVEL, 300),
+      { frameType: 'bias' },
+    ),
+  ];
+
+  it('removes amp glow and vignetting before frames are rotated', async () => {
+    const { rms } = await stackCalibrated(saveLibrary);
+
+    expect(rms).toBeLessThan(0.6);
+  });
+
+  it('rejects a cosmic ray in one dark', async () => {
+    const darks = renderUniformFrames(
+      3,
+      (x, y, index) =>
+        getDarkLevel(x, y) +
+        (index === 0 && y === 75 && x % 10 === 0 ? 0.5 : 0),
+      100,
+    );
+
+    const { maximum } = await stackCalibrated((stack) =>
+      saveLibrary(stack, darks),
+    );
+
+    expect(maximum).toBeLessThan(5);
+  });
+
+  it('applies imported masters as they are', async () => {
+    const { rms, calibrationNotes } = await stackCalibrated((stack) => [
+      stack.saveFrames(renderUniformFrames(1, getDarkLevel, 100), {
+        frameType: 'dark',
+        isMaster: true,
+      }),
+      stack.saveFrames(renderUniformFrames(1, getVignetting, 200), {
+        frameType: 'flat',
+        isMaster: true,
+      }),
+      stack.saveFrames(
+        renderUniformFrames(1, () => 0.3, 300),
+        { frameType: 'bias' },
+      ),
+    ]);
+
+    expect(rms).toBeLessThan(0.8);
+    expect(calibrationNotes).toEqual([
+      'Used a master dark',
+      'Used a master flat',
+    ]);
+  });
+
+  it.each([
+    [1, 'Overexposed'],
+    [BIAS_LEVEL, 'Underexposed'],
+  ])('leaves out a flat at level %f', async (level, reason) => {
+    const { rms, calibrationNotes } = await stackCalibrated((stack) => [
+      ...saveLibrary(stack),
+      stack.saveFrames(
+        renderUniformFrames(1, () => level, 400),
+        { frameType: 'flat', exposureSec: 1 },
+      ),
+    ]);
+
+    expect(rms).toBeLessThan(0.6);
+    expect(calibrationNotes).toContain(
+      `Left out 1 of 8 flat frames: ${reason}`,
+    );
+  });
+});
