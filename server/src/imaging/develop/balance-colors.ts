@@ -112,7 +112,6 @@ function scaleAndClip(
   whiteLevel: number,
 ): void {
   for (let index = 0; index < pixels.length; index++) {
-    const value = pixels[index]! * gain;
-    pixels[index] = value < whiteLevel ? value : whiteLevel;
+    pixels[index] = Math.min(pixels[index]! * gain, whiteLevel);
   }
 }

@@ -16,7 +16,7 @@ import {
 const IMAGE_OPTIONS: JpegOptions = { quality: 92 };
 const THUMBNAIL_OPTIONS: JpegOptions = { quality: 85, maxSizePx: 800 };
 /** On the scale of `DevelopStep.cost`. */
-const ENCODING_COST_PER_BAND = 4;
+const ENCODING_COST_PER_BAND = 5;
 
 interface DevelopMastersRequest extends Omit<DevelopRequest, 'stackDirectory'> {
   /** Their planes serve as working memory and are overwritten. */

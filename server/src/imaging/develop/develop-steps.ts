@@ -1,5 +1,4 @@
 import type { DevelopLevel, Palette } from '../engine.types.ts';
-
 import { balanceColors } from './balance-colors.ts';
 import { combineBroadband, combineNarrowband } from './combine-channels.ts';
 import { COLOR_BANDS } from './composite.ts';
@@ -36,7 +35,7 @@ const STRETCH_STYLES: Record<'standard' | 'full', StretchStyle> = {
 export interface DevelopStep {
   /** User-facing. */
   label: string;
-  /** Profiled run time per pixel, relative to the other steps. */
+  /** Profiled run time, relative to the other steps. */
   cost: number;
   apply: (composite: Composite) => void;
 }
@@ -61,22 +60,22 @@ export function planSteps(
       ...linearSteps,
       {
         label: 'Stretching',
-        cost: 3 * bandCount,
+        cost: 4 * bandCount,
         apply: (composite) => stretchChannels(composite, QUICK_STRENGTH),
       },
     ];
   }
   return [
-    { label: 'Removing gradient', cost: 4 * bandCount, apply: removeGradient },
+    { label: 'Removing gradient', cost: 5 * bandCount, apply: removeGradient },
     { label: 'Removing gradient', cost: 1, apply: trimCorners },
     ...linearSteps,
     ...(isColor
-      ? [{ label: 'Combining channels', cost: 15, apply: separateLuminance }]
+      ? [{ label: 'Combining channels', cost: 30, apply: separateLuminance }]
       : []),
     ...(level === 'full' ? planNoiseSteps(isColor) : []),
     {
       label: 'Stretching',
-      cost: 6 * bandCount,
+      cost: 10 * bandCount,
       apply: (composite) => stretchLuminance(composite, STRETCH_STYLES[level]),
     },
   ];
@@ -101,7 +100,7 @@ function planNoiseSteps(isColor: boolean): DevelopStep[] {
   const bands: Band[] = isColor ? ['L', ...COLOR_BANDS] : ['L'];
   return bands.map((band) => ({
     label: 'Reducing noise',
-    cost: 40,
+    cost: 70,
     apply: (composite) => reduceNoise(composite, band),
   }));
 }

@@ -42,7 +42,7 @@ export function fitSkySurface(
   const basis = evaluateBasis(mesh, terms);
   const equations = createEquations(terms, mesh.pixels.length);
   const weights = new Uint8Array(mesh.pixels.length);
-  let surface: Float32Array = mesh.pixels;
+  let surface = mesh.pixels;
   let maxResidual = Infinity;
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
     mesh.pixels.forEach((value, cell) => {

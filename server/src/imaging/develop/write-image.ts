@@ -1,3 +1,5 @@
+import { writeFile } from 'node:fs/promises';
+
 import sharp, { type Sharp } from 'sharp';
 
 import { getColorPixels, getPlane } from './composite.ts';
@@ -48,7 +50,7 @@ export async function writeJpeg(
   path: string,
   { quality, maxSizePx }: JpegOptions,
 ): Promise<void> {
-  await openRaster(raster)
+  const bytes = await openRaster(raster)
     .resize({
       width: maxSizePx,
       height: maxSizePx,
@@ -59,15 +61,18 @@ export async function writeJpeg(
     .toColourspace(raster.channels === 1 ? 'b-w' : 'srgb')
     // Stars are a few pixels wide, so subsampled chroma would drain their color.
     .jpeg({ quality, chromaSubsampling: '4:4:4', optimiseCoding: false })
-    .toFile(path);
+    .toBuffer();
+  // Unlike sharp's toFile, writeFile reports a full disk with the code ENOSPC.
+  await writeFile(path, bytes);
 }
 
 /** Writes without compression, which gains little on noisy 16-bit samples. */
 export async function writeTiff(raster: Raster, path: string): Promise<void> {
-  await openRaster(raster)
+  const bytes = await openRaster(raster)
     .toColourspace(raster.channels === 1 ? 'grey16' : 'rgb16')
     .tiff({ compression: 'none' })
-    .toFile(path);
+    .toBuffer();
+  await writeFile(path, bytes);
 }
 
 function openRaster({ samples, ...raw }: Raster): Sharp {
