@@ -1,11 +1,11 @@
 import {
   EquatorFromVector,
+  MakeTime,
   RotateVector,
   Rotation_EQJ_EQD,
   SiderealTime,
   Spherical,
   VectorFromSphere,
-  MakeTime,
 } from 'astronomy-engine';
 
 import {

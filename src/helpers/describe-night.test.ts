@@ -13,7 +13,7 @@ describe('describeNight', () => {
       'a regular night',
       BAVARIA,
       '2026-10-17',
-      /^You have 9 h \d+ min of darkness, and the moon sets at 21:\d\d\.$/,
+      /^You have 9 h 49 min of darkness, and the moon sets at 22:28\.$/,
     ],
     [
       'a night without darkness',

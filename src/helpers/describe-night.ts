@@ -1,7 +1,7 @@
+import type { TimeSpan } from '@/astronomy/astronomy.types';
 import type { NightEphemeris } from '@/astronomy/night-ephemeris';
 import { sumDurationsSec } from '@/astronomy/time-spans';
 import type { Visibility } from '@/astronomy/visibility';
-import type { TimeSpan } from '@/astronomy/astronomy.types';
 
 import { formatDuration } from './format-duration';
 import { formatPercent, joinDetails } from './format-number';

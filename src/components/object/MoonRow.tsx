@@ -8,6 +8,7 @@ import {
   formatQuantity,
   joinDetails,
 } from '@/helpers/format-number';
+import { preventWrapping } from '@/helpers/prevent-wrapping';
 import { useColors } from '@/theme/use-colors';
 
 import { ConditionRow } from './ConditionRow';
@@ -33,7 +34,7 @@ export const MoonRow = ({ night, nowMs, separationDeg }: Props) => {
       summary={joinDetails(
         formatPercent(illumination),
         describeMoonCourse(night),
-        `${formatQuantity(separationDeg, '°')} away`,
+        preventWrapping(`${formatQuantity(separationDeg, '°')} away`),
       )}
       note={
         maxAltDeg > 0 ? `Up to ${formatQuantity(maxAltDeg, '°')}` : undefined

@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 
+import { useTimeZone } from '@/actions/site';
 import type { CatalogObject } from '@/api/types.gen';
 import { computeVisibility } from '@/astronomy/visibility';
-import { useTimeZone } from '@/actions/site';
 import { Metric } from '@/components/Metric';
 import { MetricRow } from '@/components/MetricRow';
 import { MissingSiteState } from '@/components/site/MissingSiteState';

@@ -3,6 +3,7 @@ import { clipSpans, sumDurationsSec } from '@/astronomy/time-spans';
 import { ObjectRow } from '@/components/catalog/ObjectRow';
 import { formatDuration } from '@/helpers/format-duration';
 import { openObject } from '@/helpers/planning-routes';
+import { preventWrapping } from '@/helpers/prevent-wrapping';
 import type { PlanningNight } from '@/hooks/use-planning-night';
 
 interface Props {
@@ -26,7 +27,7 @@ export const RankedTargetRow = ({
   return (
     <ObjectRow
       object={target}
-      detail={hasWindowOpened ? `${duration} left` : duration}
+      detail={preventWrapping(hasWindowOpened ? `${duration} left` : duration)}
       planning={planning}
       onSelect={openObject}
     />

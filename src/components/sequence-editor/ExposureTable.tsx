@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useRig } from '@/actions/rig';
 import { IconButton } from '@/components/IconButton';
@@ -7,9 +7,13 @@ import { InlineMessage } from '@/components/InlineMessage';
 import { NumberField } from '@/components/NumberField';
 import { Text } from '@/components/Text';
 import { UNKNOWN_VALUE } from '@/helpers/format-number';
+import { mergeClasses } from '@/theme/merge-classes';
 
 import { FilterField } from './FilterField';
 import type { SequenceForm, TargetValues } from './sequence-form';
+
+/** On a narrower screen, or with larger text, the filter gets a line of its own. */
+const MIN_SINGLE_LINE_WIDTH_PT = 360;
 
 const NUMBER_COLUMNS = [
   { name: 'exposureSec', title: 'Seconds', kind: 'decimal' },
@@ -30,10 +34,12 @@ export const ExposureTable = ({
   path,
 }: Props) => {
   const filters = useRig().data?.profile?.filters ?? null;
-  const hasFilterColumn =
+  const { width, fontScale } = useWindowDimensions();
+  const isSingleLine = width / fontScale >= MIN_SINGLE_LINE_WIDTH_PT;
+  const hasFilterField =
     filters?.length !== 0 || exposures.some(({ filter }) => filter !== '');
   const titles = [
-    ...(hasFilterColumn ? ['Filter'] : []),
+    ...(hasFilterField && isSingleLine ? ['Filter'] : []),
     ...NUMBER_COLUMNS.map(({ title }) => title),
   ];
 
@@ -52,9 +58,14 @@ export const ExposureTable = ({
 
     return (
       <Fragment key={rowIndex}>
-        <View className="flex-row items-center gap-1">
-          {hasFilterColumn && (
-            <View className="flex-1">
+        <View
+          className={mergeClasses(
+            'flex-row items-center gap-1',
+            !isSingleLine && 'mb-2 flex-wrap-reverse',
+          )}
+        >
+          {hasFilterField && (
+            <View className={isSingleLine ? 'flex-1' : 'w-full pr-11'}>
               <FilterField
                 label={`Filter, ${rowName}`}
                 filters={filters}

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { RadioOption } from '@/components/RadioOption';
 import { Icon } from '@/components/Icon';
+import { RadioOption } from '@/components/RadioOption';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
@@ -30,7 +30,7 @@ export const FilterField = ({ label, value, filters, onChangeText }: Props) => {
         isLabelHidden
         value={value}
         onChangeText={onChangeText}
-        placeholder={UNKNOWN_VALUE}
+        placeholder="Filter"
         autoCorrect={false}
         maxLength={MAX_NAME_LENGTH}
       />

@@ -13,6 +13,7 @@ import {
 } from '@/helpers/format-coordinates';
 import { formatQuantity, joinDetails } from '@/helpers/format-number';
 import { startReframing } from '@/helpers/planning-routes';
+import { preventWrapping } from '@/helpers/prevent-wrapping';
 import {
   MAX_EXPOSURE_ROW_COUNT,
   UNFILTERED_EXPOSURE,
@@ -59,7 +60,7 @@ export const TargetCard = ({
         title={name}
         subtitle={joinDetails(
           formatRightAscension(target.centerRa),
-          formatDeclination(target.centerDec),
+          preventWrapping(formatDeclination(target.centerDec)),
         )}
         leading={<ObjectThumbnail objectId={target.objectId} />}
         trailing={<Icon name="crop-rotate" color="accent" />}
@@ -76,7 +77,7 @@ export const TargetCard = ({
         <Text variant="caption" color="textMuted">
           {joinDetails(
             `Rotation ${formatQuantity(target.rotationDeg, '°')}`,
-            hours,
+            hours && preventWrapping(hours),
           )}
         </Text>
       </Row>

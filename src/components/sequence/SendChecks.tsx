@@ -13,6 +13,9 @@ const STATUS_TONES = {
   blocked: 'error',
 } as const;
 
+/** Problems come first, where a small screen shows them without scrolling. */
+const STATUS_ORDER: SendCheck['status'][] = ['blocked', 'warning', 'passed'];
+
 interface Props {
   checks: SendCheck[];
   isChecking: boolean;
@@ -32,6 +35,9 @@ export const SendChecks = ({ checks, isChecking, error, onRetry }: Props) => {
     );
   }
 
+  const sortedChecks = STATUS_ORDER.flatMap((status) =>
+    checks.filter((check) => check.status === status),
+  );
   const hasProblem =
     Boolean(error) || checks.some(({ status }) => status === 'blocked');
 
@@ -43,7 +49,7 @@ export const SendChecks = ({ checks, isChecking, error, onRetry }: Props) => {
           message={`The rig could not be checked. ${getErrorMessage(error)}`}
         />
       )}
-      {checks.map(({ status, message }, index) => (
+      {sortedChecks.map(({ status, message }, index) => (
         <InlineMessage
           key={index}
           tone={STATUS_TONES[status]}

@@ -109,13 +109,13 @@ export const SiteForm = ({ site }: Props) => {
         <TextField
           ref={latitudeRef}
           label="Latitude"
-          placeholder="48.137 N"
+          placeholder="e.g. 48.137 N"
           className="flex-1"
           {...bindCoordinateField('lat')}
         />
         <TextField
           label="Longitude"
-          placeholder="11.575 E"
+          placeholder="e.g. 11.575 E"
           className="flex-1"
           {...bindCoordinateField('lon')}
         />
