@@ -65,6 +65,8 @@ export interface FrameMeasurement {
   hfr: number | null;
   /** Median ratio of major to minor axis; null without stars. */
   elongation: number | null;
+  /** Geometric mean flux of the brightest stars, which follows transparency; null with few stars. */
+  starFlux: number | null;
   /** Median sky level, as a fraction of full scale. */
   background: number;
   /** Standard deviation of the sky, as a fraction of full scale. */

@@ -6,7 +6,7 @@ import createLimiter from 'p-limit';
 import sharp from 'sharp';
 
 import { readFrameHeader } from '../../../src/imaging/formats/read-frame.ts';
-import { renderFramePreview } from '../../../src/imaging/single-frame.ts';
+import { renderFramePreview } from '../../../src/imaging/frame-preview.ts';
 
 const MIN_SCALE = 0.1;
 const MIN_THUMBNAIL_WIDTH_PX = 256;

@@ -12,6 +12,7 @@ const createFrame = ({
     starCount: 900,
     hfr: 2,
     elongation: 1.1,
+    starFlux: 10,
     background: 0.02,
     noise: 0.001,
     ...measurement,
@@ -44,6 +45,12 @@ describe('assessFrames', () => {
       { starCount: 200, hfr: 4.5 },
       'defocused',
       'Out of focus: HFR 4.5 instead of 2.0',
+    ],
+    [{ starCount: 700, starFlux: 3 }, 'cloud', 'Cloud: stars 70 % fainter'],
+    [
+      { starCount: 400, hfr: 8, elongation: 1.6, starFlux: 30 },
+      'defocused',
+      'Out of focus: HFR 8.0 instead of 2.0',
     ],
     [{ starCount: 2, elongation: 3 }, 'starless', 'No stars'],
   ])('rejects %o as %s', (measurement, cause, reason) => {

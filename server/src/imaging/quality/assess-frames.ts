@@ -8,7 +8,7 @@ import { groupBy } from '../group-by.ts';
 import { computeMedian } from '../statistics.ts';
 
 interface AssessedFrame {
-  header: Pick<FrameHeader, 'filter' | 'exposureSec'>;
+  header: Pick<FrameHeader, 'filter' | 'exposureSec'> & Partial<FrameHeader>;
   measurement: FrameMeasurement;
 }
 
@@ -17,6 +17,7 @@ interface Baseline {
   starCount: number;
   hfr: number;
   elongation: number;
+  starFlux: number;
 }
 
 /** Frames within this factor of the best one define a baseline. */
@@ -25,6 +26,7 @@ const BASELINE_RANGE_FACTOR = 1.35;
 const MIN_SHAPE_STAR_RATIO = 0.3;
 const STARLESS_STAR_RATIO = 0.02;
 const CLOUD_STAR_RATIO = 0.5;
+const CLOUD_FLUX_RATIO = 0.45;
 const MAX_HFR_RATIO = 1.5;
 const MAX_ELONGATION_RATIO = 1.35;
 
@@ -32,6 +34,9 @@ const getGroupKey = ({ header }: AssessedFrame): string =>
   JSON.stringify([
     getFilterKey(header.filter),
     header.exposureSec?.toPrecision(2),
+    header.cameraName,
+    header.gain,
+    header.binning,
   ]);
 
 /** The median of the values near the best one, which any number of bad frames leaves unchanged. */
@@ -61,24 +66,79 @@ const computeBaseline = (frames: AssessedFrame[]): Baseline => {
   const shapes = measurements.filter(
     (measurement) => measurement.starCount >= MIN_SHAPE_STAR_RATIO * starCount,
   );
-  return {
-    starCount,
-    hfr: computeTypicalBest(
-      shapes.flatMap(({ hfr }) => hfr ?? []),
-      Math.min,
-    ),
-    elongation: computeTypicalBest(
-      shapes.flatMap(({ elongation }) => elongation ?? []),
-      Math.min,
-    ),
-  };
+  const hfr = computeTypicalBest(
+    shapes.flatMap((shape) => shape.hfr ?? []),
+    Math.min,
+  );
+  const elongation = computeTypicalBest(
+    shapes.flatMap((shape) => shape.elongation ?? []),
+    Math.min,
+  );
+  // Blurred stars saturate less, and so measure brighter than sharp ones under the same sky.
+  const sharpShapes = shapes.filter(
+    (shape) => shape.hfr !== null && shape.hfr <= BASELINE_RANGE_FACTOR * hfr,
+  );
+  const starFlux = computeTypicalBest(
+    sharpShapes.flatMap((shape) => shape.starFlux ?? []),
+    Math.max,
+  );
+  return { starCount, hfr, elongation, starFlux };
+};
+
+const formatLoss = (ratio: number): string =>
+  `${Math.round(100 * (1 - ratio))} %`;
+
+const assessShape = (
+  hfr: number,
+  elongation: number,
+  baseline: Baseline,
+): Rejection | null => {
+  const hfrRatio = hfr / baseline.hfr;
+  const elongationRatio = elongation / baseline.elongation;
+  // Strong defocus merges neighboring stars, which makes them look a little elongated too.
+  if (elongationRatio > Math.max(MAX_ELONGATION_RATIO, Math.sqrt(hfrRatio))) {
+    return {
+      cause: 'trailed',
+      reason: `Trailed: stars ${elongation.toFixed(1)} times as long as wide`,
+    };
+  }
+  if (hfrRatio > MAX_HFR_RATIO) {
+    return {
+      cause: 'defocused',
+      reason: `Out of focus: HFR ${hfr.toFixed(1)} instead of ${baseline.hfr.toFixed(1)}`,
+    };
+  }
+  return null;
+};
+
+const assessTransparency = (
+  { starCount, starFlux }: FrameMeasurement,
+  hfr: number,
+  baseline: Baseline,
+): Rejection | null => {
+  const countRatio = starCount / baseline.starCount;
+  // Poor seeing alone spreads the faintest stars below the detection limit.
+  if (countRatio < CLOUD_STAR_RATIO * Math.min(1, baseline.hfr / hfr)) {
+    return {
+      cause: 'cloud',
+      reason: `Cloud: ${formatLoss(countRatio)} fewer stars`,
+    };
+  }
+  if (starFlux !== null && starFlux < CLOUD_FLUX_RATIO * baseline.starFlux) {
+    return {
+      cause: 'cloud',
+      reason: `Cloud: stars ${formatLoss(starFlux / baseline.starFlux)} fainter`,
+    };
+  }
+  return null;
 };
 
 /** Trailing and defocus also hide stars, so they are tested before cloud. */
 const assessMeasurement = (
-  { starCount, hfr, elongation }: FrameMeasurement,
+  measurement: FrameMeasurement,
   baseline: Baseline,
 ): Rejection | null => {
+  const { starCount, hfr, elongation } = measurement;
   if (
     hfr === null ||
     elongation === null ||
@@ -86,30 +146,15 @@ const assessMeasurement = (
   ) {
     return { cause: 'starless', reason: 'No stars' };
   }
-  if (elongation > MAX_ELONGATION_RATIO * baseline.elongation) {
-    return {
-      cause: 'trailed',
-      reason: `Trailed: stars ${elongation.toFixed(1)} times as long as wide`,
-    };
-  }
-  if (hfr > MAX_HFR_RATIO * baseline.hfr) {
-    return {
-      cause: 'defocused',
-      reason: `Out of focus: HFR ${hfr.toFixed(1)} instead of ${baseline.hfr.toFixed(1)}`,
-    };
-  }
-  // Poor seeing alone spreads the faintest stars below the detection limit.
-  const expectedStarCount =
-    baseline.starCount * Math.min(1, baseline.hfr / hfr);
-  if (starCount < CLOUD_STAR_RATIO * expectedStarCount) {
-    const lossPercent = Math.round(100 * (1 - starCount / baseline.starCount));
-    return { cause: 'cloud', reason: `Cloud: ${lossPercent} % fewer stars` };
-  }
-  return null;
+  return (
+    assessShape(hfr, elongation, baseline) ??
+    assessTransparency(measurement, hfr, baseline)
+  );
 };
 
 /**
- * Judges each light of one target against the best ones of the same filter and exposure.
+ * Judges each light of one target against the best ones of the same filter, exposure and camera
+ * settings.
  * The result has the order of `frames`, with null for an accepted frame.
  */
 export const assessFrames = (frames: AssessedFrame[]): (Rejection | null)[] => {

@@ -4,6 +4,7 @@ import { detectStars } from './detect-stars.ts';
 import type { Star } from './measure-star.ts';
 
 const SATURATION_LEVEL = 0.85;
+const FLUX_STAR_COUNT = 20;
 
 export const isUnsaturated = (star: Star): boolean =>
   star.peak < SATURATION_LEVEL;
@@ -13,6 +14,14 @@ const selectReliableStars = (stars: Star[]): Star[] => {
   const unsaturatedStars = stars.filter(isUnsaturated);
   const candidates = unsaturatedStars.length > 0 ? unsaturatedStars : stars;
   return candidates.slice(0, Math.ceil(candidates.length / 2));
+};
+
+const computeStarFlux = (stars: Star[]): number | null => {
+  if (stars.length < FLUX_STAR_COUNT) return null;
+  const logSum = stars
+    .slice(0, FLUX_STAR_COUNT)
+    .reduce((sum, { flux }) => sum + Math.log(flux), 0);
+  return Math.exp(logSum / FLUX_STAR_COUNT);
 };
 
 export const measureFrame = (
@@ -32,6 +41,7 @@ export const measureFrame = (
     starCount,
     hfr: computeStarMedian('hfr'),
     elongation: computeStarMedian('elongation'),
+    starFlux: computeStarFlux(stars),
     background,
     noise,
   };
