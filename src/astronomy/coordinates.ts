@@ -16,6 +16,7 @@ import {
 import type { Equatorial, Geographic, Horizontal } from './astronomy.types';
 
 const EARTH_RADIUS_KM = 6371;
+const SOUTH_AZ_DEG = 180;
 
 /** Returns a function that takes J2000 positions to the true equator and equinox of `timeMs`. */
 export const createPrecession = (timeMs: number) => {
@@ -54,14 +55,14 @@ export const createDiurnalPath = (
     const hourAngleRad = (siderealAngleDeg - raDeg) * RADIANS_PER_DEGREE;
     const cosHourAngle = Math.cos(hourAngleRad);
     const up = sinDec * sinLat + cosDec * cosLat * cosHourAngle;
-    const north = sinDec * cosLat - cosDec * sinLat * cosHourAngle;
-    const east = -cosDec * Math.sin(hourAngleRad);
+    const south = cosDec * sinLat * cosHourAngle - sinDec * cosLat;
+    const west = cosDec * Math.sin(hourAngleRad);
     return {
       // Unlike asin, atan2 stays defined when rounding takes `up` past 1 at the zenith.
       altDeg:
-        Math.atan2(up, Math.sqrt(north * north + east * east)) /
+        Math.atan2(up, Math.sqrt(south * south + west * west)) /
         RADIANS_PER_DEGREE,
-      azDeg: normalizeDegrees(Math.atan2(east, north) / RADIANS_PER_DEGREE),
+      azDeg: SOUTH_AZ_DEG + Math.atan2(west, south) / RADIANS_PER_DEGREE,
     };
   };
 };

@@ -1,6 +1,4 @@
 import type { CatalogObject } from '@/api/types.gen';
-import { clamp } from '@/helpers/clamp';
-import { sumBy } from '@/helpers/sum-by';
 import { HOUR_MS } from '@/helpers/time-units';
 
 import { ARCMIN_PER_DEGREE } from './angles';
@@ -77,12 +75,17 @@ const scoreFill = (fill: number) =>
 
 /** Follows the signal-to-noise ratio: the square root of the hours in `spans`, weighted by altitude. */
 const scoreAltitude = ({ curve }: Visibility, spans: TimeSpan[]) => {
-  const samples = spans.flatMap(({ startMs, endMs }) =>
-    curve.filter(({ timeMs }) => timeMs >= startMs && timeMs <= endMs),
-  );
-  const weightedCount = sumBy(samples, ({ altDeg }) =>
-    clamp((altDeg - POOR_ALT_DEG) / (GOOD_ALT_DEG - POOR_ALT_DEG), 0, 1),
-  );
+  let weightedCount = 0;
+  for (const { startMs, endMs } of spans) {
+    for (const { timeMs, altDeg } of curve) {
+      if (altDeg <= POOR_ALT_DEG || timeMs < startMs || timeMs > endMs)
+        continue;
+      weightedCount += Math.min(
+        (altDeg - POOR_ALT_DEG) / (GOOD_ALT_DEG - POOR_ALT_DEG),
+        1,
+      );
+    }
+  }
   return Math.sqrt((weightedCount * CURVE_INTERVAL_MS) / HOUR_MS);
 };
 

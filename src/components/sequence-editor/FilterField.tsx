@@ -7,7 +7,6 @@ import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { Touchable } from '@/components/Touchable';
 import { MAX_NAME_LENGTH } from '@/helpers/field-schemas';
-import { UNKNOWN_VALUE } from '@/helpers/format-number';
 import { useDisclosure } from '@/hooks/use-disclosure';
 
 const NO_FILTER_LABEL = 'No filter change';
@@ -49,8 +48,13 @@ export const FilterField = ({ label, value, filters, onChangeText }: Props) => {
         onPress={sheet.open}
         className="min-h-[50px] flex-row items-center rounded-control bg-surfaceRaised pl-2.5 pr-0.5"
       >
-        <Text variant="bodyStrong" numberOfLines={1} className="flex-1">
-          {value || UNKNOWN_VALUE}
+        <Text
+          variant={value ? 'bodyStrong' : 'body'}
+          color={value ? 'text' : 'textMuted'}
+          numberOfLines={1}
+          className="flex-1"
+        >
+          {value || 'Filter'}
         </Text>
         <Icon name="menu-down" size={18} />
       </Touchable>
