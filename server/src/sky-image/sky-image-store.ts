@@ -4,6 +4,7 @@ import { crc32 } from 'node:zlib';
 import { LRUCache } from 'lru-cache';
 import createLimit, { type LimitFunction } from 'p-limit';
 
+import type { ServerContext } from '../context.ts';
 import { createPiscina } from '../imaging/worker-pool.ts';
 import type { Clock } from '../rig-protocol/clock.ts';
 import type { Settings } from '../settings.ts';
@@ -33,15 +34,26 @@ interface ImageRequest {
 }
 
 /** Renders sky images in worker threads and keeps them in a disk cache. */
-export interface SkyImageStore {
+interface SkyImageStore {
   /** Changes with the server version and with the set of photographs. */
   revision: string;
   /** Returns the path of the JPEG, or null if the request was cancelled before rendering started. */
   getImagePath: (request: ImageRequest) => Promise<string | null>;
-  close: () => Promise<void>;
 }
 
-export async function createSkyImageStore(
+const stores = new WeakMap<Settings, Promise<SkyImageStore>>();
+
+/** Returns the server's store, which the first call creates. Its threads exit when idle. */
+export function getSkyImageStore({
+  settings,
+  clock,
+}: Pick<ServerContext, 'settings' | 'clock'>): Promise<SkyImageStore> {
+  const store = stores.get(settings) ?? createSkyImageStore(settings, clock);
+  stores.set(settings, store);
+  return store;
+}
+
+async function createSkyImageStore(
   settings: Settings,
   clock: Clock,
 ): Promise<SkyImageStore> {
@@ -49,7 +61,7 @@ export async function createSkyImageStore(
   const photographs =
     photographDirectory === null
       ? []
-      : await readPhotographsAtStartup(photographDirectory);
+      : await readConfiguredPhotographs(photographDirectory);
   const revision = crc32(
     JSON.stringify([SERVER_VERSION, photographs]),
   ).toString(16);
@@ -86,11 +98,10 @@ export async function createSkyImageStore(
     getImagePath: async (request) =>
       (await cache.findFile(getCacheKey(request.field))) ??
       accountQueues.memo(request.accountId)(runQueuedRequest, request),
-    close: () => threadPool.destroy(),
   };
 }
 
-async function readPhotographsAtStartup(
+async function readConfiguredPhotographs(
   directory: string,
 ): Promise<IndexedPhotograph[]> {
   try {

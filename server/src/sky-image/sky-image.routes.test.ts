@@ -12,14 +12,16 @@ import {
 } from '../../test/sky-images.ts';
 import { createTestAccount } from '../../test/test-account.ts';
 import { startTestServer } from '../../test/test-server.ts';
-import { createSkyImageStore } from './sky-image-store.ts';
+import { getSkyImageStore } from './sky-image-store.ts';
 
 let server;
 let api;
+let store;
 
 beforeAll(async () => {
   const skyImageDirectory = await createPhotographDirectory();
   server = await startTestServer({ settings: { skyImageDirectory } });
+  store = await getSkyImageStore(server.context);
   ({ api } = await createTestAccount(server));
   return () =>
     Promise.all([server.close(), rm(skyImageDirectory, { recursive: true })]);
@@ -71,7 +73,7 @@ it('serves the described image as a cacheable JPEG', async () => {
 
 it('serves a repeated request from the disk cache', async () => {
   const field = { ...PHOTOGRAPHED_FIELD, raHours: 3 };
-  const cachedPath = await server.context.skyImages.getImagePath({
+  const cachedPath = await store.getImagePath({
     accountId: 'any',
     field,
     isCancelled: () => false,
@@ -90,7 +92,7 @@ it('does not render a request that was cancelled while it waited', async () => {
     isCancelled: () => true,
   };
 
-  expect(await server.context.skyImages.getImagePath(request)).toBeNull();
+  expect(await store.getImagePath(request)).toBeNull();
 });
 
 it("serves an object's thumbnail", async () => {
@@ -124,10 +126,13 @@ it.each([
 });
 
 it('names SKY_IMAGE_DIRECTORY when the directory has no index', async () => {
-  const { settings, clock } = server.context;
+  const { settings } = server.context;
   const skyImageDirectory = path.join(settings.dataDirectory, 'missing');
 
   await expect(
-    createSkyImageStore({ ...settings, skyImageDirectory }, clock),
+    getSkyImageStore({
+      ...server.context,
+      settings: { ...settings, skyImageDirectory },
+    }),
   ).rejects.toThrow(/textures\.json.*SKY_IMAGE_DIRECTORY/);
 });

@@ -7,13 +7,15 @@ import { defineRoutes } from '../http/route.ts';
 import { getThumbnailField } from './sky-field.ts';
 import { type SkyField, skyImageOperations } from './sky-image.schemas.ts';
 import { describeSkyImage } from './sky-image.service.ts';
+import { getSkyImageStore } from './sky-image-store.ts';
 
 async function sendSkyImage(
-  { skyImages }: ServerContext,
+  context: ServerContext,
   { accountId, response }: { accountId: string; response: Response },
   field: SkyField,
 ): Promise<void> {
-  const imagePath = await skyImages.getImagePath({
+  const store = await getSkyImageStore(context);
+  const imagePath = await store.getImagePath({
     accountId,
     field,
     isCancelled: () => response.destroyed,

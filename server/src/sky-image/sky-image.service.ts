@@ -8,17 +8,19 @@ import {
   type SkyImage,
   skyImageOperations,
 } from './sky-image.schemas.ts';
+import { getSkyImageStore } from './sky-image-store.ts';
 
 export async function describeSkyImage(
-  { settings, skyImages }: ServerContext,
+  context: ServerContext,
   field: SkyField,
 ): Promise<SkyImage> {
+  const { revision } = await getSkyImageStore(context);
   const { photographs, coversCenter } = await selectPhotographs(
     toSkyView(field),
-    settings.skyImageDirectory,
+    context.settings.skyImageDirectory,
   );
   // Phones cache an image by its URL for good, so the URL carries the revision.
-  const query = stringify({ ...field, revision: skyImages.revision });
+  const query = stringify({ ...field, revision });
   return {
     imageUrl: `${skyImageOperations.getSkyImage.path}?${query}`,
     kind: coversCenter ? 'photograph' : 'illustration',
