@@ -1,13 +1,16 @@
 import type { CatalogObject } from '@/api/types.gen';
-import { HOUR_MS } from '@/helpers/time-units';
+import { HOUR_MS, MINUTE_MS } from '@/helpers/time-units';
 
 import { ARCMIN_PER_DEGREE } from './angles';
 import type { TimeSpan } from './astronomy.types';
 import type { FieldOfView } from './field-of-view';
 import type { Horizon } from './horizon';
-import { CURVE_INTERVAL_MS, type NightEphemeris } from './night-ephemeris';
-import { clipSpans, sumDurationsSec } from './time-spans';
+import type { NightEphemeris } from './night-ephemeris';
+import { clipSpans, listSampleTimes, sumDurationsSec } from './time-spans';
 import { computeVisibility, type Visibility } from './visibility';
+
+/** Coarser than a drawn curve, because hundreds of targets are sampled. */
+const SAMPLE_INTERVAL_MS = 30 * MINUTE_MS;
 
 /** Time at the first altitude counts for nothing, and from the second one on in full. */
 const POOR_ALT_DEG = 10;
@@ -43,7 +46,8 @@ export interface ImagingTarget extends CatalogObject {
 
 export interface RankedTarget {
   target: ImagingTarget;
-  visibility: Visibility;
+  /** Whether it is dark, and the target is above the horizon. */
+  isObservableNow: boolean;
   fitsField: boolean;
   score: number;
 }
@@ -86,7 +90,7 @@ const scoreAltitude = ({ curve }: Visibility, spans: TimeSpan[]) => {
       );
     }
   }
-  return Math.sqrt((weightedCount * CURVE_INTERVAL_MS) / HOUR_MS);
+  return Math.sqrt((weightedCount * SAMPLE_INTERVAL_MS) / HOUR_MS);
 };
 
 const scoreMoon = (
@@ -121,7 +125,7 @@ const rankTarget = (
   const fill = computeFill(target, field ?? TYPICAL_FIELD);
   return {
     target,
-    visibility,
+    isObservableNow: spans.some(({ startMs }) => startMs === nowMs),
     fitsField: fill >= MIN_FITTING_FILL && fill <= MAX_FITTING_FILL,
     score:
       target.popularity *
@@ -134,8 +138,15 @@ const rankTarget = (
 /** The `targets` that can still be captured after `nowMs`, best first. */
 export const rankTargets = (
   targets: ImagingTarget[],
-  conditions: RankingConditions,
-) =>
-  targets
-    .flatMap((target) => rankTarget(target, conditions) ?? [])
+  { night, ...conditions }: RankingConditions,
+) => {
+  const sampleTimesMs = listSampleTimes(night.darkestSpan, SAMPLE_INTERVAL_MS);
+  const coarseConditions = {
+    ...conditions,
+    night: { ...night, sampleTimesMs },
+  };
+
+  return targets
+    .flatMap((target) => rankTarget(target, coarseConditions) ?? [])
     .sort((first, second) => second.score - first.score);
+};

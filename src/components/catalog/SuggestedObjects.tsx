@@ -1,5 +1,4 @@
 import type { CatalogObject } from '@/api/types.gen';
-import { isWithinSpan } from '@/astronomy/time-spans';
 import type { PlanningNight } from '@/hooks/use-planning-night';
 import { useRankedTargets } from '@/hooks/use-ranked-targets';
 
@@ -15,8 +14,8 @@ interface Props {
 /** The best targets that are up now or, before dark, the best of the coming night. */
 export const SuggestedObjects = ({ planning, onSelect }: Props) => {
   const rankedTargets = useRankedTargets(planning);
-  const risenTargets = rankedTargets.filter(({ visibility }) =>
-    visibility.darkSpans.some((span) => isWithinSpan(planning.nowMs, span)),
+  const risenTargets = rankedTargets.filter(
+    ({ isObservableNow }) => isObservableNow,
   );
   const isDark = risenTargets.length > 0;
   const objects = (isDark ? risenTargets : rankedTargets)

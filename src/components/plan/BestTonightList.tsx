@@ -37,7 +37,7 @@ export const BestTonightList = ({ planning, initialFilter }: Props) => {
             isFirst={index === 0}
             isLast={index === rankedTargets.length - 1}
           >
-            <RankedTargetRow rankedTarget={item} planning={planning} />
+            <RankedTargetRow target={item.target} planning={planning} />
           </RowGroupItem>
         )}
         ListEmptyComponent={<NoTargetsState planning={planning} />}

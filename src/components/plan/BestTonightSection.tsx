@@ -38,10 +38,10 @@ export const BestTonightSection = ({ planning }: Props) => {
         <NoTargetsState planning={planning} />
       ) : (
         <RowGroup>
-          {rankedTargets.slice(0, LISTED_TARGET_COUNT).map((rankedTarget) => (
+          {rankedTargets.slice(0, LISTED_TARGET_COUNT).map(({ target }) => (
             <RankedTargetRow
-              key={rankedTarget.target.id}
-              rankedTarget={rankedTarget}
+              key={target.id}
+              target={target}
               planning={planning}
             />
           ))}

@@ -1,5 +1,6 @@
-import type { RankedTarget } from '@/astronomy/rank-targets';
+import type { CatalogObject } from '@/api/types.gen';
 import { clipSpans, sumDurationsSec } from '@/astronomy/time-spans';
+import { computeVisibility } from '@/astronomy/visibility';
 import { ObjectRow } from '@/components/catalog/ObjectRow';
 import { formatDuration } from '@/helpers/format-duration';
 import { openObject } from '@/helpers/planning-routes';
@@ -7,18 +8,20 @@ import { preventWrapping } from '@/helpers/prevent-wrapping';
 import type { PlanningNight } from '@/hooks/use-planning-night';
 
 interface Props {
-  rankedTarget: RankedTarget;
+  target: CatalogObject;
   planning: PlanningNight;
 }
 
-export const RankedTargetRow = ({
-  rankedTarget: { target, visibility },
-  planning,
-}: Props) => {
-  const hasWindowOpened = visibility.darkSpans.some(
+export const RankedTargetRow = ({ target, planning }: Props) => {
+  const { darkSpans } = computeVisibility(
+    target,
+    planning.night,
+    planning.horizon,
+  );
+  const hasWindowOpened = darkSpans.some(
     ({ startMs }) => startMs < planning.nowMs,
   );
-  const remainingSpans = clipSpans(visibility.darkSpans, {
+  const remainingSpans = clipSpans(darkSpans, {
     startMs: planning.nowMs,
     endMs: Infinity,
   });
