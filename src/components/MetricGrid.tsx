@@ -12,7 +12,7 @@ interface Props {
 
 /** Metrics in three columns. */
 export const MetricGrid = ({ metrics, className }: Props) => (
-  <View className={mergeClasses('flex-row flex-wrap gap-y-3', className)}>
+  <View className={mergeClasses('-mr-3 flex-row flex-wrap gap-y-3', className)}>
     {metrics.map((metric) => (
       <Metric key={metric.label} {...metric} className="min-w-[33.3%] pr-1" />
     ))}

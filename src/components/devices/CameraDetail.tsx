@@ -1,6 +1,7 @@
 import { useDeviceCommand } from '@/actions/devices';
 import { useRig } from '@/actions/rig';
 import type { CameraStatus } from '@/api/types.gen';
+import { zDeviceCommand } from '@/api/zod.gen';
 import { DetailList } from '@/components/DetailList';
 import { CHART_METRICS } from '@/components/frames/chart-metrics';
 import { Metric } from '@/components/Metric';
@@ -9,6 +10,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { NextFrameMetric } from '@/components/telescope/NextFrameMetric';
 import { formatResolution } from '@/helpers/describe-frame';
 import { formatFieldOfView } from '@/helpers/describe-object';
+import { getRange } from '@/helpers/field-schemas';
 import { formatNumber, formatQuantity } from '@/helpers/format-number';
 import { useSensorField } from '@/hooks/use-sensor-field';
 
@@ -19,7 +21,7 @@ import { LevelDial } from './dials/LevelDial';
 import { NightTrend } from './NightTrend';
 import { ReadingsCard } from './ReadingsCard';
 
-const SET_POINT_RANGE_C = { min: -50, max: 30 };
+const SET_POINT_RANGE_C = getRange(zDeviceCommand.options[2].shape.setPointC);
 const DEFAULT_SET_POINT_C = -10;
 const SET_POINT_PRESETS = [-20, -10, -5, 0].map((setPointC) => ({
   label: formatQuantity(setPointC, '°'),

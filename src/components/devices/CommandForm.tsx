@@ -26,7 +26,7 @@ interface Props {
   label: string;
   unit: string;
   range: NumberRange;
-  /** The device's own value, which the field follows until the user changes it. */
+  /** The device's own value, which the field follows except from an edit until the device has reached the submitted value. */
   currentValue: number | null;
   /** Buttons that fill the field, because the keyboard cannot be tinted red. */
   presets: { label: string; getValue: (fieldValue: number) => number }[];
@@ -55,6 +55,15 @@ export const CommandForm = ({
   const [unconfirmedValue, setUnconfirmedValue] = useState<number | null>(null);
   const text = editedText ?? formatFieldValue(currentValue);
   const { data: value, error } = createNumberSchema(range).safeParse(text);
+
+  if (
+    hasSubmitted &&
+    value !== undefined &&
+    formatFieldValue(value) === formatFieldValue(currentValue)
+  ) {
+    setEditedText(null);
+    setHasSubmitted(false);
+  }
 
   const applyPreset = (getValue: (fieldValue: number) => number) =>
     setEditedText(

@@ -2,11 +2,13 @@ import { View } from 'react-native';
 
 import { useDeviceCommand } from '@/actions/devices';
 import type { FocuserStatus } from '@/api/types.gen';
+import { zDeviceCommand } from '@/api/zod.gen';
 import { AutofocusCurve } from '@/components/charts/AutofocusCurve';
 import { CHART_METRICS } from '@/components/frames/chart-metrics';
 import { InlineMessage } from '@/components/InlineMessage';
 import { Text } from '@/components/Text';
 import { describeFocuserActivity } from '@/helpers/describe-device';
+import { getRange } from '@/helpers/field-schemas';
 import { formatCount, formatNumber } from '@/helpers/format-number';
 
 import { CommandForm } from './CommandForm';
@@ -15,7 +17,7 @@ import { DeviceActions } from './DeviceActions';
 import { NightTrend } from './NightTrend';
 import { ReadingsCard } from './ReadingsCard';
 
-const POSITION_RANGE = { min: 0, max: 10_000_000, isInteger: true };
+const POSITION_RANGE = getRange(zDeviceCommand.options[4].shape.position);
 const STEP_PRESETS = [-100, -10, 10, 100].map((stepCount) => ({
   label: `${stepCount > 0 ? '+' : ''}${formatNumber(stepCount)}`,
   getValue: (position: number) => position + stepCount,

@@ -18,42 +18,53 @@ import { QualityCard } from './QualityCard';
 
 type Props = ComponentProps<typeof FrameStepper>;
 
-export const FrameDetail = ({ frame, ...stepperProps }: Props) => {
+const FrameFacts = ({ frame }: Pick<Props, 'frame'>) => {
   const timeZone = useTimeZone();
+
+  return (
+    <ScreenScrollView className="flex-1" contentContainerClassName="py-3">
+      <QualityCard key={frame.id} frame={frame} />
+      <Card className="p-3.5">
+        <MetricGrid metrics={Object.values(getFrameMetrics(frame))} />
+      </Card>
+      <DetailList
+        details={{
+          Target: frame.targetName,
+          Filter: frame.filter,
+          Taken: `${formatFullDate(frame.at, timeZone)}, ${formatTime(frame.at, timeZone)}`,
+          Size: formatResolution(frame.widthPx, frame.heightPx),
+          File: frame.fileName,
+        }}
+      />
+    </ScreenScrollView>
+  );
+};
+
+export const FrameDetail = ({ frame, ...stepperProps }: Props) => {
   const isLandscape = useIsLandscape();
   const [isExpanded, setIsExpanded] = useState(false);
 
   return (
-    <>
-      <View className={mergeClasses('flex-1', isLandscape && 'flex-row')}>
-        <FrameViewer
-          frame={frame}
-          isExpanded={isExpanded}
-          onToggleExpanded={() => setIsExpanded(!isExpanded)}
-          className={isExpanded || isLandscape ? 'flex-1' : 'aspect-[4/3]'}
-        />
-        {!isExpanded && (
-          <ScreenScrollView
-            className="flex-1"
-            contentContainerClassName={isLandscape ? 'pb-0' : 'py-3'}
-          >
-            <QualityCard key={frame.id} frame={frame} />
-            <Card className="p-3.5">
-              <MetricGrid metrics={Object.values(getFrameMetrics(frame))} />
-            </Card>
-            <DetailList
-              details={{
-                Target: frame.targetName,
-                Filter: frame.filter,
-                Taken: `${formatFullDate(frame.at, timeZone)}, ${formatTime(frame.at, timeZone)}`,
-                Size: formatResolution(frame.widthPx, frame.heightPx),
-                File: frame.fileName,
-              }}
-            />
-          </ScreenScrollView>
+    <View
+      className={mergeClasses(
+        'flex-1',
+        isLandscape && !isExpanded && 'flex-row',
+      )}
+    >
+      <FrameViewer
+        frame={frame}
+        isExpanded={isExpanded}
+        onToggleExpanded={() => setIsExpanded(!isExpanded)}
+        className={isExpanded || isLandscape ? 'flex-1' : 'aspect-[3/2]'}
+      />
+      <View
+        className={mergeClasses(
+          !isExpanded && (isLandscape ? 'w-[340px]' : 'flex-1'),
         )}
+      >
+        {!isExpanded && <FrameFacts frame={frame} />}
+        <FrameStepper frame={frame} {...stepperProps} />
       </View>
-      <FrameStepper frame={frame} {...stepperProps} />
-    </>
+    </View>
   );
 };

@@ -8,7 +8,7 @@ import { ScreenList } from '@/components/ScreenList';
 import { SkeletonRows } from '@/components/SkeletonRows';
 import { useRefresh } from '@/hooks/use-refresh';
 
-import { FrameListHeader } from './FrameListHeader';
+import { CHARTS_HEIGHT_PT, FrameListHeader } from './FrameListHeader';
 import { FrameRow } from './FrameRow';
 import { NextPageButton } from './NextPageButton';
 
@@ -22,6 +22,7 @@ export const FrameList = ({ nightId, nightPicker }: Props) => {
   const refresh = useRefresh();
   const timeZone = useTimeZone();
   const [filter, setFilter] = useState<string | null>(null);
+  const [areChartsInView, setAreChartsInView] = useState(true);
   const framesQuery = useFrameList(nightId, filter);
   const frames = framesQuery.data ?? [];
 
@@ -60,6 +61,11 @@ export const FrameList = ({ nightId, nightPicker }: Props) => {
       }
       onEndReachedThreshold={2}
       onRefresh={refresh}
+      onScroll={({ nativeEvent }) =>
+        setAreChartsInView(nativeEvent.contentOffset.y < CHARTS_HEIGHT_PT)
+      }
+      // Holding the rows in position would push the charts up with each new frame.
+      maintainVisibleContentPosition={{ disabled: areChartsInView }}
     />
   );
 };

@@ -14,7 +14,11 @@ const ALL_METRICS = Object.values(CHART_METRICS);
 /** No filter has an empty name. */
 const ALL_FILTERS_OPTION = { value: '', label: 'All filters' };
 
-export const ChartsSkeleton = () => <Skeleton className="h-[518px]" />;
+export const CHARTS_HEIGHT_PT = 518;
+
+export const ChartsSkeleton = () => (
+  <Skeleton style={{ height: CHARTS_HEIGHT_PT }} />
+);
 
 interface Props {
   nightId: string;

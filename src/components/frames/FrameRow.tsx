@@ -3,6 +3,7 @@ import { memo } from 'react';
 import type { Frame } from '@/api/types.gen';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
 import { Thumbnail } from '@/components/Thumbnail';
 import {
   formatFrameTitle,
@@ -27,9 +28,12 @@ const FrameRowContent = ({ frame, timeZone, listFilter }: Props) => {
   return (
     <Row
       title={joinDetails(formatFrameTitle(frame, timeZone), frame.filter)}
-      subtitle={isFlagged ? label : summarizeFrameMetrics(frame) || label}
-      subtitleColor={isFlagged ? color : 'textMuted'}
-      leading={<Thumbnail url={frame.thumbUrl} className="h-11 w-14" />}
+      leading={
+        <Thumbnail
+          url={frame.thumbUrl}
+          className="h-10 w-10 min-[360px]:h-11 min-[360px]:w-14"
+        />
+      }
       trailing={
         <Icon
           name={icon}
@@ -40,7 +44,15 @@ const FrameRowContent = ({ frame, timeZone, listFilter }: Props) => {
       }
       hasChevron={false}
       onPress={() => openFrame(frame.id, listFilter)}
-    />
+    >
+      <Text
+        variant="small"
+        color={isFlagged ? color : 'textMuted'}
+        className="min-[360px]:text-[13px] min-[360px]:leading-[18px]"
+      >
+        {isFlagged ? label : summarizeFrameMetrics(frame) || label}
+      </Text>
+    </Row>
   );
 };
 

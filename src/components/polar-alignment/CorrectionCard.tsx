@@ -22,22 +22,21 @@ export const CorrectionCard = ({ axisName, errorArcmin, direction }: Props) => {
     <Card
       accessible
       aria-label={`${axisName}: ${errorText}, ${instruction}`}
-      className="flex-row items-center gap-5 py-3"
+      className="flex-row items-center gap-3 px-3 py-3"
     >
       <Icon
         name={isAligned ? 'check-bold' : `arrow-${direction}-bold`}
-        size={56}
+        size={72}
         color={isAligned ? 'accent' : 'warning'}
       />
       <View className="flex-1">
-        <Text variant="caption" color="textMuted">
-          {joinDetails(axisName, instruction)}
-        </Text>
+        <Text color="textMuted">{joinDetails(axisName, instruction)}</Text>
         <Text
           variant="display"
           isTabular
           numberOfLines={1}
           adjustsFontSizeToFit
+          className="font-inter-regular text-[54px] leading-[62px] tracking-[-1px]"
         >
           {errorText}
         </Text>

@@ -37,9 +37,7 @@ export const MeasurementCard = ({ alignment }: Props) => {
             : 'Three-point alignment'}
         </Text>
         <Text color="textMuted" className="text-center">
-          {isMeasuring
-            ? message || 'Leave the bolts alone for now.'
-            : INTRODUCTION}
+          {isMeasuring ? message || 'Measuring…' : INTRODUCTION}
         </Text>
       </View>
     </Card>

@@ -1,4 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { PolarCorrection } from '@/api/types.gen';
 import { Readings } from '@/components/devices/Readings';
@@ -17,9 +18,9 @@ import { CorrectionCard } from './CorrectionCard';
 import { PolarTarget } from './PolarTarget';
 
 /** The target takes the height that the other content leaves, so that both arrows show without scrolling. */
-const OTHER_CONTENT_HEIGHT_PT = { portrait: 530, landscape: 210 };
+const OTHER_CONTENT_HEIGHT_PT = { portrait: 450, landscape: 210 };
 const MIN_TARGET_SIZE_PT = 110;
-const MAX_TARGET_WIDTH_FRACTION = { portrait: 0.77, landscape: 0.3 };
+const MAX_TARGET_WIDTH_FRACTION = { portrait: 0.82, landscape: 0.3 };
 
 interface Props {
   correction: PolarCorrection;
@@ -27,10 +28,11 @@ interface Props {
 
 export const PolarCorrections = ({ correction }: Props) => {
   const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
   const orientation = isLandscape ? 'landscape' : 'portrait';
   const targetSize = clamp(
-    height - OTHER_CONTENT_HEIGHT_PT[orientation],
+    height - insets.top - insets.bottom - OTHER_CONTENT_HEIGHT_PT[orientation],
     MIN_TARGET_SIZE_PT,
     width * MAX_TARGET_WIDTH_FRACTION[orientation],
   );
@@ -54,7 +56,7 @@ export const PolarCorrections = ({ correction }: Props) => {
           isLandscape && 'flex-row items-center',
         )}
       >
-        <View className="grow items-center">
+        <View className="grow items-center pt-1">
           <PolarTarget correction={correction} size={targetSize} />
           <View
             accessible

@@ -14,7 +14,7 @@ import { formatTime } from '@/helpers/format-time';
 
 const FrameSkeleton = () => (
   <>
-    <Skeleton className="-mx-4 aspect-[4/3] rounded-none" />
+    <Skeleton className="-mx-4 aspect-[3/2] rounded-none" />
     <SkeletonRows rowCount={1} />
     <Skeleton className="h-44" />
   </>

@@ -44,7 +44,15 @@ const AlignmentContent = ({ alignment }: Props) =>
         />
       )}
       <MeasurementCard alignment={alignment} />
-      {!isAlignmentActive(alignment) && <ReadinessChecks />}
+      {isAlignmentActive(alignment) ? (
+        <NoticeCard
+          icon="hand-back-right-outline"
+          title="Leave the bolts alone for now"
+          message="Arrows for azimuth and altitude appear after the third point."
+        />
+      ) : (
+        <ReadinessChecks />
+      )}
     </>
   );
 
