@@ -21,13 +21,13 @@ const STRETCH_STYLES: Record<'standard' | 'full', StretchStyle> = {
   standard: {
     displayNoise: 0.015,
     objectGain: 3.2,
-    saturation: { sky: 0.4, objects: 1.05, cores: 0.3 },
+    saturation: { sky: 0.4, objects: 1.05, cores: 0.2 },
     hasLocalContrast: false,
   },
   full: {
     displayNoise: 0.021,
     objectGain: 3.2,
-    saturation: { sky: 0.35, objects: 1.4, cores: 0.3 },
+    saturation: { sky: 0.35, objects: 1.4, cores: 0.2 },
     hasLocalContrast: true,
   },
 };

@@ -12,6 +12,9 @@ const BRIGHTNESS_LIMITS = [
   { quantile: 0.9, maxBrightness: 0.48 },
   { quantile: 1, maxBrightness: 0.95 },
 ];
+/** The same limit among the cells of objects, for a galaxy too small to move the others. */
+const OBJECT_BRIGHTNESS_LIMIT = { quantile: 0.75, maxBrightness: 0.48 };
+const MIN_OBJECT_SIGMA = 2;
 /** The brightest extended object stays below this, if a softer shoulder can achieve it. */
 const HIGHLIGHT_BRIGHTNESS = 0.86;
 /** 1 is the midtones transfer function; toward 0 the curve becomes logarithmic. */
@@ -55,10 +58,7 @@ export function fitToneCurve(
     MIN_WHITE_SIGMA * noise,
     ...planes.map(({ pixels }) => findMaximum(pixels)),
   );
-  const limits = BRIGHTNESS_LIMITS.map((limit) => ({
-    ...limit,
-    level: computeQuantile(starless, limit.quantile),
-  }));
+  const limits = listLevelLimits(starless, noise);
   const curves = SHOULDERS.map((shoulder) => {
     const curve = {
       slope: displayNoise / noise,
@@ -83,6 +83,24 @@ export function fitToneCurve(
       (curve) => evaluateCurve(curve, highlightLevel) <= HIGHLIGHT_BRIGHTNESS,
     ) ?? curves.at(-1)!
   );
+}
+
+function listLevelLimits(
+  starless: Float32Array,
+  noise: number,
+): { level: number; maxBrightness: number }[] {
+  const objectCells = starless.filter(
+    (level) => level > MIN_OBJECT_SIGMA * noise,
+  );
+  return [
+    ...BRIGHTNESS_LIMITS.map((limit) => ({ ...limit, cells: starless })),
+    { ...OBJECT_BRIGHTNESS_LIMIT, cells: objectCells },
+  ]
+    .filter(({ cells }) => cells.length > 0)
+    .map(({ cells, quantile, maxBrightness }) => ({
+      level: computeQuantile(cells, quantile),
+      maxBrightness,
+    }));
 }
 
 /** The linear value that the sky would have if the curve were a straight line through black. */

@@ -10,7 +10,7 @@ export interface ByteSource {
   sizeBytes: number;
 }
 
-export interface ByteRange {
+interface ByteRange {
   position: number;
   length: number;
 }

@@ -1,6 +1,6 @@
 import { endianness } from 'node:os';
 
-export type ByteOrder = ReturnType<typeof endianness>;
+type ByteOrder = ReturnType<typeof endianness>;
 
 export interface SampleFormat {
   sampleBytes: number;

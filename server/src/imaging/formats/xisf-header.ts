@@ -1,3 +1,4 @@
+import { EntityDecoder } from '@nodable/entities';
 import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
 
@@ -13,6 +14,7 @@ import {
 const PREAMBLE_BYTES = 16;
 const HEADER_LENGTH_OFFSET = 8;
 const MAX_HEADER_MEGABYTES = 16;
+const MAX_EXPANDED_ENTITY_LENGTH = 100_000;
 
 const REPEATED_ELEMENTS = new Set(['Image', 'FITSKeyword', 'Property']);
 
@@ -67,7 +69,10 @@ const parser = new XMLParser({
   attributeNamePrefix: '',
   textNodeName: 'text',
   parseTagValue: false,
-  htmlEntities: true,
+  // The default decoder leaves numeric character references as they are.
+  entityDecoder: new EntityDecoder({
+    limit: { maxExpandedLength: MAX_EXPANDED_ENTITY_LENGTH },
+  }),
   isArray: (name) => REPEATED_ELEMENTS.has(name),
 });
 

@@ -119,6 +119,14 @@ describe('XISF metadata', () => {
     });
   });
 
+  it('decodes numeric character references', async () => {
+    const element = '<FITSKeyword name="OBJECT" value="&#39;M&#xF6;we&#39;"/>';
+
+    const { header } = await readFrameBytes(buildImage({}, PIXELS, element));
+
+    expect(header.targetName).toBe('Möwe');
+  });
+
   it('prefers a FITS keyword to a property', async () => {
     const elements = `<FITSKeyword name="FILTER" value="'Ha  '"/><Property id="Instrument:Filter:Name">Slot 5</Property>`;
 
