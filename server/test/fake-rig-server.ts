@@ -151,8 +151,8 @@ export async function startFakeRigServer() {
     for (const socket of socketServer.clients)
       socket.send(JSON.stringify(message));
   };
-  const closeSockets = (code?: number) => {
-    for (const socket of socketServer.clients) socket.close(code);
+  const closeSockets = () => {
+    for (const socket of socketServer.clients) socket.close();
   };
   socketServer.on('connection', (socket) =>
     socket.on('message', (data: Buffer) => {

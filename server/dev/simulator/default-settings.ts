@@ -41,6 +41,7 @@ export function applyDefaultSettings(
   options: SimulatorOptions,
 ): SimulatorSettings {
   return {
+    imageFileExtension: '.fits',
     port: 0,
     clock: systemClock,
     timeScale: 1000,

@@ -64,6 +64,8 @@ interface CompletedExposure {
 export interface SimulatorSettings {
   /** `ImageFileSettings.FilePath` of the profile; created when missing. */
   imageDirectory: string;
+  /** Names synthetic frames; their content is FITS regardless. */
+  imageFileExtension: string;
   /** 0 takes a free port. */
   port: number;
   clock: Clock;

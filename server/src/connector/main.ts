@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { homedir } from 'node:os';
 import { join } from 'node:path';
 
@@ -39,6 +38,13 @@ function getOptions() {
   };
 }
 
+/** The listeners stay: without one, the lock's exit hook ends the process before it has closed. */
+function waitForStopSignal(): Promise<unknown> {
+  return new Promise((resolve) =>
+    process.on('SIGINT', resolve).on('SIGTERM', resolve),
+  );
+}
+
 async function runConnector(): Promise<void> {
   const connector = await startConnector(getOptions());
   logger.info(
@@ -46,9 +52,7 @@ async function runConnector(): Promise<void> {
   );
   const isUnpaired = await Promise.race([
     connector.unpaired.then(() => true),
-    ...['SIGINT', 'SIGTERM'].map((signalName) =>
-      once(process, signalName).then(() => false),
-    ),
+    waitForStopSignal().then(() => false),
   ]);
   await connector.close();
   if (isUnpaired) {

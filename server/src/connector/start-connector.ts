@@ -30,10 +30,13 @@ async function startLoops(runtime: Runtime, pairing: Pairing, ninaUrl: string) {
   const rig = await createRigServices({ runtime, nina, publisher, outbox });
   const commands = await CommandRunner.open(rig, socket);
 
-  const loops = [outbox.run(), new NinaConnection(rig).run()];
+  const loops = [
+    outbox.deliverQueues(),
+    new NinaConnection(rig).maintainConnection(),
+  ];
   const unpaired = new Promise<void>((onUnpaired) => {
     loops.push(
-      socket.run({
+      socket.maintainConnection({
         onOpen: () => {
           publisher.resendState();
           commands.resendStatuses();

@@ -106,7 +106,7 @@ export async function captureSyntheticFrame(
       planes: [pixels],
       keywords,
     }),
-    extension: '.fits',
+    extension: rig.settings.imageFileExtension,
     pixelsAdu: pixels,
     starCount,
     hfrPx: starCount > 0 ? conditions.hfrPx : 0,

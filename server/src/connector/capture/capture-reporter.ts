@@ -31,9 +31,8 @@ export class CaptureReporter {
 
   async updateCapture(changes: Partial<Capture>): Promise<void> {
     const { capture } = this.state.value;
-    if (!capture || isDeepStrictEqual({ ...capture, ...changes }, capture))
-      return;
-    await this.state.update({ capture: { ...capture, ...changes } });
+    if (capture)
+      await this.state.update({ capture: { ...capture, ...changes } });
   }
 
   /** The times of a capture's reports never decrease. */

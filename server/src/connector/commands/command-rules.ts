@@ -25,6 +25,7 @@ export const TYPES_REFUSED_DURING_SEQUENCE: CommandType[] = [
   'unpark',
   'flip',
   'startPolarAlignment',
+  'startSequence',
 ];
 
 interface Interruption {

@@ -2,6 +2,7 @@ import type { CommandRequest } from '../../rig-protocol/commands.schemas.ts';
 import { isSequenceFlipping } from '../nina/event-history.ts';
 import { fetchEventHistory, fetchSequenceTree } from '../nina/nina-queries.ts';
 import { isSequenceRunning } from '../nina/sequence-tree.ts';
+import type { RigServices } from '../rig-services.ts';
 import { findSlewProblem } from '../sky/slew-limits.ts';
 import type { CommandContext } from './command-context.ts';
 import { CommandError } from './command-errors.ts';
@@ -16,12 +17,24 @@ type Guard = (
   context: CommandContext,
 ) => Promise<string | null> | string | null;
 
+/** The tracked capture tells where the status tree cannot: it is unreadable, or the simple sequencer runs. */
+async function isAnySequenceRunning({
+  nina,
+  captureState,
+}: RigServices): Promise<boolean> {
+  const tree = await fetchSequenceTree(nina);
+  const { capture } = captureState.value;
+  return (
+    isSequenceRunning(tree) ||
+    (capture !== null && (!tree || !capture.isAdvancedSequencer))
+  );
+}
+
 const guardSequence: Guard = async ({ type }, { rig, concurrentTypes }) => {
   if (!TYPES_REFUSED_DURING_SEQUENCE.includes(type)) return null;
   const isRunning =
     concurrentTypes.includes('startSequence') ||
-    rig.reporter.getOpenCapture()?.isAdvancedSequencer === false ||
-    isSequenceRunning(await fetchSequenceTree(rig.nina));
+    (await isAnySequenceRunning(rig));
   return isRunning ? 'A sequence is running. Stop it first.' : null;
 };
 

@@ -87,9 +87,18 @@ describe('startSequence', () => {
 
     expect(status).toEqual({
       state: 'refused',
-      source: 'nina',
-      reason: 'Sequence is already running',
+      source: 'culmina',
+      reason: 'A sequence is running. Stop it first.',
     });
+  });
+
+  it('starts when N.I.N.A. cannot list its issues', async () => {
+    const rig = await startTestConnector();
+    rig.nina.setFaults({ failsSequenceState: true });
+
+    const { status } = await rig.startPlan();
+
+    expect(status).toEqual({ state: 'succeeded' });
   });
 
   it('succeeds when the reply is lost but the sequence starts', async () => {

@@ -57,21 +57,26 @@ async function loadPlan(
   return listPlanIssues(plan, setup);
 }
 
-async function loadAndValidate(
+async function loadSource(
   context: CommandContext,
   source: SequenceSource,
-) {
-  const { runtime, nina } = context.rig;
-  let planIssues: string[] = [];
-  if (source.origin === 'app')
-    planIssues = await loadPlan(context, source.plan);
-  else await loadSavedSequence(nina, source.name, context.signal);
+): Promise<string[]> {
+  if (source.origin === 'app') return loadPlan(context, source.plan);
+  await loadSavedSequence(context.rig.nina, source.name, context.signal);
+  return [];
+}
 
-  await waitForDelay(runtime.timings.validationDelayMs, context.signal);
-  const ninaIssues = listIssues(await fetchSequenceState(nina));
+/** N.I.N.A.'s issues come first. */
+async function validateLoadedSequence(
+  { rig, signal }: CommandContext,
+  planIssues: string[],
+): Promise<SequenceValidation> {
+  await waitForDelay(rig.runtime.timings.validationDelayMs, signal);
+  const state = await fetchSequenceState(rig.nina);
+  const ninaIssues = state ? listIssues(state) : [];
   return {
+    isSkipped: state === null,
     issues: [...ninaIssues, ...planIssues].slice(0, MAX_ISSUE_COUNT),
-    hasNinaIssues: ninaIssues.length > 0,
   };
 }
 
@@ -89,8 +94,7 @@ export async function validateSequence(
   const isReplaceable =
     tree !== null && (isSequenceEmpty(tree) || isGeneratedSequence(tree));
   if (isInUse || !isReplaceable) return { isSkipped: true, issues: [] };
-  const { issues } = await loadAndValidate(context, source);
-  return { isSkipped: false, issues };
+  return validateLoadedSequence(context, await loadSource(context, source));
 }
 
 async function startRun(
@@ -124,18 +128,16 @@ export async function startSequence(
   context: CommandContext,
   request: RequestOf<'startSequence'>,
 ) {
-  if (context.concurrentTypes.includes('startSequence')) {
-    throw new CommandError('refused', 'Another sequence is being sent.');
-  }
-  const { issues, hasNinaIssues } = await loadAndValidate(
-    context,
-    request.source,
-  );
-  if (issues.length > 0 && !request.ignoreIssues) {
-    throw new CommandError('refused', issues.join('\n'), {
-      source: hasNinaIssues ? 'nina' : 'culmina',
-      validation: { isSkipped: false, issues },
-    });
+  const planIssues = await loadSource(context, request.source);
+  if (!request.ignoreIssues) {
+    const validation = await validateLoadedSequence(context, planIssues);
+    const { issues } = validation;
+    const source = issues.length > planIssues.length ? 'nina' : 'culmina';
+    if (issues.length > 0)
+      throw new CommandError('refused', issues.join('\n'), {
+        source,
+        validation,
+      });
   }
   await startRun(context, request);
 }

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { FAST_TIMINGS } from '../../../dev/fast-connector-timings.ts';
 import { M31 } from '../../../dev/simulator/test-simulator.ts';
 import { SAVED_SEQUENCES } from '../../../test/saved-sequences.ts';
 import {
@@ -116,10 +117,13 @@ describe('endNight', () => {
 
   it('fails when the mount does not park in time, and can be tried again', async () => {
     const rig = await startCapturingConnector({
-      timings: { endConfirmationTimeoutMs: 4000 },
+      timings: { endConfirmationTimeoutMs: 300 },
     });
     rig.nina.holdMotion();
     const firstStatus = await rig.runCommand(END_NIGHT);
+    await rig.stopProcess();
+    rig.options.timings = FAST_TIMINGS;
+    await rig.startProcess();
 
     const secondAttempt = rig.sendCommand(END_NIGHT);
     await rig.waitForRequest('/sequence/stop');

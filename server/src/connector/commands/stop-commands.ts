@@ -1,7 +1,7 @@
 import { isFinalState } from '../capture/capture-state.ts';
 import { ignoreRefusal } from '../nina/nina-errors.ts';
 import { fetchSequenceTree } from '../nina/nina-queries.ts';
-import { isEndAreaRunning, isSequenceRunning } from '../nina/sequence-tree.ts';
+import { isEndAreaRunning } from '../nina/sequence-tree.ts';
 import { haltSequence, skipToEndArea } from '../nina/sequencer.ts';
 import type { CommandContext } from './command-context.ts';
 import { CommandError } from './command-errors.ts';
@@ -40,8 +40,8 @@ async function leaveTargets({ rig, signal }: CommandContext): Promise<void> {
   const { capture } = rig.captureState.value;
   if (capture && isFinalState(capture.report.state))
     return haltSequence(rig.nina, signal);
-  const tree = await fetchSequenceTree(rig.nina);
-  if (isSequenceRunning(tree) && !isEndAreaRunning(tree))
+  // Within the end area, a skip would cancel an end instruction.
+  if (!isEndAreaRunning(await fetchSequenceTree(rig.nina)))
     await skipToEndArea(rig.nina, signal);
 }
 

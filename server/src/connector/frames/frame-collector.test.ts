@@ -164,6 +164,32 @@ describe('FrameCollector', () => {
       .toMatchObject({ fileName: 'slow.fits', sizeBytes: content.length });
   });
 
+  it('trap 17: shows a camera RAW frame, says that it cannot be developed, and uploads nothing', async () => {
+    const rig = await startTestConnector({ imageFileExtension: '.cr2' });
+    const explanation = expect.stringMatching(
+      /saves CR2 files.*Choose FITS or XISF/,
+    );
+
+    await rig.nina.takeFrame();
+
+    await expect.poll(() => rig.server.cancelReasons).toEqual([explanation]);
+    await expect
+      .poll(() => rig.server.events)
+      .toMatchObject([{ type: 'error', detail: explanation }]);
+    expect(rig.server.frames).toMatchObject([{ hfr: expect.any(Number) }]);
+  });
+
+  it.each(['.xisf', '.fits.fz'])(
+    'trap 17: uploads a %s file, which raw_fits cannot deliver',
+    async (imageFileExtension) => {
+      const rig = await startTestConnector({ imageFileExtension });
+
+      await rig.nina.takeFrame();
+
+      await expect.poll(() => rig.server.uploads.size).toBe(1);
+    },
+  );
+
   it('says so when the file of a frame is not in the image directory', async () => {
     const rig = await startTestConnector();
     await rig.stopProcess();

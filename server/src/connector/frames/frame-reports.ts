@@ -9,7 +9,6 @@ import type { ImageEntry } from '../nina/history.schemas.ts';
 import { keepPositive, parseGuidingRms } from '../nina/readings.ts';
 import { parseTimestamp } from '../nina/timestamps.ts';
 import { toName } from '../support/text.ts';
-
 import { getNumericKeyword, type Keywords } from './file-header.ts';
 import { hashFile, type ImageFile } from './image-files.ts';
 

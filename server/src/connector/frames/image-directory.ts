@@ -22,7 +22,12 @@ function getFileKey({ path, sizeBytes, modifiedAtMs }: ImageFile): string {
   return `${Math.round(modifiedAtMs)} ${sizeBytes} ${basename(path)}`;
 }
 
-/** Finds the files below N.I.N.A.'s image directory that have not been reported. It only reads. */
+async function statImageFiles(paths: string[]): Promise<ImageFile[]> {
+  const files = await Promise.all(paths.map(statImageFile));
+  return files.filter((file) => file !== null);
+}
+
+/** Finds the files below N.I.N.A.'s image directory, which it only reads, and remembers the reported ones. */
 export class ImageDirectory {
   private readonly recentDirectories = new Set<string>();
 
@@ -57,25 +62,24 @@ export class ImageDirectory {
     return async (fileName, savedAtMs) => {
       const getDistanceMs = (file: ImageFile) =>
         Math.abs(file.modifiedAtMs - savedAtMs);
-      const findNearestFile = async (paths: string[]) => {
-        const files = await this.selectUnreportedFiles(paths);
-        return (
-          files.sort(
-            (first, second) => getDistanceMs(first) - getDistanceMs(second),
-          )[0] ?? null
-        );
-      };
+      const findNearestFile = (files: ImageFile[]) =>
+        files.sort(
+          (first, second) => getDistanceMs(first) - getDistanceMs(second),
+        )[0] ?? null;
 
-      const likelyFile = await findNearestFile(
-        [...this.recentDirectories].map((directory) =>
-          join(directory, fileName),
-        ),
+      const likelyPaths = [...this.recentDirectories].map((directory) =>
+        join(directory, fileName),
+      );
+      const likelyFile = findNearestFile(
+        await this.selectUnreportedFiles(likelyPaths),
       );
       if (likelyFile && getDistanceMs(likelyFile) < SAVE_TIME_TOLERANCE_MS)
         return likelyFile;
       allPaths ??= await this.listPaths();
       return findNearestFile(
-        allPaths.filter((path) => basename(path) === fileName),
+        await statImageFiles(
+          allPaths.filter((path) => basename(path) === fileName),
+        ),
       );
     };
   }
@@ -100,9 +104,7 @@ export class ImageDirectory {
   }
 
   private async selectUnreportedFiles(paths: string[]): Promise<ImageFile[]> {
-    const files = await Promise.all(paths.map(statImageFile));
-    return files
-      .filter((file) => file !== null)
-      .filter((file) => !this.reportedKeys.has(getFileKey(file)));
+    const files = await statImageFiles(paths);
+    return files.filter((file) => !this.reportedKeys.has(getFileKey(file)));
   }
 }

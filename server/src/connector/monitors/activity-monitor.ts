@@ -12,7 +12,6 @@ import {
 } from '../nina/nina-queries.ts';
 import type { StateFile } from '../state/state-file.ts';
 import { Schedule } from '../support/schedule.ts';
-
 import {
   type EventCollector,
   TRACKED_EVENT_PATTERN,
@@ -82,12 +81,16 @@ export class ActivityMonitor {
     await schedule.runIfDue('connections', Infinity, () =>
       events.recordConnectedDevices(),
     );
-    await schedule.runIfDue('sequence', sequencePollIntervalMs, () =>
-      tracker.pollSequence(),
-    );
-    await schedule.runIfDue('frames', historyPollIntervalMs, () =>
-      frames.collectFrames(),
-    );
+    try {
+      await schedule.runIfDue('sequence', sequencePollIntervalMs, () =>
+        tracker.pollSequence(),
+      );
+    } finally {
+      // An unreadable status tree must not hold up the frames.
+      await schedule.runIfDue('frames', historyPollIntervalMs, () =>
+        frames.collectFrames(),
+      );
+    }
     if (
       this.inheritedRun &&
       captureState.value.expectedRun === this.inheritedRun

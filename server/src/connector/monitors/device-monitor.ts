@@ -46,6 +46,7 @@ export class DeviceMonitor {
         isFlipping: this.isFlipCommanded || isSequenceFlipping(events.history),
         autofocus: events.getAutofocusStatus(),
         guideGraph: this.guideGraph,
+        deviceNames: profile.getDeviceNames(),
       }),
     );
     await tracker.observeEquipment(equipment);

@@ -2,7 +2,6 @@ import pLimit from 'p-limit';
 
 import type { Runtime } from '../connector.types.ts';
 import type { NinaClient } from '../nina/nina-client.ts';
-import { ignoreRefusal } from '../nina/nina-errors.ts';
 import { fetchLogLines } from '../nina/nina-queries.ts';
 import {
   listPlateSolves,
@@ -11,7 +10,6 @@ import {
 import { parseTimestamp } from '../nina/timestamps.ts';
 import type { Outbox } from '../server/outbox.ts';
 import type { StateFile } from '../state/state-file.ts';
-
 import type { HistoryCursors } from './history-cursors.ts';
 import type { ProfileMonitor } from './profile-monitor.ts';
 
@@ -66,8 +64,8 @@ export class LogMonitor {
   /** The newest line since `startTime` that can explain why a device did not act. */
   async findFailureCause(startTime: Date): Promise<string | null> {
     const { nina, profile } = this.dependencies;
-    const lines = await ignoreRefusal(fetchLogLines(nina, RECENT_LINE_COUNT));
-    const line = lines?.findLast(
+    const lines = await fetchLogLines(nina, RECENT_LINE_COUNT);
+    const line = lines.findLast(
       ({ Level, Message }) =>
         Level === 'ERROR' || Message.includes('No flip is required'),
     );

@@ -23,10 +23,11 @@ export class NinaConnection {
   private readonly schedule = new Schedule<'settings' | 'log'>();
   private hasLogGap = true;
   private problem: string | null = null;
+  private loggedFailure: string | null = null;
 
   constructor(private readonly rig: RigServices) {}
 
-  async run(): Promise<void> {
+  async maintainConnection(): Promise<void> {
     const { signal, timings } = this.rig.runtime;
     while (!signal.aborted) {
       await this.runConnection().catch((error: unknown) =>
@@ -53,8 +54,8 @@ export class NinaConnection {
       this.schedule.markAllDue();
       activity.schedule.markAllDue();
       await profile.refreshPlugins();
-      await devices.pollDevices();
       await this.pollSettings();
+      await devices.pollDevices();
       this.problem = null;
       publisher.publishNinaStatus({
         ninaVersion: toName(ninaVersion),
@@ -170,6 +171,8 @@ export class NinaConnection {
 
   private logFailure(error: unknown): void {
     const { logger, signal } = this.rig.runtime;
-    if (!signal.aborted) logger.warn(getErrorMessage(error));
+    const message = getErrorMessage(error);
+    if (!signal.aborted && message !== this.loggedFailure) logger.warn(message);
+    this.loggedFailure = message;
   }
 }

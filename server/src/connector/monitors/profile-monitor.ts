@@ -16,6 +16,7 @@ import {
 import {
   buildRigProfile,
   getSensor,
+  listSelectedDevices,
   sensorSchema,
   UNKNOWN_SENSOR,
 } from '../nina/rig-profile.ts';
@@ -28,6 +29,8 @@ const MAX_SAVED_SEQUENCE_COUNT = 500;
 export const profileCacheSchema = z.object({
   sensor: sensorSchema.default(UNKNOWN_SENSOR),
   imageDirectory: z.string().default(''),
+  /** By kind, for every device that the rig has ever had; empty until it has been connected. */
+  deviceNames: z.record(z.string(), z.string()).default({}),
 });
 
 type ProfileCache = z.infer<typeof profileCacheSchema>;
@@ -44,8 +47,23 @@ export class ProfileMonitor {
     private readonly cache: StateFile<ProfileCache>,
   ) {}
 
-  async observeEquipment({ camera, mount }: Equipment): Promise<void> {
+  getDeviceNames(): Record<string, string> {
+    return this.cache.value.deviceNames;
+  }
+
+  async observeEquipment(equipment: Equipment): Promise<void> {
+    const { camera, mount } = equipment;
     this.mount = mount;
+    const connectedNames = Object.entries(equipment).flatMap(
+      ([kind, device]) => (device ? [[kind, device.Name] as const] : []),
+    );
+    await this.cache.update({
+      deviceNames: {
+        ...this.getDeviceNames(),
+        ...Object.fromEntries(connectedNames),
+      },
+    });
+
     const sensor = camera && getSensor(camera);
     if (!sensor || isDeepStrictEqual(sensor, this.cache.value.sensor)) return;
     await this.cache.update({ sensor });
@@ -71,10 +89,16 @@ export class ProfileMonitor {
       fetchProfile(this.nina),
       fetchHorizon(this.nina),
     ]);
-    const imageDirectory = ninaProfile.ImageFileSettings.FilePath;
-    if (imageDirectory !== this.cache.value.imageDirectory) {
-      await this.cache.update({ imageDirectory });
-    }
+    const unnamedDevices = listSelectedDevices(ninaProfile).map(
+      (kind) => [kind, ''] as const,
+    );
+    await this.cache.update({
+      imageDirectory: ninaProfile.ImageFileSettings.FilePath,
+      deviceNames: {
+        ...Object.fromEntries(unnamedDevices),
+        ...this.getDeviceNames(),
+      },
+    });
     const profile = buildRigProfile({
       profile: ninaProfile,
       horizon,

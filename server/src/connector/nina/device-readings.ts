@@ -47,6 +47,8 @@ interface ReadingContext {
   isFlipping: boolean;
   autofocus: AutofocusStatus;
   guideGraph: GuideGraph | null;
+  /** By kind. A disconnected device without an entry is not part of the rig. */
+  deviceNames: Record<string, string>;
 }
 
 function getStatuses(
@@ -90,12 +92,14 @@ export function getDeviceReadings(
   context: ReadingContext,
 ): DeviceReading[] {
   const statuses = getStatuses(equipment, context);
-  return DEVICES.map(({ kind, label }) =>
-    deviceReadingSchema.parse({
+  return DEVICES.flatMap(({ kind, label }) => {
+    const name = equipment[kind]?.Name ?? context.deviceNames[kind];
+    if (name === undefined) return [];
+    return deviceReadingSchema.parse({
       kind,
-      name: toName(equipment[kind]?.Name ?? '') ?? label,
+      name: toName(name) ?? label,
       connected: equipment[kind] !== null,
       status: statuses[kind],
-    }),
-  );
+    });
+  });
 }

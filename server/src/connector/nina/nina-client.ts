@@ -60,11 +60,12 @@ export class NinaClient {
   ) {}
 
   countRequestsInLastMinute(): number {
+    return this.listRecentRequestTimes().length;
+  }
+
+  private listRecentRequestTimes(): number[] {
     const startMs = performance.now() - MINUTE_MS;
-    this.requestTimesMs = this.requestTimesMs.filter(
-      (timeMs) => timeMs > startMs,
-    );
-    return this.requestTimesMs.length;
+    return this.requestTimesMs.filter((timeMs) => timeMs > startMs);
   }
 
   async requestJson<Result>(
@@ -106,8 +107,7 @@ export class NinaClient {
       ...(body && post),
     };
 
-    this.countRequestsInLastMinute();
-    this.requestTimesMs.push(performance.now());
+    this.requestTimesMs = [...this.listRecentRequestTimes(), performance.now()];
     return sendHttpRequest(url, options, body).catch((error: unknown) => {
       throw new NinaUnreachableError(
         `Request ${path} failed: ${getErrorMessage(error)}`,

@@ -11,7 +11,7 @@ import {
   logLineSchema,
 } from './history.schemas.ts';
 import type { NinaClient } from './nina-client.ts';
-import { ignoreRefusal } from './nina-errors.ts';
+import { ignoreRefusal, NinaProtocolError } from './nina-errors.ts';
 import { ninaHorizonSchema, ninaProfileSchema } from './profile.schemas.ts';
 import { sequenceTreeSchema } from './sequence.schemas.ts';
 import { parseUtcOffset } from './timestamps.ts';
@@ -85,14 +85,12 @@ export async function fetchImageHistory(nina: NinaClient, startIndex: number) {
 
 /** The newest `lineCount` lines, oldest first. */
 export async function fetchLogLines(nina: NinaClient, lineCount: number) {
-  const lines = await nina.requestJson(
-    '/application/logs',
-    z.array(logLineSchema),
-    {
+  const lines = await ignoreRefusal(
+    nina.requestJson('/application/logs', z.array(logLineSchema), {
       query: { lineCount },
-    },
+    }),
   );
-  return lines.reverse();
+  return lines?.reverse() ?? [];
 }
 
 export async function fetchSavedSequenceNames(nina: NinaClient) {
@@ -108,9 +106,14 @@ export function fetchSequenceTree(nina: NinaClient) {
   return ignoreRefusal(nina.requestJson('/sequence/json', sequenceTreeSchema));
 }
 
-/** The larger tree, whose nodes have `Issues`. */
-export function fetchSequenceState(nina: NinaClient) {
-  return nina.requestJson('/sequence/state', sequenceTreeSchema);
+/** The larger tree, whose nodes have `Issues`. Null when N.I.N.A. cannot serialize it and sends no body. */
+export async function fetchSequenceState(nina: NinaClient) {
+  try {
+    return await nina.requestJson('/sequence/state', sequenceTreeSchema);
+  } catch (error) {
+    if (error instanceof NinaProtocolError) return null;
+    throw error;
+  }
 }
 
 /** Prefers the thumbnail, which is ready at once; a full preview takes N.I.N.A. seconds. */

@@ -6,6 +6,8 @@ import {
   textSchema,
 } from './values.schemas.ts';
 
+const deviceSettingsSchema = z.object({ Id: textSchema }).optional();
+
 /** The profile also holds API keys. Parsing discards everything but these fields. */
 export const ninaProfileSchema = z.object({
   AstrometrySettings: z.object({
@@ -14,12 +16,19 @@ export const ninaProfileSchema = z.object({
     Elevation: numberSchema,
   }),
   TelescopeSettings: z.object({
+    Id: textSchema,
     FocalLength: numberSchema,
     FocalRatio: numberSchema,
   }),
   FilterWheelSettings: z.object({
+    Id: textSchema,
     FilterWheelFilters: createListSchema(z.object({ Name: textSchema })),
   }),
+  GuiderSettings: z.object({ GuiderName: textSchema }).optional(),
+  CameraSettings: deviceSettingsSchema,
+  FocuserSettings: deviceSettingsSchema,
+  RotatorSettings: deviceSettingsSchema,
+  FlatDeviceSettings: deviceSettingsSchema,
   ImageFileSettings: z.object({ FilePath: textSchema }),
 });
 

@@ -1,6 +1,10 @@
 import type { z } from 'zod';
 
 import {
+  type DeviceKind,
+  deviceKindSchema,
+} from '../../rig-protocol/devices.schemas.ts';
+import {
   type RigProfile,
   rigProfileSchema,
 } from '../../rig-protocol/profile.schemas.ts';
@@ -11,6 +15,7 @@ import type { NinaHorizon, NinaProfile } from './profile.schemas.ts';
 import { keepPositive } from './readings.ts';
 
 const MAX_HORIZON_POINT_COUNT = 3601;
+const NO_DRIVER_IDS = ['No_Device', 'No_Guider'];
 
 export const sensorSchema = rigProfileSchema.shape.optics.omit({
   focalLengthMm: true,
@@ -91,4 +96,20 @@ export function buildRigProfile(sources: ProfileSources): RigProfile {
     filters: filterNames.slice(0, MAX_FILTER_COUNT),
     hasPolarAlignmentPlugin,
   };
+}
+
+/** The devices that N.I.N.A. can connect, because the user has chosen a driver for them. */
+export function listSelectedDevices(profile: NinaProfile): DeviceKind[] {
+  const driverIds: Record<DeviceKind, string | undefined> = {
+    camera: profile.CameraSettings?.Id,
+    mount: profile.TelescopeSettings.Id,
+    focuser: profile.FocuserSettings?.Id,
+    filterwheel: profile.FilterWheelSettings.Id,
+    guider: profile.GuiderSettings?.GuiderName,
+    rotator: profile.RotatorSettings?.Id,
+    flatpanel: profile.FlatDeviceSettings?.Id,
+  };
+  return deviceKindSchema.options.filter(
+    (kind) => !NO_DRIVER_IDS.includes(driverIds[kind] ?? ''),
+  );
 }

@@ -53,6 +53,7 @@ function getStatuses(fileName) {
   const readings = getDeviceReadings(parseSample(fileName), {
     now: new Date('2026-09-05T06:43:30Z'),
     isFlipping: false,
+    deviceNames: { mount: '', focuser: '' },
     autofocus: {
       autofocusing: false,
       autofocusPoints: [],

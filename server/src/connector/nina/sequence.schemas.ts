@@ -27,7 +27,7 @@ const nodeSchema: z.ZodType<StatusNode> = z.lazy(() =>
       name.replace(/_(Container|Condition|Trigger)$/, ''),
     ),
     Status: textSchema,
-    Items: z.array(nodeSchema).optional(),
+    Items: z.array(nodeSchema).optional().catch(undefined),
     Conditions: createListSchema(nodeSchema),
     Triggers: createListSchema(nodeSchema),
     Issues: createListSchema(textSchema),

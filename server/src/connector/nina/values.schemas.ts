@@ -8,10 +8,7 @@ export const flagSchema = z.boolean().catch(false);
 export const textSchema = z.string().catch('');
 
 export function createListSchema<Item extends z.ZodType>(itemSchema: Item) {
-  return z
-    .array(itemSchema)
-    .nullish()
-    .transform((items) => items ?? []);
+  return z.array(itemSchema).catch([]);
 }
 
 export const envelopeSchema = z.object({

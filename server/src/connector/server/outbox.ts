@@ -84,7 +84,7 @@ export class Outbox {
     );
   }
 
-  async run(): Promise<void> {
+  async deliverQueues(): Promise<void> {
     this.publishBacklog();
     await Promise.all([
       consumeQueue(this.runtime, this.reports, 'A report', (entry) =>

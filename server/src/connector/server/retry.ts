@@ -9,8 +9,9 @@ export async function retryUntilClosed(
   operation: () => Promise<void>,
 ): Promise<void> {
   let loggedMessage: string | null = null;
+  let attempt = Promise.resolve();
   try {
-    await pRetry(operation, {
+    await pRetry(() => (attempt = operation()), {
       forever: true,
       randomize: true,
       minTimeout: timings.minRetryDelayMs,
@@ -25,5 +26,7 @@ export async function retryUntilClosed(
     });
   } catch (error) {
     if (!signal.aborted) throw error;
+    // pRetry rejects at once on abort, while the attempt may still be writing to a queue.
+    await Promise.allSettled([attempt]);
   }
 }

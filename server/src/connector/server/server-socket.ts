@@ -41,7 +41,7 @@ export class ServerSocket {
     }
   }
 
-  async run(handlers: SocketHandlers): Promise<void> {
+  async maintainConnection(handlers: SocketHandlers): Promise<void> {
     const { signal, timings } = this.runtime;
     while (!signal.aborted) {
       await retryUntilClosed(this.runtime, 'Connecting to the server', () =>

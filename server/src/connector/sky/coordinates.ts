@@ -34,6 +34,10 @@ function toVector({ raHours, decDeg }: EquatorialPosition, time: Date) {
   return Astronomy.VectorFromSphere(direction, time);
 }
 
+function toObserver({ lat, lon, elevationM }: Site) {
+  return new Astronomy.Observer(lat, lon, elevationM);
+}
+
 function toPosition(vector: Astronomy.Vector): EquatorialPosition {
   const { ra, dec } = Astronomy.EquatorFromVector(vector);
   return { raHours: ra, decDeg: dec };
@@ -67,8 +71,7 @@ export function getHorizontalPosition(
   site: Site,
   time: Date,
 ) {
-  const observer = new Astronomy.Observer(site.lat, site.lon, site.elevationM);
-  const rotation = Astronomy.Rotation_EQJ_HOR(time, observer);
+  const rotation = Astronomy.Rotation_EQJ_HOR(time, toObserver(site));
   const vector = Astronomy.RotateVector(rotation, toVector(position, time));
   const { lat, lon } = Astronomy.HorizonFromVector(vector, '');
   return { altDeg: lat, azDeg: lon };
@@ -80,4 +83,18 @@ export function getSunPosition(time: Date): EquatorialPosition {
 
 export function getSunAltitudeDeg(site: Site, time: Date): number {
   return getHorizontalPosition(getSunPosition(time), site, time).altDeg;
+}
+
+/** Null when the sun does not rise within a day of `time`. */
+export function findNextSunrise(site: Site, time: Date): Date | null {
+  const [risingDirection, limitDays] = [1, 1.1];
+  return (
+    Astronomy.SearchRiseSet(
+      Astronomy.Body.Sun,
+      toObserver(site),
+      risingDirection,
+      time,
+      limitDays,
+    )?.date ?? null
+  );
 }

@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
 
 import type { Logger } from 'pino';
 import type { z } from 'zod';
@@ -28,7 +29,9 @@ export class StateFile<Value extends object> {
 
   /** Changes `value` at once. A failed write is only logged, so that Stop works on a full disk. */
   async update(changes: Partial<Value>): Promise<void> {
-    this.value = { ...this.value, ...changes };
+    const value = { ...this.value, ...changes };
+    if (isDeepStrictEqual(value, this.value)) return;
+    this.value = value;
     try {
       await writeJsonFile(this.path, this.value);
     } catch (error) {

@@ -89,6 +89,14 @@ describe('generatePlanSequence', () => {
     expect(nina.getSavedFrames()).toHaveLength(3);
   });
 
+  it('captures until dawn when the end time is after sunrise', async () => {
+    const nina = await runSequence(
+      buildHourlyPlan({ endAt: '2026-10-11T07:00:00Z' }),
+    );
+
+    expect(nina.getSavedFrames()).toHaveLength(7);
+  });
+
   it.each([
     [52, '2026-06-21T22:30:00Z'],
     [59, '2026-06-21T22:30:00Z'],

@@ -1,4 +1,5 @@
 import {
+  findNextSunrise,
   getSunAltitudeDeg,
   getSunPosition,
   type Site,
@@ -46,8 +47,11 @@ const TWILIGHTS = [
 /** N.I.N.A. may find no twilight that the sun only just reaches, and would then skip the night. */
 const TWILIGHT_MARGIN_DEG = 0.75;
 
-/** Limits a polar day or night, which has no dawn. */
-const MAX_CAPTURE_DURATION_MS = 12 * HOUR_MS;
+const SUNRISE_MARGIN_MS = 15 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
+
+/** Without a sunrise, N.I.N.A. starts its next night at noon on the rig's clock. */
+const POLAR_LIMIT_TIME_OF_DAY_MS = 11.5 * HOUR_MS;
 
 /** The darkest twilight that both begins and ends at this site and season. */
 function findTwilight({ site, now }: RigTime) {
@@ -60,6 +64,16 @@ function findTwilight({ site, now }: RigTime) {
       minAltitudeDeg < sunAltitudeDeg - TWILIGHT_MARGIN_DEG &&
       maxAltitudeDeg > sunAltitudeDeg + TWILIGHT_MARGIN_DEG,
   );
+}
+
+/** N.I.N.A. would take a later time of day as already past, and skip the night. */
+function getLatestEndTime({ site, now, utcOffsetMinutes }: RigTime): Date {
+  const sunrise = site && findNextSunrise(site, now);
+  if (sunrise) return new Date(sunrise.getTime() - SUNRISE_MARGIN_MS);
+  const localTimeMs = now.getTime() + utcOffsetMinutes * MINUTE_MS;
+  const remainingMs =
+    (POLAR_LIMIT_TIME_OF_DAY_MS + DAY_MS - (localTimeMs % DAY_MS)) % DAY_MS;
+  return new Date(now.getTime() + remainingMs);
 }
 
 function buildTimeProperties(provider: string, localTime = new Date(0)) {
@@ -114,17 +128,17 @@ export function buildDawnCondition(rigTime: RigTime): Condition {
       properties: buildTimeProperties(twilight.dawn),
     };
   }
-  const limit = new Date(rigTime.now.getTime() + MAX_CAPTURE_DURATION_MS);
-  return buildFixedTimeCondition(limit, rigTime);
+  return buildFixedTimeCondition(getLatestEndTime(rigTime), rigTime);
 }
 
-/** N.I.N.A. takes only a time of day, so an end more than a day ahead is left to the dawn limit. */
+/** Empty for an end after this night, which the dawn limit precedes anyway. */
 export function buildEndTimeConditions(
   endAt: string | null,
   rigTime: RigTime,
 ): Condition[] {
   if (endAt === null) return [];
   const endTime = new Date(endAt);
-  const isWithinDay = endTime.getTime() - rigTime.now.getTime() < 24 * HOUR_MS;
-  return isWithinDay ? [buildFixedTimeCondition(endTime, rigTime)] : [];
+  return endTime < getLatestEndTime(rigTime)
+    ? [buildFixedTimeCondition(endTime, rigTime)]
+    : [];
 }
