@@ -10,8 +10,11 @@ export function searchCatalog(query: string): CatalogObject[] {
   const key = toSearchKey(query);
   if (key === '') return [];
 
+  const candidates = listCatalogEntries().filter((entry) =>
+    entry.searchKeys.includes(key),
+  );
   const matches = [`|${key}|`, `|${key}`, ` ${key}`].flatMap((pattern) =>
-    listCatalogEntries()
+    candidates
       .filter((entry) => entry.searchKeys.includes(pattern))
       .slice(0, MAX_RESULT_COUNT),
   );

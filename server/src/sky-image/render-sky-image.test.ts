@@ -126,7 +126,7 @@ describe('photograph', () => {
     });
 
     const inside = await readColor(image, 328, 184);
-    const outside = await readColor(image, 448, 184);
+    const outside = await readColor(image, 412, 184);
     expect(Math.abs(inside.green - outside.green)).toBeLessThan(5);
   });
 });

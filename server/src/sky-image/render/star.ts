@@ -15,7 +15,7 @@ export interface Star {
   colorIndex: number;
 }
 
-export interface ProjectedStar extends Point {
+interface ProjectedStar extends Point {
   mag: number;
   color: Color;
 }
