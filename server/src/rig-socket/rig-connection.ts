@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import pLimit from 'p-limit';
 import type { WebSocket } from 'ws';
 
+import { hashToken } from '../auth/secrets.ts';
 import { claimCommand } from '../commands/commands.repository.ts';
 import type { ServerContext } from '../context.ts';
 import {
@@ -15,6 +16,7 @@ import {
   COMMAND_DELIVERY_TIMEOUT_MS,
   SOCKET_IDLE_TIMEOUT_MS,
 } from '../rig-protocol/timeouts.ts';
+import { findConnectionByToken } from '../rigs/rigs.repository.ts';
 import { connectRig, disconnectRig } from '../rigs/rigs.service.ts';
 import type { BusMessage } from '../stream/message-bus.ts';
 import { saveConnectorMessage } from './connector-messages.ts';
@@ -22,6 +24,11 @@ import { createUptimeEstimator } from './uptime-estimator.ts';
 
 /** A connector that sends faster than the database stores is disconnected at this backlog. */
 const MAX_PENDING_MESSAGE_COUNT = 200;
+
+export interface RigIdentity {
+  accountId: string;
+  rigToken: string;
+}
 
 /** An invalid message is dropped, so that one odd reading does not cut off the rig's commands. */
 function parseConnectorMessage(
@@ -39,7 +46,7 @@ function parseConnectorMessage(
 /** Stores the connector's messages and delivers its commands. Resolves once `socket` has closed. */
 export async function serveRigConnection(
   context: ServerContext,
-  accountId: string,
+  { accountId, rigToken }: RigIdentity,
   socket: WebSocket,
 ): Promise<void> {
   const connection = { accountId, connectionId: randomUUID() };
@@ -77,12 +84,22 @@ export async function serveRigConnection(
     });
   }
 
+  /** Asks the database, because the bus message may be older than this connection. */
+  async function closeIfSuperseded(): Promise<void> {
+    const current = await findConnectionByToken(
+      context.database,
+      hashToken(rigToken),
+    );
+    if (!current) socket.close(CLOSE_CODES.unpaired);
+    else if (current.connectionId !== connection.connectionId)
+      socket.close(CLOSE_CODES.replaced);
+  }
+
   function handleBusMessage({ topic, id }: BusMessage): void {
     if (topic === 'commandIssued' && id)
       deliverCommand(id).catch(terminateOnError);
-    if (topic === 'rigUnpaired') socket.close(CLOSE_CODES.unpaired);
-    if (topic === 'rigConnected' && id !== connection.connectionId)
-      socket.close(CLOSE_CODES.replaced);
+    if (topic === 'rigConnectionChanged')
+      runInOrder(closeIfSuperseded).catch(terminateOnError);
   }
 
   function handleSocketMessage(data: Buffer): void {

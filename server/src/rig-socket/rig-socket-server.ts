@@ -11,7 +11,7 @@ import {
   RIG_SOCKET_PATH,
 } from '../rig-protocol/messages.schemas.ts';
 import { authenticateRig } from '../rigs/pairing.service.ts';
-import { serveRigConnection } from './rig-connection.ts';
+import { type RigIdentity, serveRigConnection } from './rig-connection.ts';
 
 /** Accepts connectors' sockets on `httpServer`. The returned function closes them and waits until that is stored. */
 export function startRigSocketServer(
@@ -25,11 +25,11 @@ export function startRigSocketServer(
   });
   const connections = new Set<Promise<void>>();
 
-  function addConnection(accountId: string, socket: WebSocket): void {
-    const connection = serveRigConnection(context, accountId, socket)
+  function addConnection(identity: RigIdentity, socket: WebSocket): void {
+    const connection = serveRigConnection(context, identity, socket)
       .catch((error: unknown) =>
         context.logger.warn(
-          { err: error, accountId },
+          { err: error, accountId: identity.accountId },
           'Storing a rig disconnection failed',
         ),
       )
@@ -44,12 +44,10 @@ export function startRigSocketServer(
   ): Promise<void> {
     stream.on('error', () => stream.destroy());
     try {
-      const { accountId } = await authenticateRig(
-        context,
-        getBearerToken(request),
-      );
+      const rigToken = getBearerToken(request);
+      const { accountId } = await authenticateRig(context, rigToken);
       socketServer.handleUpgrade(request, stream, head, (socket) =>
-        addConnection(accountId, socket),
+        addConnection({ accountId, rigToken }, socket),
       );
     } catch (error) {
       const status = error instanceof ApiError ? error.status : 500;

@@ -43,7 +43,7 @@ export async function unpairRig(
   await releaseRigRuns(context, accountId);
   const devices = await listDevices(database, accountId);
   await deleteRig(database, accountId);
-  await publishMessage(database, { accountId, topic: 'rigUnpaired' });
+  await publishMessage(database, { accountId, topic: 'rigConnectionChanged' });
   await publishMessage(database, { accountId, topic: 'rig' });
   for (const { kind } of devices)
     await publishMessage(database, { accountId, topic: 'device', id: kind });

@@ -37,6 +37,18 @@ export async function findPolarAlignment(
   return row?.polarAlignment ?? null;
 }
 
+/** Returns null when `tokenHash` has been revoked. */
+export function findConnectionByToken(
+  database: Database,
+  tokenHash: Buffer,
+): Promise<{ connectionId: string | null } | null> {
+  return queryOptionalRow(
+    database,
+    'select connection_id from rigs where token_hash = $1',
+    [tokenHash],
+  );
+}
+
 export async function setConnection(
   database: Database,
   { accountId, connectionId }: RigConnection,

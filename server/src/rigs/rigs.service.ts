@@ -54,8 +54,7 @@ export async function connectRig(
   await setConnection(database, connection);
   await publishMessage(database, {
     accountId: connection.accountId,
-    topic: 'rigConnected',
-    id: connection.connectionId,
+    topic: 'rigConnectionChanged',
   });
 }
 

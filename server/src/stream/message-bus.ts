@@ -15,12 +15,7 @@ const INTERRUPTION = Symbol('interruption');
 export interface BusMessage {
   accountId: string;
   /** A record type announces that the record `id` changed or was deleted. */
-  topic:
-    | RecordType
-    | 'sessionEnded'
-    | 'commandIssued'
-    | 'rigConnected'
-    | 'rigUnpaired';
+  topic: RecordType | 'sessionEnded' | 'commandIssued' | 'rigConnectionChanged';
   /** Omitted for a record of which the account has only one. */
   id?: string;
 }
