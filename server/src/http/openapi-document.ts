@@ -9,7 +9,8 @@ import {
 
 import { SERVER_VERSION } from '../version.ts';
 import { apiErrorSchema } from './common.schemas.ts';
-import type { Operation, Operations } from './operation.ts';
+import type { Operation } from './operation.ts';
+import type { Route } from './route.ts';
 
 const JSON_MEDIA_TYPE = 'application/json';
 
@@ -80,10 +81,10 @@ function describeOperation(
 }
 
 export function createOpenApiDocument(
-  operations: Operations,
+  routes: Route[],
 ): ReturnType<typeof createDocument> {
   const paths: ZodOpenApiPathsObject = {};
-  for (const [operationId, operation] of Object.entries(operations)) {
+  for (const { operationId, operation } of routes) {
     paths[operation.path] = {
       ...paths[operation.path],
       [operation.method]: describeOperation(operationId, operation),
