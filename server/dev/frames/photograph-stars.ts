@@ -1,5 +1,6 @@
 import sharp, { type Sharp } from 'sharp';
 
+import { computeSmoothstep } from '../../src/imaging/develop/pixel-math.ts';
 import type { Photograph } from '../../src/sky-image/photographs/analyze-photograph.ts';
 import { toPhotographView } from '../../src/sky-image/photographs/find-photographs.ts';
 import {
@@ -7,7 +8,6 @@ import {
   getLimitingMag,
   sampleColorIndex,
 } from '../../src/sky-image/render/faint-stars.ts';
-import { getSmoothStep } from '../../src/sky-image/render/interpolation.ts';
 import { COLOR_CHANNELS } from '../../src/sky-image/render/light.ts';
 import {
   getDirection,
@@ -125,10 +125,10 @@ function createMask(
         column < Math.min(widthPx, x + outerRadiusPx);
         column++
       ) {
-        const weight = getSmoothStep(
+        const weight = computeSmoothstep(
+          Math.hypot(column - x, row - y),
           outerRadiusPx,
           outerRadiusPx / 2,
-          Math.hypot(column - x, row - y),
         );
         mask[row * widthPx + column] = Math.max(
           mask[row * widthPx + column]!,

@@ -1,9 +1,7 @@
 import { LRUCache } from 'lru-cache';
 
-import {
-  clampValue,
-  getSmoothStep,
-} from '../../src/sky-image/render/interpolation.ts';
+import { computeSmoothstep } from '../../src/imaging/develop/pixel-math.ts';
+import { clampValue } from '../../src/sky-image/render/interpolation.ts';
 import {
   createRandomGenerator,
   type RandomGenerator,
@@ -159,7 +157,8 @@ function addDustShadow(
   for (let y = -radiusPx; y <= radiusPx; y++) {
     for (let x = -radiusPx; x <= radiusPx; x++) {
       const loss =
-        DUST_LIGHT_LOSS * getSmoothStep(1, 0.7, Math.hypot(x, y) / radiusPx);
+        DUST_LIGHT_LOSS *
+        computeSmoothstep(Math.hypot(x, y) / radiusPx, 1, 0.7);
       flatField[(centerRow + y) * widthPx + centerColumn + x]! *= 1 - loss;
     }
   }

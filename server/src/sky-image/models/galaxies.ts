@@ -1,5 +1,6 @@
 // The coefficients in the shaders are chosen for appearance and have no physical unit.
-import { getSmoothStep, interpolateLinear } from '../render/interpolation.ts';
+import { computeSmoothstep } from '../../imaging/develop/pixel-math.ts';
+import { interpolateLinear } from '../render/interpolation.ts';
 import type { Color } from '../render/light.ts';
 import { sampleRange } from '../render/random.ts';
 import {
@@ -52,7 +53,7 @@ export function createIrregularShader({
     sample.ha +=
       1.6 *
       envelope *
-      getSmoothStep(0.5, 0.9, getKnots(x * axisRatio, y) + 0.5 * clumps);
+      computeSmoothstep(getKnots(x * axisRatio, y) + 0.5 * clumps, 0.5, 0.9);
   };
 }
 
@@ -63,10 +64,10 @@ function createOpenSpiralShader({
   createNoise,
 }: ModelParameters): Shader {
   // Late types have smaller bulges, looser arms and more young stars.
-  const lateness = getSmoothStep(
+  const lateness = computeSmoothstep(
+    object.spiralStage ?? DEFAULT_SPIRAL_STAGE,
     1,
     7,
-    object.spiralStage ?? DEFAULT_SPIRAL_STAGE,
   );
   const bulgeRadius = interpolateLinear(0.15, 0.04, lateness);
   const bulgeFlattening = axisRatio / interpolateLinear(axisRatio, 1, 0.35);
@@ -88,11 +89,11 @@ function createOpenSpiralShader({
     const arm =
       getArmProfile(armPhase) +
       0.45 *
-        getSmoothStep(0.25, 0.6, radius) *
+        computeSmoothstep(radius, 0.25, 0.6) *
         getArmProfile(2 * armPhase + 0.9 * twistRad);
     const starClouds = getStarClouds(x * Math.sqrt(axisRatio), y);
     const youngDisc =
-      getSmoothStep(0.05, 0.35, radius) * getGaussian(radius, 0.62);
+      computeSmoothstep(radius, 0.05, 0.35) * getGaussian(radius, 0.62);
 
     addContinuum(
       sample,
@@ -108,7 +109,11 @@ function createOpenSpiralShader({
       5 *
       youngDisc *
       arm *
-      getSmoothStep(0.38, 0.8, getKnots(x * axisRatio, y) + 0.5 * starClouds);
+      computeSmoothstep(
+        getKnots(x * axisRatio, y) + 0.5 * starClouds,
+        0.38,
+        0.8,
+      );
 
     // Dust lies along the inner edge of each arm, in filaments that the rotation shears.
     const shearedAngleRad = angleRad - 0.45 * twistRad;
@@ -118,8 +123,8 @@ function createOpenSpiralShader({
     );
     const dustLane = getArmProfile(armPhase - Math.sign(winding));
     const dust =
-      getSmoothStep(0.1, 0.85, filaments + 0.5 * dustLane) *
-      getSmoothStep(0.02, 0.14, radius);
+      computeSmoothstep(filaments + 0.5 * dustLane, 0.1, 0.85) *
+      computeSmoothstep(radius, 0.02, 0.14);
     const bulge =
       0.55 * getSersicProfile(getRadius(x * bulgeFlattening, y), bulgeRadius);
     addContinuum(sample, BULGE_COLOR, bulge);

@@ -1,5 +1,5 @@
 // The coefficients in the shaders are chosen for appearance and have no physical unit.
-import { getSmoothStep } from '../render/interpolation.ts';
+import { computeSmoothstep } from '../../imaging/develop/pixel-math.ts';
 import type { Color } from '../render/light.ts';
 import { sampleRange } from '../render/random.ts';
 import {
@@ -39,7 +39,7 @@ export function createEmissionShader({
     const dust = getDust(x * axisRatio, y);
     const front = getGaussian(dust - 0.2, 0.16);
     const transmission = Math.exp(
-      -2.2 * getSmoothStep(0.2, 0.65, dust) - 0.6 * dust,
+      -2.2 * computeSmoothstep(dust, 0.2, 0.65) - 0.6 * dust,
     );
     const emission =
       envelope * core * Math.exp(1.5 * gas) * (1 + 0.5 * front) * transmission;
@@ -71,7 +71,9 @@ export function createReflectionShader({
       0.3 * y,
     );
     const transmission = Math.exp(
-      -2 * getSmoothStep(0.12, 0.55, dust) * getSmoothStep(0.05, 0.35, radius),
+      -2 *
+        computeSmoothstep(dust, 0.12, 0.55) *
+        computeSmoothstep(radius, 0.05, 0.35),
     );
     const illumination =
       1.1 * getGaussian(radius, 0.55) + 3 * Math.exp(-radius / 0.13);
@@ -115,7 +117,7 @@ export function createDarkShader({
   return (x, y, sample) => {
     const dust = getDust(x * axisRatio, y);
     const radius = getRadius(x, y);
-    const opacity = getSmoothStep(1, 0.5, radius - 0.8 * dust);
+    const opacity = computeSmoothstep(radius - 0.8 * dust, 1, 0.5);
     sample.opacity = 0.97 * opacity;
     addContinuum(
       sample,
@@ -142,7 +144,7 @@ export function createPlanetaryShader({
       Math.exp(0.7 * knots);
     sample.oiii +=
       density *
-      (0.65 * getSmoothStep(0.85, 0.4, radius) +
+      (0.65 * computeSmoothstep(radius, 0.85, 0.4) +
         1.1 * getGaussian(radius - 0.6, 0.19));
     sample.ha +=
       density *

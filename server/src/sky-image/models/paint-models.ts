@@ -3,7 +3,7 @@ import {
   listCatalogEntries,
 } from '../../catalog/catalog.repository.ts';
 import type { ObjectKind } from '../../catalog/object-kinds.ts';
-import { getSmoothStep } from '../render/interpolation.ts';
+import { computeSmoothstep } from '../../imaging/develop/pixel-math.ts';
 import type { Layer } from '../render/layer.ts';
 import {
   forEachPixelInRegion,
@@ -162,7 +162,7 @@ function paintModel(
     view,
     getObjectRegion(object, MODEL_EXTENT),
     (index, x, y) => {
-      const edgeFade = getSmoothStep(1, 1 / MODEL_EXTENT, getRadius(x, y));
+      const edgeFade = computeSmoothstep(getRadius(x, y), 1, 1 / MODEL_EXTENT);
       if (edgeFade === 0) return;
       const sample: Sample = {
         red: 0,

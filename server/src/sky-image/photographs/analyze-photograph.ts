@@ -1,11 +1,8 @@
 import sharp from 'sharp';
 
+import { computeSmoothstep } from '../../imaging/develop/pixel-math.ts';
 import { computeQuantile } from '../../imaging/statistics.ts';
-import {
-  clampValue,
-  getSmoothStep,
-  sampleBilinear,
-} from '../render/interpolation.ts';
+import { clampValue, sampleBilinear } from '../render/interpolation.ts';
 import type { Color } from '../render/light.ts';
 import {
   type PixelSize,
@@ -92,10 +89,10 @@ export function getEdgeFade(
     0,
     fadeWidth - Math.min(y - bounds.top, bounds.bottom - y),
   );
-  return getSmoothStep(
+  return computeSmoothstep(
+    Math.sqrt(xDepth * xDepth + yDepth * yDepth),
     fadeWidth,
     0,
-    Math.sqrt(xDepth * xDepth + yDepth * yDepth),
   );
 }
 

@@ -1,10 +1,7 @@
 import sharp from 'sharp';
 
-import {
-  getSmoothStep,
-  interpolateLinear,
-  sampleBilinear,
-} from '../render/interpolation.ts';
+import { computeSmoothstep } from '../../imaging/develop/pixel-math.ts';
+import { interpolateLinear, sampleBilinear } from '../render/interpolation.ts';
 import type { Layer } from '../render/layer.ts';
 import { toRadiance } from '../render/light.ts';
 import {
@@ -54,10 +51,10 @@ export async function paintPhotograph(
   );
 
   const { starOcclusion } = layer;
-  const occlusion = getSmoothStep(
+  const occlusion = computeSmoothstep(
+    spanPx / layer.view.widthPx,
     STARLESS_SPAN_FRACTION,
     STARRY_SPAN_FRACTION,
-    spanPx / layer.view.widthPx,
   );
   forEachPixelInPhotograph(layer, photograph, (index, x, y) => {
     starOcclusion[index] = Math.max(
@@ -96,7 +93,7 @@ function blendImage(
     const fade = interpolateLinear(
       getEdgeFade(photograph, HAZE_FADE_WIDTH, x, y),
       getEdgeFade(photograph, photograph.fadeWidth, x, y),
-      getSmoothStep(0, MAX_HAZE_LEVEL, Math.max(red, green, blue)),
+      computeSmoothstep(Math.max(red, green, blue), 0, MAX_HAZE_LEVEL),
     );
     radiance.red[index] = Math.max(
       radiance.red[index]!,

@@ -17,16 +17,6 @@ export function interpolateLinear(
   return start + (end - start) * fraction;
 }
 
-/** Hermite step from 0 at `start` to 1 at `end`; `start` may be the greater of the two. */
-export function getSmoothStep(
-  start: number,
-  end: number,
-  value: number,
-): number {
-  const fraction = clampValue((value - start) / (end - start), 0, 1);
-  return fraction * fraction * (3 - 2 * fraction);
-}
-
 /** Samples a row-major plane at a pixel position, which is clamped to the plane. */
 export function sampleBilinear(
   plane: Float32Array,
