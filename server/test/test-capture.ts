@@ -1,4 +1,7 @@
 /** Drives runs through the API, as the app and a scripted rig. */
+import type { SessionTokens } from '../src/auth/auth.schemas.ts';
+import { runMaintenance } from '../src/jobs/maintenance.ts';
+import type { AccountNotification } from '../src/notifications/notifications.schemas.ts';
 import { randomUUID } from 'node:crypto';
 
 import type { Command } from '../src/commands/commands.schemas.ts';
@@ -13,7 +16,11 @@ import type {
   Sequence,
   SequenceInput,
 } from '../src/sequences/sequences.schemas.ts';
-import { createTestAccount, type TestAccount } from './test-account.ts';
+import {
+  createApiClient,
+  createTestAccount,
+  type TestAccount,
+} from './test-account.ts';
 import {
   createFrameFile,
   deliverFrame,
@@ -27,7 +34,7 @@ import { waitUntil } from './wait-until.ts';
 
 /** An account with an online scripted rig. */
 export interface TestObserver extends TestAccount {
-  server: Pick<TestServer, 'context' | 'url'>;
+  server: Pick<TestServer, 'context' | 'url' | 'clock'>;
   rig: TestRig;
   capturedFrameCount: number;
 }
@@ -93,11 +100,38 @@ export function waitForJobs({
   return waitUntil(async () => {
     const jobs = await queryRows(
       server.context.database,
-      'select id from graphile_worker.jobs where queue_name = $1',
+      'select id from graphile_worker.jobs where queue_name = $1 and (attempts < max_attempts or locked_at is not null)',
       [id],
     );
     return jobs.length === 0;
   });
+}
+
+export async function listNotificationCauses(
+  account: TestAccount,
+): Promise<string[]> {
+  const notifications = await getJson<AccountNotification[]>(
+    account,
+    '/api/notifications',
+  );
+  return notifications.map(({ cause }) => cause);
+}
+
+/** Moves the server's clock, renews the observer's session, and resolves once the deadlines that passed are enforced. */
+export async function advanceClock(
+  observer: TestObserver,
+  durationMs: number,
+): Promise<void> {
+  const { server, api, tokens } = observer;
+  server.clock.advanceTime(durationMs);
+  const response = await api
+    .post('/api/auth/refresh')
+    .send({ refreshToken: tokens.refreshToken })
+    .expect(200);
+  observer.tokens = response.body as SessionTokens;
+  observer.api = createApiClient(server.url, observer.tokens.accessToken);
+  await runMaintenance(server.context);
+  await waitForJobs(observer);
 }
 
 export async function postCommand(

@@ -69,7 +69,7 @@ async function validateOnRig(
   if (!validation)
     return [
       {
-        subject,
+        subject: 'rig',
         status: state === 'refused' ? 'blocked' : 'warning',
         message: reason ?? 'N.I.N.A. did not check the sequence in time.',
       },

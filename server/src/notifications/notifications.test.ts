@@ -1,0 +1,137 @@
+import { beforeAll, beforeEach, expect, it } from 'vitest';
+
+import {
+  advanceClock,
+  createTestObserver,
+  getJson,
+  listNotificationCauses,
+  reportCapture,
+  startRun,
+} from '../../test/test-capture.ts';
+import { ONLINE_STATUS } from '../../test/test-rig.ts';
+import { startTestServer } from '../../test/test-server.ts';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time.ts';
+import { notificationSchema } from './notifications.schemas.ts';
+
+let server;
+let run;
+
+beforeAll(async () => {
+  server = await startTestServer();
+  return server.close;
+});
+
+beforeEach(async () => {
+  server.context.settings.notificationsEnabled = true;
+  run = await startRun(await createTestObserver(server));
+});
+
+const listNotifications = (query = '') =>
+  getJson(run, `/api/notifications${query}`);
+const passGracePeriod = () => advanceClock(run, 20 * SECOND_MS);
+
+async function waitForRigState(expectedState) {
+  await expect
+    .poll(async () => (await getJson(run, '/api/rig')).state)
+    .toBe(expectedState);
+  await advanceClock(run, 0);
+}
+
+function reportNinaProblem(ninaProblem) {
+  run.rig.sendMessage({
+    type: 'status',
+    status: { ...ONLINE_STATUS, ninaProblem },
+  });
+  return waitForRigState(ninaProblem ? 'ninaUnreachable' : 'online');
+}
+
+it('notifies about a failed run, with its cause', async () => {
+  await reportCapture(run, 'failed', { message: 'The camera disconnected.' });
+
+  expect(
+    notificationSchema
+      .strict()
+      .array()
+      .parse(await listNotifications()),
+  ).toMatchObject([
+    {
+      number: 1,
+      cause: 'runFailed',
+      title: 'Heart Nebula failed',
+      body: 'The camera disconnected.',
+      subjectId: run.runId,
+    },
+  ]);
+});
+
+it('lists only what follows afterNumber', async () => {
+  await reportCapture(run, 'failed');
+  await reportCapture({ ...run, runId: undefined }, 'ended');
+
+  expect(await listNotifications('?afterNumber=1')).toMatchObject([
+    { number: 2, cause: 'nightOver' },
+  ]);
+});
+
+it('stores nothing when notifications are disabled', async () => {
+  server.context.settings.notificationsEnabled = false;
+
+  await reportCapture(run, 'failed');
+
+  expect(await listNotifications()).toEqual([]);
+});
+
+it('notifies once about a rig that goes silent during a run', async () => {
+  run.rig.socket.close();
+  await waitForRigState('offline');
+
+  await passGracePeriod();
+  await advanceClock(run, HOUR_MS);
+
+  expect(await listNotifications()).toMatchObject([
+    { cause: 'rigProblem', title: 'Rig not reachable' },
+  ]);
+});
+
+it('stays quiet about a rig that returns at once', async () => {
+  await reportNinaProblem('Connection refused');
+  await reportNinaProblem(null);
+
+  await passGracePeriod();
+
+  expect(await listNotifications()).toEqual([]);
+});
+
+it('notifies again about a second outage', async () => {
+  await reportNinaProblem('Connection refused');
+  await passGracePeriod();
+  await reportNinaProblem(null);
+
+  await reportNinaProblem('Connection refused');
+  await passGracePeriod();
+
+  expect(await listNotificationCauses(run)).toEqual([
+    'rigProblem',
+    'rigProblem',
+  ]);
+});
+
+it('notifies about an exposure that never ends', async () => {
+  await reportCapture(run, 'running', { exposureSec: 300 });
+
+  await advanceClock(run, 21 * MINUTE_MS);
+  await passGracePeriod();
+
+  expect(await listNotifications()).toMatchObject([
+    { title: 'Capture has stalled' },
+  ]);
+});
+
+it('stays quiet while the sequence waits for darkness', async () => {
+  await reportCapture(run, 'running', { activity: 'Wait for Time' });
+
+  await advanceClock(run, 3 * HOUR_MS);
+  await passGracePeriod();
+
+  expect(await listNotifications()).toEqual([]);
+});
