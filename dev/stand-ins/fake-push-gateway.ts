@@ -9,12 +9,15 @@ interface Options {
   permission?: PushPermission;
   /** The user's answer to the permission prompt. */
   promptAnswer?: PushPermission;
+  /** The notification whose tap launched the app. */
+  launchMessage?: AccountNotification;
 }
 
 /** A PushGateway that collects notifications instead of displaying them, and emits test ones. */
 export const createFakePushGateway = ({
   permission = 'granted',
   promptAnswer = 'granted',
+  launchMessage,
 }: Options = {}) => {
   const displayedNotifications: AccountNotification[] = [];
   const listeners = new Set<(notification: AccountNotification) => void>();
@@ -33,6 +36,7 @@ export const createFakePushGateway = ({
       displayedNotifications.length = 0;
     },
     onMessage: (listener) => {
+      if (launchMessage) listener(launchMessage);
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
@@ -47,6 +51,10 @@ export const createFakePushGateway = ({
   return {
     connect,
     displayedNotifications,
+    /** Acts as a change in the system settings. */
+    setPermission: (changedPermission: PushPermission) => {
+      currentPermission = changedPermission;
+    },
     /** Acts as the user's tap on a notification. */
     emitMessage: (notification: AccountNotification) =>
       listeners.forEach((listener) => listener(notification)),

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AppState } from 'react-native';
 
 import { clearCommandRequests } from '@/stores/commands.store';
 import { resetConnection } from '@/stores/connection.store';
@@ -37,6 +38,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 beforeEach(async () => {
+  AppState.currentState = 'active';
   useSessionStore.setState(useSessionStore.getInitialState());
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
   resetConnection();

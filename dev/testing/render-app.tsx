@@ -1,4 +1,4 @@
-import { act, renderHook } from '@testing-library/react-native';
+import { act, render, renderHook } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
 
@@ -98,4 +98,21 @@ export const renderAppHook = async <Result,>(
   await advanceTime();
 
   return { api, result, unmount };
+};
+
+const LiveData = ({ children }: { children: ReactNode }) => {
+  useLiveData();
+  return children;
+};
+
+/** Renders an element inside the app's providers, without the router. */
+export const renderComponent = async (
+  element: ReactNode,
+  options: Options = {},
+) => {
+  const { api, Wrapper } = prepareApp(options);
+  render(<LiveData>{element}</LiveData>, { wrapper: Wrapper });
+  await advanceTime();
+
+  return { api };
 };

@@ -84,18 +84,18 @@ export const ConfirmDialog = ({
             </Text>
             <Text color="textMuted">{message}</Text>
           </ScrollView>
-          <View className="flex-row gap-2">
+          <View className="flex-row flex-wrap-reverse gap-2">
             <Button
               label={cancelLabel}
               variant="secondary"
               onPress={onClose}
-              className="flex-1"
+              className="min-w-[48%] grow"
             />
             <Button
               label={confirmLabel}
               variant={isDestructive ? 'destructive' : 'primary'}
               onPress={confirmOnce}
-              className="flex-1"
+              className="min-w-[48%] grow"
             />
           </View>
         </Card>

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { useIsLandscape } from '@/hooks/use-is-landscape';
 
 import { ConnectionBanner } from './ConnectionBanner';
-import { RedLightButton } from './RedLightButton';
 import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
+import { RedLightButton } from './RedLightButton';
 import { SafeArea } from './SafeArea';
 import { COLUMN_CLASSES, ScreenScrollView } from './ScreenScrollView';
 import { Text } from './Text';

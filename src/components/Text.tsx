@@ -37,7 +37,7 @@ export const Text = ({
 
   return (
     <NativeText
-      className={mergeClasses(VARIANT_CLASSES[variant], className)}
+      className={mergeClasses('min-w-0', VARIANT_CLASSES[variant], className)}
       style={[
         { color: colors[color] },
         isTabular && { fontVariant: ['tabular-nums'] },

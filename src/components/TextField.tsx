@@ -43,7 +43,7 @@ export const TextField = ({
       {!isLabelHidden && <Text variant="caption">{label}</Text>}
       <View
         className={mergeClasses(
-          'flex-row items-center gap-2.5 rounded-control border border-border bg-inset pl-3.5 pr-1',
+          'flex-row items-center gap-2.5 rounded-control border border-borderStrong bg-inset pl-3.5 pr-1',
           isFocused && 'border-accent',
           error && 'border-error',
         )}
@@ -52,7 +52,7 @@ export const TextField = ({
         <TextInput
           aria-label={label}
           keyboardAppearance="dark"
-          placeholderTextColor={colors.textMuted}
+          placeholderTextColor={colors.placeholder}
           cursorColor={colors.accent}
           selectionColor={colors.textSelection}
           selectionHandleColor={colors.accent}

@@ -55,6 +55,17 @@ const displayNotification = async (notification: AccountNotification) => {
   });
 };
 
+/** A system banner would end dark adaptation. Android omits the banner only for a silent notification. */
+const getForegroundBehavior = async () => {
+  const { redLight } = usePreferencesStore.getState();
+  return {
+    shouldShowBanner: !redLight,
+    shouldPlaySound: !redLight,
+    shouldShowList: true,
+    shouldSetBadge: false,
+  };
+};
+
 const subscribeToTaps: PushGateway['onMessage'] = (listener) => {
   const handleResponse = (
     response: Notifications.NotificationResponse | null,
@@ -83,13 +94,7 @@ export const createLocalPushGateway = (feed: NotificationFeed): PushGateway => {
   let unsubscribeFromFeed: (() => void) | undefined;
 
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({
-      // A system banner is bright, and would end dark adaptation.
-      shouldShowBanner: !usePreferencesStore.getState().redLight,
-      shouldShowList: true,
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
+    handleNotification: getForegroundBehavior,
   });
 
   TaskManager.defineTask(CATCH_UP_TASK_NAME, () =>

@@ -43,6 +43,11 @@ export const createSessionService = (
   };
 
   const endSession = async (hasExpired: boolean) => {
+    const session = getSession();
+    if (session)
+      updatePreferences({
+        lastServer: { serverUrl: session.serverUrl, mode: session.mode },
+      });
     useSessionStore.setState({ session: null, hasExpired });
     await Promise.all([
       secureStorage.removeItem(SESSION_STORAGE_KEY),
@@ -90,12 +95,7 @@ export const createSessionService = (
         useSessionStore.setState({ session: null, hasExpired: true });
       }
     },
-    start: async (session) => {
-      await storeSession(session);
-      updatePreferences({
-        lastServer: { serverUrl: session.serverUrl, mode: session.mode },
-      });
-    },
+    start: storeSession,
     end: () => endSession(false),
     refresh,
     refreshIfExpired: async () => {

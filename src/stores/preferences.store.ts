@@ -14,7 +14,7 @@ export interface Preferences {
   notify: Record<NotificationCause, boolean>;
   /** Whether the app has shown the system's notification prompt. */
   hasRequestedNotifications: boolean;
-  /** The server of the latest sign-in; it outlives the session. */
+  /** The server of the previous session, which Sign-in offers again. */
   lastServer: ServerChoice | null;
 }
 

@@ -1,13 +1,26 @@
-import { renderApp } from '@dev/testing/render-app';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { buildApproval } from '@dev/fixtures/approvals';
+import { pressButton } from '@dev/testing/user-actions';
+import { advanceTime, renderApp } from '@dev/testing/render-app';
+import { screen } from '@testing-library/react-native';
 
 describe('TabNavigator', () => {
-  it('opens the tab that is pressed', async () => {
+  it('opens and selects the tab that is pressed', async () => {
     const { getPathname } = await renderApp('/');
 
-    fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+    await pressButton('Settings', 'tab');
 
     expect(getPathname()).toBe('/settings');
-    expect(screen.queryByText(/Offline/)).toBeNull();
+    expect(screen.getByRole('tab', { name: 'Settings' })).toBeSelected();
+  });
+
+  it('shows a new approval as a badge on Tonight from any tab', async () => {
+    const { api } = await renderApp('/settings');
+
+    api.emitEvent({ type: 'approval', record: buildApproval() });
+    await advanceTime();
+
+    expect(
+      screen.getByRole('tab', { name: 'Tonight, 1 approval waiting' }),
+    ).toHaveTextContent(/1/);
   });
 });

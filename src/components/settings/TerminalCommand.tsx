@@ -1,14 +1,12 @@
 import { setStringAsync } from 'expo-clipboard';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { showToast } from '@/stores/toast.store';
 import { mergeClasses } from '@/theme/merge-classes';
 
-const styles = StyleSheet.create({
-  command: { fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace' },
-});
+const MONOSPACE_FONT_FAMILY = Platform.OS === 'ios' ? 'Menlo' : 'monospace';
 
 interface Props {
   command: string;
@@ -33,7 +31,7 @@ export const TerminalCommand = ({ command, name, className }: Props) => {
       <Text
         variant="small"
         className="flex-1 py-2.5 leading-[18px]"
-        style={styles.command}
+        style={{ fontFamily: MONOSPACE_FONT_FAMILY }}
       >
         {command}
       </Text>

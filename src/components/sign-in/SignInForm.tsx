@@ -81,7 +81,7 @@ export const SignInForm = ({ form }: Props) => {
           isBusy={form.isSubmitting}
           onPress={form.handleSubmit}
         />
-        <View className="flex-row flex-wrap justify-center gap-x-2">
+        <View className="flex-row flex-wrap -mx-2 justify-center">
           {isSigningIn
             ? renderLink('createAccount')
             : renderLink('signIn', 'Back to sign-in')}

@@ -5,8 +5,8 @@ import { useDeleteRunOriginals, useRuns } from '@/actions/runs';
 import { useStorageUsage } from '@/actions/storage';
 import type { Run } from '@/api/types.gen';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { NoticeCard } from '@/components/NoticeCard';
 import { MutationErrorCard } from '@/components/MutationErrorCard';
+import { NoticeCard } from '@/components/NoticeCard';
 import { QueryState } from '@/components/QueryState';
 import { RowGroupItem } from '@/components/RowGroupItem';
 import { ScreenList } from '@/components/ScreenList';
@@ -89,10 +89,7 @@ export const StorageScreen = () => {
             )}
           </QueryState>
         }
-        onEndReached={() =>
-          runsQuery.hasNextPage &&
-          runsQuery.fetchNextPage({ cancelRefetch: false })
-        }
+        pagedQuery={runsQuery}
         onRefresh={refreshData}
       />
       {selectedRun && (

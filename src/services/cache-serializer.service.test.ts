@@ -1,0 +1,98 @@
+import {
+  createCacheSerializer,
+  deserializeCache,
+} from './cache-serializer.service';
+
+const buildQuery = (queryHash, data, state = {}) => ({
+  queryHash,
+  queryKey: [queryHash],
+  state: {
+    data,
+    dataUpdatedAt: 1,
+    dataUpdateCount: 1,
+    status: 'success',
+    ...state,
+  },
+});
+
+const storeAndRestore = (queries, serialize = createCacheSerializer()) =>
+  deserializeCache(
+    serialize({
+      buster: '',
+      timestamp: 0,
+      clientState: { mutations: [], queries },
+    }),
+  ).clientState.queries;
+
+describe('cache serializer', () => {
+  it('restores text that contains line breaks', () => {
+    const [query] = storeAndRestore([
+      buildQuery('run', { message: 'first\nsecond' }),
+    ]);
+
+    expect(query.state.data).toEqual({ message: 'first\nsecond' });
+  });
+
+  it('restores the data of a query whose refetch failed, as outdated', () => {
+    const [query] = storeAndRestore([
+      buildQuery('rig', 'cached', {
+        status: 'error',
+        error: new Error('timeout'),
+      }),
+    ]);
+
+    expect(query.state).toMatchObject({
+      data: 'cached',
+      status: 'success',
+      error: null,
+      isInvalidated: true,
+    });
+  });
+
+  it('keeps the first four pages of a paged list', () => {
+    const pages = [1, 2, 3, 4, 5, 6];
+
+    const [query] = storeAndRestore([
+      buildQuery('frames', { pages, pageParams: pages }),
+    ]);
+
+    expect(query.state.data).toEqual({
+      pages: [1, 2, 3, 4],
+      pageParams: [1, 2, 3, 4],
+    });
+  });
+
+  it('drops the older of two queries that exceed the size limit together', () => {
+    const largeData = 'x'.repeat(1_000_000);
+
+    const queries = storeAndRestore([
+      buildQuery('small', 'x', { dataUpdatedAt: 1 }),
+      buildQuery('older', largeData, { dataUpdatedAt: 2 }),
+      buildQuery('newer', largeData, { dataUpdatedAt: 3 }),
+    ]);
+
+    expect(queries.map((query) => query.queryHash)).toEqual(['newer', 'small']);
+  });
+
+  it('keeps at most 200 queries', () => {
+    const queries = Array.from({ length: 250 }, (_, index) =>
+      buildQuery(`frame ${index}`, index),
+    );
+
+    expect(storeAndRestore(queries)).toHaveLength(200);
+  });
+
+  it('serializes a query again only after its data has changed', () => {
+    const serialize = createCacheSerializer();
+    const data = { toJSON: jest.fn(() => 'data') };
+
+    storeAndRestore([buildQuery('series', data)], serialize);
+    storeAndRestore([buildQuery('series', data)], serialize);
+    storeAndRestore(
+      [buildQuery('series', data, { dataUpdateCount: 2 })],
+      serialize,
+    );
+
+    expect(data.toJSON).toHaveBeenCalledTimes(2);
+  });
+});
