@@ -63,7 +63,10 @@ const fileSharing: FileSharing = {
 };
 
 export const browserAdapters: Adapters = {
-  hostedServerUrl: getDevServerUrl(window.location.hostname),
+  // End-to-end tests set this key to the address of their own server.
+  hostedServerUrl:
+    localStorage.getItem('hosted-server-url') ??
+    getDevServerUrl(window.location.hostname),
   httpAdapter: 'xhr',
   fetchStream: (url, options) => fetch(url, options),
   secureStorage,
