@@ -1,11 +1,11 @@
 /** Drives runs through the API, as the app and a scripted rig. */
-import type { SessionTokens } from '../src/auth/auth.schemas.ts';
-import { runMaintenance } from '../src/jobs/maintenance.ts';
-import type { AccountNotification } from '../src/notifications/notifications.schemas.ts';
 import { randomUUID } from 'node:crypto';
 
+import type { SessionTokens } from '../src/auth/auth.schemas.ts';
 import type { Command } from '../src/commands/commands.schemas.ts';
 import { queryRows } from '../src/database/queries.ts';
+import { runMaintenance } from '../src/jobs/maintenance.ts';
+import type { AccountNotification } from '../src/notifications/notifications.schemas.ts';
 import type { CommandStatus } from '../src/rig-protocol/commands.schemas.ts';
 import type {
   CaptureReport,

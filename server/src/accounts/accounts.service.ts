@@ -1,9 +1,9 @@
-import { enqueueJob } from '../jobs/job.ts';
 import { endAllSessions, type Session } from '../auth/auth.service.ts';
 import { hashPassword, verifyPassword } from '../auth/passwords.ts';
 import type { DatabaseContext, ServerContext } from '../context.ts';
 import { runInTransaction } from '../database/transaction.ts';
 import { ApiError } from '../http/api-error.ts';
+import { enqueueJob } from '../jobs/job.ts';
 import { unpairRig } from '../rigs/pairing.service.ts';
 import { deleteAccountDirectoryJob } from './account-directory.ts';
 import {

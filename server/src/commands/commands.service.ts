@@ -1,4 +1,3 @@
-import { applyCommandStatus } from '../runs/command-outcomes.ts';
 import type { ServerContext } from '../context.ts';
 import { runInTransaction } from '../database/transaction.ts';
 import { requireRecord } from '../http/api-error.ts';
@@ -6,6 +5,7 @@ import type { CommandStatus } from '../rig-protocol/commands.schemas.ts';
 import { COMMAND_DELIVERY_TIMEOUT_MS } from '../rig-protocol/timeouts.ts';
 import type { Rig } from '../rigs/rigs.schemas.ts';
 import { getRig } from '../rigs/rigs.service.ts';
+import { applyCommandStatus } from '../runs/command-outcomes.ts';
 import { publishMessage } from '../stream/message-bus.ts';
 import {
   findCommandByKey,

@@ -1,6 +1,18 @@
 import { type Database, executeStatement } from './queries.ts';
 import { runInTransaction } from './transaction.ts';
 
+/** Waits for the lock named `key`, and holds it until the transaction ends. */
+export async function acquireLock(
+  database: Database,
+  key: string,
+): Promise<void> {
+  await executeStatement(
+    database,
+    'select pg_advisory_xact_lock(hashtextextended($1, 0))',
+    [key],
+  );
+}
+
 /**
  * Runs `execute` in a transaction that holds the account's lock, which serializes its state changes
  * across processes. A function whose first parameter is named `locked` must be called inside it.
@@ -14,11 +26,7 @@ export function runWithAccountLock<
   execute: (locked: Context) => Promise<Result>,
 ): Promise<Result> {
   return runInTransaction(context, async (transaction) => {
-    await executeStatement(
-      transaction.database,
-      'select pg_advisory_xact_lock(hashtextextended($1, 0))',
-      [accountId],
-    );
+    await acquireLock(transaction.database, accountId);
     return execute(transaction);
   });
 }

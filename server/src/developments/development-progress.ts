@@ -21,7 +21,7 @@ const MIN_UPDATE_INTERVAL_MS = 500;
 /** Below this share of a call's work, its speed is not yet known. */
 const MIN_MEASURED_FRACTION = 0.05;
 
-export interface Workload {
+interface Workload {
   /** The work of the engine call that reports progress. */
   callWork: number;
   /** The work that the development has left after that call. */

@@ -71,16 +71,26 @@ function renderOriginal(
   );
 }
 
+/** Returns false on failure: a frame without a preview can still be stacked. */
 export async function renderPreviewFromOriginal(
   context: ServerContext,
   frame: FrameKey,
-): Promise<void> {
-  await renderOriginal(context, frame, 'preview');
-  await saveThumbnail(
-    context,
-    frame,
-    getFramePath(context.settings, frame, 'preview'),
-  );
+): Promise<boolean> {
+  try {
+    await renderOriginal(context, frame, 'preview');
+    await saveThumbnail(
+      context,
+      frame,
+      getFramePath(context.settings, frame, 'preview'),
+    );
+    return true;
+  } catch (error) {
+    context.logger.error(
+      { err: error, sha256: frame.sha256 },
+      'Rendering a preview failed',
+    );
+    return false;
+  }
 }
 
 /** Returns the path of a frame's JPEG. The full-resolution one is rendered on its first request. */

@@ -1,3 +1,4 @@
+import { deleteAccountDirectoryJob } from '../accounts/account-directory.ts';
 import {
   deleteOldImageFilesJob,
   deleteOriginalsJob,
@@ -7,7 +8,6 @@ import { developStackJob } from '../processing/develop-stack.job.ts';
 import { inspectFrameJob } from '../processing/inspect-frame.job.ts';
 import { renderLiveStackJob } from '../processing/live-stack.job.ts';
 import { updateStackJob } from '../processing/update-stack.job.ts';
-import { deleteAccountDirectoryJob } from '../accounts/account-directory.ts';
 import type { JobHandler } from './job.ts';
 
 export const JOB_HANDLERS: JobHandler[] = [

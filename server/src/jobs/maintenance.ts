@@ -1,12 +1,12 @@
 import { expireOverdueApprovals } from '../approvals/approvals.service.ts';
-import { failOverdueNights } from '../nights/end-night.ts';
-import { notifyRigOutages } from '../runs/rig-outages.ts';
-import { restackWithNewCalibration } from '../calibration/calibration.service.ts';
-import { deleteIdleStacks } from '../processing/cleanup.jobs.ts';
 import { deleteExpiredSessions } from '../auth/auth.service.ts';
+import { restackWithNewCalibration } from '../calibration/calibration.service.ts';
 import { settleOverdueCommands } from '../commands/commands.service.ts';
 import type { ServerContext } from '../context.ts';
+import { failOverdueNights } from '../nights/end-night.ts';
+import { deleteIdleStacks } from '../processing/cleanup.jobs.ts';
 import { disconnectSilentRigs } from '../rigs/rigs.service.ts';
+import { notifyRigOutages } from '../runs/rig-outages.ts';
 
 /** Enforces the deadlines stored in the database. Safe to run in several processes at once. */
 export async function runMaintenance(context: ServerContext): Promise<void> {

@@ -16,7 +16,7 @@ import type { Night } from './nights.schemas.ts';
 
 const MAX_REMAINING_CAPTURE_MS = 24 * HOUR_MS;
 
-export type NightChanges = Partial<
+type NightChanges = Partial<
   Pick<NightRow, 'runId' | 'notice' | 'endSteps' | 'startedAt' | 'endedAt'>
 >;
 

@@ -1,6 +1,5 @@
 import { getFilterKey } from '../imaging/filter-key.ts';
 import type { FrameHeader } from '../imaging/frame.types.ts';
-
 import type { Settings } from '../settings.ts';
 import { getFreeDiskBytes } from '../storage/file-system.ts';
 import { formatBytes } from '../text/format-text.ts';

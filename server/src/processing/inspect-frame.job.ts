@@ -51,6 +51,7 @@ function mergeInspection(
     header: {
       ...header,
       frameType: frameType === 'snapshot' ? 'light' : frameType,
+      filter: header.filter ?? frame.filter,
       exposureSec: header.exposureSec ?? frame.exposureSec,
     },
     rejection: assessFrames([inspection])[0] ?? null,
@@ -74,7 +75,7 @@ async function registerFoundFrame(
     (await findReportedTargetName(locked.database, frame.runId, headerName));
   return registerSkyFrame(locked, {
     ...frame,
-    targetName: frame.targetName ?? reportedName ?? headerName,
+    targetName: reportedName ?? frame.targetName ?? headerName,
   });
 }
 
@@ -139,10 +140,12 @@ export const inspectFrameJob = defineJob({
 
     const needsPreview =
       inspection.isReadable && isSkyFrame(frame) && !frame.hasPreview;
-    if (needsPreview) await renderPreviewFromOriginal(context, frame);
+    const hasPreview = needsPreview
+      ? await renderPreviewFromOriginal(context, frame)
+      : frame.hasPreview;
     await saveInspectedFrame(context, {
       ...frame,
-      hasPreview: frame.hasPreview || needsPreview,
+      hasPreview,
     });
   },
   handleFinalFailure: async (context, accountId, { frameId }) => {

@@ -21,7 +21,6 @@ import type {
 import { groupBy } from '../imaging/group-by.ts';
 import { enqueueJob } from '../jobs/job.ts';
 import { hasAllFrames } from '../runs/advance-run.ts';
-
 import { getRun } from '../runs/runs.repository.ts';
 import {
   getMasterDirectory,

@@ -1,4 +1,3 @@
-import { syncSavedSequences } from '../sequences/sequences.service.ts';
 import { saveCommandStatus } from '../commands/commands.service.ts';
 import type { ServerContext } from '../context.ts';
 import { saveDeviceReadings } from '../devices/devices.service.ts';
@@ -10,6 +9,7 @@ import {
   savePolarAlignment,
   saveRigProfile,
 } from '../rigs/rigs.service.ts';
+import { syncSavedSequences } from '../sequences/sequences.service.ts';
 
 export async function saveConnectorMessage(
   context: ServerContext,

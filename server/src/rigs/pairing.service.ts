@@ -1,4 +1,3 @@
-import { releaseRigRuns } from '../runs/unpaired-rig.ts';
 import {
   generateCode,
   generateToken,
@@ -9,6 +8,7 @@ import type { DatabaseContext, ServerContext } from '../context.ts';
 import { runInTransaction } from '../database/transaction.ts';
 import { listDevices } from '../devices/devices.repository.ts';
 import { ApiError } from '../http/api-error.ts';
+import { releaseRigRuns } from '../runs/unpaired-rig.ts';
 import { publishMessage } from '../stream/message-bus.ts';
 import {
   deleteRig,

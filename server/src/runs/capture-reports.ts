@@ -57,22 +57,15 @@ async function createRigRun(
   return run;
 }
 
-/** Reports arrive in order, so a run that started earlier and is still open will get no outcome. */
-async function closeEarlierRuns(
+/** Reports arrive in order, so a reported run that is still open when another sequence begins will get no outcome. */
+async function closeReplacedRuns(
   locked: ServerContext,
-  run: RunRow,
+  accountId: string,
   at: Date,
 ): Promise<void> {
-  for (const otherRun of await listCapturingRuns(
-    locked.database,
-    run.accountId,
-  )) {
-    const isEarlier =
-      otherRun.latestReport !== null ||
-      (otherRun.captureState !== 'sending' &&
-        otherRun.startedAt < run.startedAt);
-    if (otherRun.id !== run.id && isEarlier)
-      await applyCaptureChange(locked, otherRun, {
+  for (const run of await listCapturingRuns(locked.database, accountId)) {
+    if (run.latestReport)
+      await applyCaptureChange(locked, run, {
         state: 'stopped',
         at,
         message: 'Another sequence was started on the rig.',
@@ -109,7 +102,7 @@ async function applyRunReport(
   if (!isCapturing(storedRun) && storedRun.captureState !== 'unconfirmed')
     return;
   if (!storedRun.latestReport)
-    await closeEarlierRuns(locked, storedRun, change.at);
+    await closeReplacedRuns(locked, storedRun.accountId, change.at);
 
   const run = await storeReport(locked, storedRun, report);
   if (run.captureState !== report.state)
@@ -140,6 +133,7 @@ export function saveCaptureReport(
       return applyRunReport(locked, run, report, change);
     }
 
+    await closeReplacedRuns(locked, accountId, change.at);
     // A night that is active but not ending belongs to a later send than this end-only sequence.
     const activeNight = await findActiveNight(locked.database, accountId);
     if (activeNight && activeNight.state !== 'ending') return;

@@ -11,13 +11,17 @@ export interface OutageChange extends Pick<
   cause: OutageCause | null;
 }
 
-/**
- * Lists the capturing runs whose outage is not yet notified, or is over. A run is stalled when its
- * exposure should have ended before `stallCutoff`. A null `accountId` means all accounts.
- */
+interface OutageCutoffs {
+  /** A run is stalled when its exposure should have ended before this time. */
+  stallCutoff: Date;
+  /** An outage that started before this time has timed out. */
+  timeoutCutoff: Date;
+}
+
+/** Lists the capturing runs whose outage is not yet notified, has timed out or is over. A null `accountId` means all accounts. */
 export function listOutageChanges(
   database: Database,
-  stallCutoff: Date,
+  { stallCutoff, timeoutCutoff }: OutageCutoffs,
   accountId: string | null,
 ): Promise<OutageChange[]> {
   return queryRows(
@@ -31,7 +35,10 @@ export function listOutageChanges(
        from runs join rigs using (account_id)
        where capture_state in ('running', 'ending') and ($2::uuid is null or account_id = $2)
      ) as capturing_runs
-     where case when cause is null then outage_started_at is not null else not is_outage_notified end`,
-    [stallCutoff, accountId],
+     where case
+       when cause is null then outage_started_at is not null
+       else not is_outage_notified or outage_started_at < $3
+     end`,
+    [stallCutoff, accountId, timeoutCutoff],
   );
 }

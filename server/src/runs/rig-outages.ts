@@ -5,9 +5,11 @@ import { sendNotification } from '../notifications/notifications.service.ts';
 import {
   addMilliseconds,
   getElapsedMs,
+  HOUR_MS,
   MINUTE_MS,
   SECOND_MS,
 } from '../time.ts';
+import { applyCaptureChange } from './capture-changes.ts';
 import {
   listOutageChanges,
   type OutageCause,
@@ -20,6 +22,11 @@ const OUTAGE_GRACE_PERIOD_MS = 18 * SECOND_MS;
 
 /** Allows for a download, a dither, an autofocus run and a flip after the exposure. */
 const STALL_TIMEOUT_MS = 15 * MINUTE_MS;
+
+/** After this long the run is developed, and its night stops being current. A later report resumes it. */
+const OUTAGE_TIMEOUT_MS = 12 * HOUR_MS;
+
+const NO_OUTAGE = { outageStartedAt: null, isOutageNotified: false };
 
 function describeOutage(
   cause: OutageCause,
@@ -50,10 +57,7 @@ async function applyOutageChange(
 ): Promise<void> {
   const { id: runId, accountId, cause, outageStartedAt } = outage;
   if (!cause) {
-    await changeRun(locked, runId, {
-      outageStartedAt: null,
-      isOutageNotified: false,
-    });
+    await changeRun(locked, runId, NO_OUTAGE);
     if (outage.isOutageNotified)
       await recordNotice(locked, accountId, {
         type: 'info',
@@ -64,6 +68,13 @@ async function applyOutageChange(
   } else if (!outageStartedAt) {
     await changeRun(locked, runId, {
       outageStartedAt: locked.clock.now().toISOString(),
+    });
+  } else if (outage.isOutageNotified) {
+    const run = await changeRun(locked, runId, NO_OUTAGE);
+    await applyCaptureChange(locked, run, {
+      state: 'unconfirmed',
+      at: locked.clock.now(),
+      message: `The rig has not reported for ${OUTAGE_TIMEOUT_MS / HOUR_MS} hours.`,
     });
   } else if (
     getElapsedMs(locked.clock, outageStartedAt) >= OUTAGE_GRACE_PERIOD_MS
@@ -87,16 +98,20 @@ async function applyOutageChange(
 
 /** Notifies once per outage of a rig that goes silent or stalls during a run. */
 export async function notifyRigOutages(context: ServerContext): Promise<void> {
-  const stallCutoff = addMilliseconds(context.clock.now(), -STALL_TIMEOUT_MS);
+  const now = context.clock.now();
+  const cutoffs = {
+    stallCutoff: addMilliseconds(now, -STALL_TIMEOUT_MS),
+    timeoutCutoff: addMilliseconds(now, -OUTAGE_TIMEOUT_MS),
+  };
   for (const { accountId } of await listOutageChanges(
     context.database,
-    stallCutoff,
+    cutoffs,
     null,
   )) {
     await runWithAccountLock(context, accountId, async (locked) => {
       for (const outage of await listOutageChanges(
         locked.database,
-        stallCutoff,
+        cutoffs,
         accountId,
       ))
         await applyOutageChange(locked, outage);

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import {
+  advanceClock,
   captureFrames,
   completeRun,
   createTestObserver,
@@ -21,6 +22,7 @@ import {
   uploadChunk,
 } from '../../test/test-frames.ts';
 import { startTestServer } from '../../test/test-server.ts';
+import { HOUR_MS } from '../time.ts';
 import { runSchema } from './runs.schemas.ts';
 
 let server;
@@ -250,6 +252,15 @@ describe('capture reports', () => {
     });
   });
 
+  it('close a run that the rig no longer knows when the night is ended', async () => {
+    const run = await startRun(observer);
+
+    await reportCapture(observer, 'ended');
+
+    expect((await getRun(run)).state).toBe('aborted');
+    expect((await getJson(run, '/api/night')).state).toBe('ended');
+  });
+
   it("do not touch another account's run", async () => {
     const run = await startRun(observer);
     const otherObserver = await createTestObserver(server);
@@ -299,6 +310,23 @@ it('fails a run whose rig is unpaired, and develops the frames that arrived', as
 
   await run.api.delete('/api/rig').expect(204);
   await waitForJobs(run);
+
+  expect(await getRun(run)).toMatchObject({
+    state: 'failed',
+    imageIds: [expect.any(String)],
+  });
+});
+
+it('develops the frames of a run whose rig stays silent for 12 hours', async () => {
+  const run = await startRun(observer);
+  await captureFrames(run, 1);
+  run.rig.socket.close();
+  await expect
+    .poll(async () => (await getJson(run, '/api/rig')).state)
+    .toBe('offline');
+
+  for (const durationMs of [0, HOUR_MS, 12 * HOUR_MS])
+    await advanceClock(run, durationMs);
 
   expect(await getRun(run)).toMatchObject({
     state: 'failed',

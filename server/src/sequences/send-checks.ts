@@ -10,7 +10,7 @@ import {
 } from '../text/format-text.ts';
 import type { SendCheck, Sequence } from './sequences.schemas.ts';
 
-export interface SendConditions {
+interface SendConditions {
   sequence: Pick<Sequence, 'origin' | 'targets' | 'options'>;
   connectedDevices: Device[];
   profile: RigProfile | null;

@@ -25,6 +25,8 @@ export async function saveSite(
   const site = { ...input, timeZone: lookUpTimeZone(input.lat, input.lon) };
   await upsertSite(database, accountId, site);
   await publishMessage(database, { accountId, topic: 'site' });
+  // The time zone decides which night is current.
+  await publishMessage(database, { accountId, topic: 'night' });
   return { site };
 }
 

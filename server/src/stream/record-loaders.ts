@@ -1,19 +1,19 @@
 import { findApproval } from '../approvals/approvals.repository.ts';
 import { getCalibrationLibrary } from '../calibration/calibration.repository.ts';
+import { findCommand } from '../commands/commands.repository.ts';
+import type { ServerContext } from '../context.ts';
 import { findDevelopment } from '../developments/developments.repository.ts';
+import { findDevice } from '../devices/devices.repository.ts';
 import { findEvent } from '../events/events.repository.ts';
 import { findFrame } from '../frames/frames.repository.ts';
 import { findImage } from '../images/images.service.ts';
 import { getNight } from '../nights/nights.service.ts';
 import { findNotification } from '../notifications/notifications.repository.ts';
+import { getPolarAlignment, getRig } from '../rigs/rigs.service.ts';
 import { findRunRecord } from '../runs/runs.service.ts';
 import { findSequence } from '../sequences/sequences.repository.ts';
-import { getStorageUsage } from '../storage/storage.service.ts';
-import { findCommand } from '../commands/commands.repository.ts';
-import type { ServerContext } from '../context.ts';
-import { findDevice } from '../devices/devices.repository.ts';
-import { getPolarAlignment, getRig } from '../rigs/rigs.service.ts';
 import { getSiteSetting } from '../sites/sites.service.ts';
+import { getStorageUsage } from '../storage/storage.service.ts';
 import { getWeather } from '../weather/weather.service.ts';
 import type { RecordEvent } from './stream.schemas.ts';
 

@@ -1,25 +1,11 @@
 import {
   type Database,
   executeStatement,
-  queryRow,
   queryRows,
 } from '../database/queries.ts';
 import type { FrameRow } from '../frames/frame-rows.repository.ts';
 import type { Rejection } from '../imaging/frame.types.ts';
 import type { FrameKey } from '../storage/storage-paths.ts';
-
-/** Holds the upload's lock until the transaction ends. Returns false while another request holds it. */
-export async function tryLockUpload(
-  database: Database,
-  { accountId, sha256 }: FrameKey,
-): Promise<boolean> {
-  const { isLocked } = await queryRow<{ isLocked: boolean }>(
-    database,
-    'select pg_try_advisory_xact_lock(hashtextextended($1, 0)) as is_locked',
-    [accountId + sha256],
-  );
-  return isLocked;
-}
 
 export async function updateReceivedBytes(
   database: Database,

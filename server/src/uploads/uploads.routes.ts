@@ -1,6 +1,10 @@
 import { promisify } from 'node:util';
 
-import express, { type Request, type Response } from 'express';
+import express, {
+  type Request,
+  type RequestHandler,
+  type Response,
+} from 'express';
 
 import { ApiError } from '../http/api-error.ts';
 import { defineRoutes } from '../http/route.ts';
@@ -9,7 +13,10 @@ import { saveFrameReport } from './frame-reports.ts';
 import { uploadOperations } from './uploads.schemas.ts';
 import { appendUpload, cancelUpload, getUpload } from './uploads.service.ts';
 
-const readRawBody = promisify(express.raw({ limit: MAX_UPLOAD_CHUNK_BYTES }));
+const rawParser: RequestHandler = express.raw({
+  limit: MAX_UPLOAD_CHUNK_BYTES,
+});
+const readRawBody = promisify(rawParser);
 
 /** The whole chunk is received first, so a slow or aborted request holds no lock and writes nothing. */
 async function readChunkContent(

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 
 import type { ServerContext } from '../context.ts';
-import { runWithAccountLock } from '../database/account-lock.ts';
+import { acquireLock, runWithAccountLock } from '../database/account-lock.ts';
 import { runInTransaction } from '../database/transaction.ts';
 import {
   findFrameByChecksum,
@@ -11,6 +11,7 @@ import { ApiError, requireRecord } from '../http/api-error.ts';
 import { enqueueJob } from '../jobs/job.ts';
 import { INSPECT_FRAME_JOB } from '../processing/processing-queue.ts';
 import type { UploadStatus } from '../rig-protocol/reports.schemas.ts';
+import { deletePath } from '../storage/file-system.ts';
 import {
   changeFrameBytes,
   requireUploadSpace,
@@ -19,7 +20,6 @@ import { type FrameKey, getFramePath } from '../storage/storage-paths.ts';
 import { cancelUploads } from './cancel-uploads.ts';
 import { computeFileSha256, writeChunk } from './original-file.ts';
 import {
-  tryLockUpload,
   updateReceivedBytes,
   updateUploadState,
 } from './uploads.repository.ts';
@@ -37,6 +37,15 @@ async function requireUpload(
     await findFrameByChecksum(database, accountId, sha256),
     'upload',
   );
+}
+
+/** Waits for a chunk that another request is storing, then returns the upload's current row. */
+async function lockUpload(
+  transaction: ServerContext,
+  key: FrameKey,
+): Promise<FrameRow> {
+  await acquireLock(transaction.database, key.accountId + key.sha256);
+  return requireUpload(transaction, key);
 }
 
 /** An upload whose partial file is gone, as after a restored backup, starts again. */
@@ -100,12 +109,7 @@ async function storeChunk(
   key: FrameKey,
   chunk: Chunk,
 ): Promise<UploadStatus | null> {
-  if (!(await tryLockUpload(transaction.database, key)))
-    throw new ApiError(
-      'conflict',
-      'Another chunk of this file is being stored.',
-    );
-  const frame = await requireUpload(transaction, key);
+  const frame = await lockUpload(transaction, key);
   const status = getUploadStatus(transaction, frame);
   if (status.isComplete) return status;
   validateChunk(chunk, status.receivedBytes, frame.sizeBytes);
@@ -143,11 +147,18 @@ export async function appendUpload(
   return status;
 }
 
-export async function cancelUpload(
+export function cancelUpload(
   context: ServerContext,
   key: FrameKey,
   reason: string,
 ): Promise<void> {
-  await requireUpload(context, key);
-  await cancelUploads(context, key.accountId, { sha256: key.sha256, reason });
+  return runInTransaction(context, async (transaction) => {
+    const frame = await lockUpload(transaction, key);
+    if (frame.uploadState !== 'pending') return;
+    await deletePath(getFramePath(context.settings, frame, 'original'));
+    await cancelUploads(transaction, key.accountId, {
+      sha256: key.sha256,
+      reason,
+    });
+  });
 }
