@@ -33,7 +33,6 @@ export const captureStateSchema = z.object({
   capture: captureSchema.nullable().default(null),
 });
 
-export type ExpectedRun = z.infer<typeof expectedRunSchema>;
 export type Capture = z.infer<typeof captureSchema>;
 export type CaptureState = z.infer<typeof captureStateSchema>;
 

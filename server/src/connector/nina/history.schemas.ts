@@ -39,5 +39,4 @@ export const logLineSchema = z.object({
 
 export type HistoryEvent = z.infer<typeof historyEventSchema>;
 export type ImageEntry = z.infer<typeof imageEntrySchema>;
-export type SocketEvent = z.infer<typeof socketEventSchema>;
 export type LogLine = z.infer<typeof logLineSchema>;

@@ -17,7 +17,7 @@ import { envelopeSchema, textSchema } from './values.schemas.ts';
 
 export type NinaQuery = Record<string, string | number | boolean>;
 
-export interface NinaRequest {
+interface NinaRequest {
   query?: NinaQuery;
   /** JSON text, which makes the request a POST. */
   body?: string;

@@ -32,7 +32,7 @@ export const UNKNOWN_SENSOR: Sensor = {
   isColorSensor: null,
 };
 
-export interface ProfileSources {
+interface ProfileSources {
   profile: NinaProfile;
   horizon: NinaHorizon;
   sensor: Sensor;

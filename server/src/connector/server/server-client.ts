@@ -15,7 +15,7 @@ import { parseJson } from '../support/text.ts';
 const apiErrorSchema = z.object({ code: z.string(), message: z.string() });
 
 /** An error reply of the Culmina server itself, as opposed to one of a proxy or the network. */
-export class ServerError extends Error {
+class ServerError extends Error {
   constructor(
     readonly status: number,
     message: string,
