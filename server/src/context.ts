@@ -4,6 +4,7 @@ import type { Database } from './database/queries.ts';
 import type { ImagingEngine } from './imaging/engine.types.ts';
 import type { Clock } from './rig-protocol/clock.ts';
 import type { Settings } from './settings.ts';
+import type { SkyImageStore } from './sky-image/sky-image-store.ts';
 import type { MessageBus } from './stream/message-bus.ts';
 
 /** The dependencies of every service function. */
@@ -15,6 +16,7 @@ export interface ServerContext {
   database: Database;
   bus: MessageBus;
   imaging: ImagingEngine;
+  skyImages: SkyImageStore;
 }
 
 /** The part of the context that operator commands have too. */

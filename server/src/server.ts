@@ -16,6 +16,7 @@ import { startPeriodicTask } from './jobs/periodic-task.ts';
 import type { Clock } from './rig-protocol/clock.ts';
 import { startRigSocketServer } from './rig-socket/rig-socket-server.ts';
 import type { Settings } from './settings.ts';
+import { createSkyImageStore } from './sky-image/sky-image-store.ts';
 import { StartupError } from './startup-error.ts';
 import { startMessageBus } from './stream/message-bus.ts';
 
@@ -70,6 +71,7 @@ export async function startServer({
   logger,
   middleware = [],
 }: ServerOptions): Promise<RunningServer> {
+  const skyImages = await createSkyImageStore(settings, clock);
   await migrateDatabase(settings.databaseUrl);
   const pool = createPool(settings, logger);
   const bus = await startMessageBus(settings.databaseUrl, logger);
@@ -83,6 +85,7 @@ export async function startServer({
     database: pool,
     bus,
     imaging,
+    skyImages,
   };
 
   const httpServer = createServer(
@@ -108,7 +111,7 @@ export async function startServer({
         stopMaintenance(),
         stopJobRunner(),
       ]);
-      await imaging.close();
+      await Promise.all([imaging.close(), skyImages.close()]);
       await pool.end();
     },
   };

@@ -4,7 +4,6 @@ import { crc32 } from 'node:zlib';
 import { LRUCache } from 'lru-cache';
 import createLimit, { type LimitFunction } from 'p-limit';
 
-import type { ServerContext } from '../context.ts';
 import { createPiscina } from '../imaging/worker-pool.ts';
 import type { Clock } from '../rig-protocol/clock.ts';
 import type { Settings } from '../settings.ts';
@@ -34,26 +33,15 @@ interface ImageRequest {
 }
 
 /** Renders sky images in worker threads and keeps them in a disk cache. */
-interface SkyImageStore {
+export interface SkyImageStore {
   /** Changes with the server version and with the set of photographs. */
   revision: string;
   /** Returns the path of the JPEG, or null if the request was cancelled before rendering started. */
   getImagePath: (request: ImageRequest) => Promise<string | null>;
+  close: () => Promise<void>;
 }
 
-const stores = new WeakMap<Settings, Promise<SkyImageStore>>();
-
-/** Returns the server's store, which the first call creates. Its threads exit when idle. */
-export function getSkyImageStore({
-  settings,
-  clock,
-}: Pick<ServerContext, 'settings' | 'clock'>): Promise<SkyImageStore> {
-  const store = stores.get(settings) ?? createSkyImageStore(settings, clock);
-  stores.set(settings, store);
-  return store;
-}
-
-async function createSkyImageStore(
+export async function createSkyImageStore(
   settings: Settings,
   clock: Clock,
 ): Promise<SkyImageStore> {
@@ -98,6 +86,7 @@ async function createSkyImageStore(
     getImagePath: async (request) =>
       (await cache.findFile(getCacheKey(request.field))) ??
       accountQueues.memo(request.accountId)(runQueuedRequest, request),
+    close: () => threadPool.destroy(),
   };
 }
 

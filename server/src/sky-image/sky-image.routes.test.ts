@@ -12,7 +12,7 @@ import {
 } from '../../test/sky-images.ts';
 import { createTestAccount } from '../../test/test-account.ts';
 import { startTestServer } from '../../test/test-server.ts';
-import { getSkyImageStore } from './sky-image-store.ts';
+import { createSkyImageStore } from './sky-image-store.ts';
 
 let server;
 let api;
@@ -21,7 +21,7 @@ let store;
 beforeAll(async () => {
   const skyImageDirectory = await createPhotographDirectory();
   server = await startTestServer({ settings: { skyImageDirectory } });
-  store = await getSkyImageStore(server.context);
+  store = server.context.skyImages;
   ({ api } = await createTestAccount(server));
   return () =>
     Promise.all([server.close(), rm(skyImageDirectory, { recursive: true })]);
@@ -130,9 +130,6 @@ it('names SKY_IMAGE_DIRECTORY when the directory has no index', async () => {
   const skyImageDirectory = path.join(settings.dataDirectory, 'missing');
 
   await expect(
-    getSkyImageStore({
-      ...server.context,
-      settings: { ...settings, skyImageDirectory },
-    }),
+    createSkyImageStore({ ...settings, skyImageDirectory }, server.clock),
   ).rejects.toThrow(/textures\.json.*SKY_IMAGE_DIRECTORY/);
 });

@@ -7,15 +7,13 @@ import { defineRoutes } from '../http/route.ts';
 import { getThumbnailField } from './sky-field.ts';
 import { type SkyField, skyImageOperations } from './sky-image.schemas.ts';
 import { describeSkyImage } from './sky-image.service.ts';
-import { getSkyImageStore } from './sky-image-store.ts';
 
 async function sendSkyImage(
   context: ServerContext,
   { accountId, response }: { accountId: string; response: Response },
   field: SkyField,
 ): Promise<void> {
-  const store = await getSkyImageStore(context);
-  const imagePath = await store.getImagePath({
+  const imagePath = await context.skyImages.getImagePath({
     accountId,
     field,
     isCancelled: () => response.destroyed,

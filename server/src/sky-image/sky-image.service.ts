@@ -8,13 +8,12 @@ import {
   type SkyImage,
   skyImageOperations,
 } from './sky-image.schemas.ts';
-import { getSkyImageStore } from './sky-image-store.ts';
 
 export async function describeSkyImage(
   context: ServerContext,
   field: SkyField,
 ): Promise<SkyImage> {
-  const { revision } = await getSkyImageStore(context);
+  const { revision } = context.skyImages;
   const { photographs, coversCenter } = await selectPhotographs(
     toSkyView(field),
     context.settings.skyImageDirectory,
