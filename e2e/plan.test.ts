@@ -1,0 +1,68 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { Sequence } from '../server/src/sequences/sequences.schemas.ts';
+import { getJson } from '../server/test/test-capture.ts';
+import { test } from './harness/fixtures.ts';
+
+function clickButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function openAndromedaFromSearch(page: Page) {
+  await page.getByLabel('Search the catalogue').fill('M31');
+  await page
+    .getByRole('button', { name: 'Andromeda Galaxy M31 · Spiral galaxy' })
+    .click();
+}
+
+async function sendSequence(page: Page, name: string, developLevel: string) {
+  await clickButton(page, `Send ${name}`);
+  await page.getByRole('radio', { name: developLevel }).click();
+  await clickButton(page, 'Send to N.I.N.A.');
+  await clickButton(page, 'Start sequence');
+}
+
+test('acceptance check 8: M31 peaks above 70° in autumn, with the moon row', async ({
+  page,
+  openApp,
+}) => {
+  await openApp('/plan');
+  await clickButton(page, 'Set your site');
+  await page.getByLabel('Latitude').fill('48');
+  await page.getByLabel('Longitude').fill('11');
+  await clickButton(page, 'Save site');
+
+  await openAndromedaFromSearch(page);
+
+  const chart = page.getByRole('img', { name: 'Altitude curve, highest 83°' });
+  await expect(chart.locator('path').last()).toBeVisible();
+  await expect(page.getByLabel(/^Moon: 0 %/)).toBeVisible();
+});
+
+test('acceptance check 9: a sequence sent at level Full shows sent, then running', async ({
+  page,
+  account,
+  rig: { simulator },
+  sequence,
+  openApp,
+}) => {
+  simulator.holdExposures();
+  // The sequence stays sent until the test repeats the connector's start request.
+  simulator.hangPath('/sequence/start');
+  await openApp('/plan');
+
+  await sendSequence(page, sequence.name, 'Full');
+
+  await expect(page.getByText('Sent', { exact: true })).toBeVisible();
+
+  await expect
+    .poll(() => simulator.getRequests('/sequence/start'))
+    .toHaveLength(1);
+  simulator.restorePath('/sequence/start');
+  await fetch(`${simulator.url}/v2/api/sequence/start?skipValidation=true`);
+
+  await expect(page.getByText('Running', { exact: true })).toBeVisible();
+  expect(await getJson<Sequence[]>(account, '/api/sequences')).toMatchObject([
+    { id: sequence.id, state: 'running', developLevel: 'full' },
+  ]);
+});

@@ -1,0 +1,95 @@
+import path from 'node:path';
+
+import type { Connector } from '../src/connector/connector.types.ts';
+import { pairConnector } from '../src/connector/pair-connector.ts';
+import { startConnector } from '../src/connector/start-connector.ts';
+import type { Timings } from '../src/connector/timings.ts';
+import type { ServerContext } from '../src/context.ts';
+import { listDevices } from '../src/devices/devices.repository.ts';
+import { createPairingCode } from '../src/rigs/pairing.service.ts';
+import { getRig } from '../src/rigs/rigs.service.ts';
+import { waitUntil } from '../test/wait-until.ts';
+import type {
+  Simulator,
+  SimulatorOptions,
+} from './simulator/simulator.types.ts';
+import { startSimulator } from './simulator/start-simulator.ts';
+
+export interface RigOptions extends Omit<
+  SimulatorOptions,
+  'imageDirectory' | 'clock'
+> {
+  /** Overrides of the connector's production timings. */
+  timings?: Partial<Timings>;
+}
+
+interface RigEnvironment {
+  context: ServerContext;
+  serverUrl: string;
+  accountId: string;
+  /** Receives the simulator's frames and the connector's state. */
+  directory: string;
+}
+
+export interface SimulatedRig {
+  simulator: Simulator;
+  stopConnector: () => Promise<void>;
+  /** Starts the connector again with its pairing and queues, by default with its first timings. */
+  restartConnector: (timings?: Partial<Timings>) => Promise<void>;
+  close: () => Promise<void>;
+}
+
+async function isRigReady({
+  context,
+  accountId,
+}: RigEnvironment): Promise<boolean> {
+  const { state, profile } = await getRig(context, accountId);
+  const devices = await listDevices(context.database, accountId);
+  return state === 'online' && profile !== null && devices.length > 0;
+}
+
+/**
+ * Starts the simulator and a real connector, paired with `accountId` and on the server's clock.
+ * Resolves once the server has the rig's profile and devices.
+ */
+export async function startSimulatedRig(
+  environment: RigEnvironment,
+  { timings: initialTimings, ...simulatorOptions }: RigOptions = {},
+): Promise<SimulatedRig> {
+  const { context, serverUrl, accountId, directory } = environment;
+  const { clock, logger } = context;
+  const stateDirectory = path.join(directory, 'connector');
+  const simulator = await startSimulator({
+    ...simulatorOptions,
+    imageDirectory: path.join(directory, 'images'),
+    clock,
+  });
+
+  let connector: Connector | undefined;
+  const stopConnector = async () => connector?.close();
+  const restartConnector = async (timings = initialTimings) => {
+    await stopConnector();
+    connector = await startConnector({
+      stateDirectory,
+      ninaUrl: simulator.url,
+      clock,
+      logger,
+      timings,
+    });
+  };
+
+  const { code } = await createPairingCode(context, accountId);
+  await pairConnector({ serverUrl, code, stateDirectory });
+  await restartConnector();
+  await waitUntil(() => isRigReady(environment));
+
+  return {
+    simulator,
+    stopConnector,
+    restartConnector,
+    close: async () => {
+      await stopConnector();
+      await simulator.close();
+    },
+  };
+}
