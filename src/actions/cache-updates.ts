@@ -6,8 +6,11 @@ import { approvalCacheUpdates } from './approvals';
 import type { CacheUpdates, RecordByType } from './cache-updates.types';
 import { calibrationCacheUpdates } from './calibration';
 import { commandCacheUpdates } from './commands';
+import { developmentCacheUpdates } from './developments';
 import { deviceCacheUpdates } from './devices';
+import { eventCacheUpdates } from './events';
 import { frameCacheUpdates } from './frames';
+import { imageCacheUpdates } from './images';
 import { nightCacheUpdates } from './nights';
 import { polarAlignmentCacheUpdates } from './polar-alignment';
 import { rigCacheUpdates } from './rig';
@@ -21,8 +24,11 @@ const DOMAIN_CACHE_UPDATES: CacheUpdates[] = [
   approvalCacheUpdates,
   calibrationCacheUpdates,
   commandCacheUpdates,
+  developmentCacheUpdates,
   deviceCacheUpdates,
+  eventCacheUpdates,
   frameCacheUpdates,
+  imageCacheUpdates,
   nightCacheUpdates,
   polarAlignmentCacheUpdates,
   rigCacheUpdates,

@@ -1,0 +1,1 @@
+export { LiveStackScreen as default } from '@/screens/tonight/LiveStackScreen';

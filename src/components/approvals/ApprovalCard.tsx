@@ -1,0 +1,29 @@
+import type { Approval } from '@/api/types.gen';
+import { NoticeCard } from '@/components/NoticeCard';
+import { describeTimeLeft } from '@/helpers/describe-approval';
+import { joinDetails } from '@/helpers/format-number';
+import { SECOND_MS } from '@/helpers/time-units';
+import { useNowMs } from '@/hooks/use-now-ms';
+
+import { openApproval } from './approval-params';
+
+interface Props {
+  approval: Approval;
+}
+
+export const ApprovalCard = ({ approval }: Props) => {
+  const nowMs = useNowMs(SECOND_MS);
+
+  return (
+    <NoticeCard
+      tone="warning"
+      icon="help-circle-outline"
+      title={approval.question}
+      message={joinDetails(
+        'Needs your answer',
+        describeTimeLeft(approval, nowMs),
+      )}
+      onPress={() => openApproval(approval.id)}
+    />
+  );
+};

@@ -1,0 +1,136 @@
+import type {
+  AutofocusPayload,
+  MeridianFlipPayload,
+  NightEvent,
+  PlateSolvePayload,
+} from '@/api/types.gen';
+import { AutofocusCurve } from '@/components/charts/AutofocusCurve';
+import { InsetPanel } from '@/components/InsetPanel';
+import { Metric } from '@/components/Metric';
+import { MetricGrid } from '@/components/MetricGrid';
+import { MetricRow } from '@/components/MetricRow';
+import { Text } from '@/components/Text';
+import { FieldSkyImage } from '@/components/tonight/FieldSkyImage';
+import {
+  formatDeclination,
+  formatRightAscension,
+} from '@/helpers/format-coordinates';
+import { formatDuration } from '@/helpers/format-duration';
+import {
+  formatNumber,
+  formatQuantity,
+  isKnown,
+  UNKNOWN_VALUE,
+} from '@/helpers/format-number';
+
+const PIER_SIDE_LABELS = { east: 'East', west: 'West', unknown: UNKNOWN_VALUE };
+
+const AutofocusDetail = ({
+  position,
+  hfr,
+  filter,
+  temperatureC,
+  durationSec,
+  points,
+}: AutofocusPayload) => (
+  <>
+    <AutofocusCurve
+      points={points}
+      result={isKnown(position) && isKnown(hfr) ? { position, hfr } : null}
+    />
+    <InsetPanel>
+      <MetricGrid
+        metrics={[
+          { label: 'Position', value: formatNumber(position) },
+          { label: 'HFR', value: formatNumber(hfr, 2), unit: 'px' },
+          { label: 'Filter', value: filter ?? UNKNOWN_VALUE },
+          {
+            label: 'Temperature',
+            value: formatNumber(temperatureC, 1),
+            unit: '°C',
+          },
+          { label: 'Duration', value: formatDuration(durationSec) },
+        ]}
+      />
+    </InsetPanel>
+  </>
+);
+
+const PlateSolveDetail = ({
+  solved,
+  raHours,
+  decDeg,
+  rotationDeg,
+}: PlateSolvePayload) => {
+  if (!solved)
+    return (
+      <Text>
+        N.I.N.A. could not match the frame to the sky. Cloud and poor focus are
+        the usual causes.
+      </Text>
+    );
+
+  return (
+    <>
+      {isKnown(raHours) && isKnown(decDeg) && (
+        <FieldSkyImage
+          raHours={raHours}
+          decDeg={decDeg}
+          className="h-44 rounded-card"
+        />
+      )}
+      <InsetPanel>
+        <MetricRow>
+          <Metric label="RA" value={formatRightAscension(raHours)} />
+          <Metric label="Dec" value={formatDeclination(decDeg)} />
+          <Metric
+            label="Rotation"
+            value={formatQuantity(rotationDeg, '°', 1)}
+          />
+        </MetricRow>
+      </InsetPanel>
+    </>
+  );
+};
+
+const FlipDetail = ({
+  flipped,
+  pierSide,
+  durationSec,
+}: MeridianFlipPayload) => (
+  <>
+    <Text>
+      {flipped
+        ? 'The mount changed sides to follow the target past the meridian.'
+        : 'The mount did not change sides. Check that the telescope is clear of the pier.'}
+    </Text>
+    <InsetPanel>
+      <MetricGrid
+        metrics={[
+          { label: 'Pier side', value: PIER_SIDE_LABELS[pierSide] },
+          { label: 'Duration', value: formatDuration(durationSec) },
+        ]}
+      />
+    </InsetPanel>
+  </>
+);
+
+/** Frames and approvals have their own screen and sheet. */
+export type SheetEvent = Exclude<NightEvent, { type: 'frame' | 'approval' }>;
+
+interface Props {
+  event: SheetEvent;
+}
+
+export const EventDetail = ({ event: { type, payload } }: Props) => {
+  switch (type) {
+    case 'autofocus':
+      return <AutofocusDetail {...payload} />;
+    case 'platesolve':
+      return <PlateSolveDetail {...payload} />;
+    case 'meridianflip':
+      return <FlipDetail {...payload} />;
+    default:
+      return <Text>{payload.detail ?? 'Nothing more was reported.'}</Text>;
+  }
+};

@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+
+import { useShareMedia } from '@/actions/media';
+import type { FinishedImage } from '@/api/types.gen';
+import { Button } from '@/components/Button';
+import { MutationErrorCard } from '@/components/MutationErrorCard';
+import { useDisclosure } from '@/hooks/use-disclosure';
+import { useIsOffline } from '@/stores/connection.store';
+
+import { DevelopAgainSheet } from './DevelopAgainSheet';
+
+interface Props {
+  image: FinishedImage;
+}
+
+export const ImageActions = ({ image }: Props) => {
+  const isOffline = useIsOffline();
+  const shareMedia = useShareMedia();
+  const developSheet = useDisclosure();
+  const jpegDownload = image.downloads.find(({ format }) => format === 'jpeg');
+
+  return (
+    <>
+      <View className="flex-row gap-2">
+        <Button
+          label="Develop again"
+          variant="secondary"
+          icon="auto-fix"
+          isDisabled={isOffline || !image.canDevelop}
+          onPress={developSheet.open}
+          className="min-w-[160px] flex-1"
+        />
+        {jpegDownload && (
+          <Button
+            label="Share"
+            icon="share-variant"
+            isBusy={shareMedia.isPending}
+            isDisabled={isOffline}
+            onPress={() => shareMedia.mutate(jpegDownload)}
+            className="flex-1"
+          />
+        )}
+      </View>
+      <MutationErrorCard
+        title="Couldn’t share the image"
+        mutation={shareMedia}
+      />
+      {developSheet.isOpen && (
+        <DevelopAgainSheet image={image} onClose={developSheet.close} />
+      )}
+    </>
+  );
+};

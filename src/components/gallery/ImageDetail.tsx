@@ -1,0 +1,43 @@
+import type { FinishedImage } from '@/api/types.gen';
+import { PictureDetailLayout } from '@/components/PictureDetailLayout';
+import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { ZoomableImage } from '@/components/ZoomableImage';
+import { openRun } from '@/helpers/gallery-routes';
+
+import { DeleteImageButton } from './DeleteImageButton';
+import { DevelopmentStatus } from './DevelopmentStatus';
+import { ImageActions } from './ImageActions';
+import { ImageDownloads } from './ImageDownloads';
+import { ImageFacts } from './ImageFacts';
+
+interface Props {
+  image: FinishedImage;
+}
+
+export const ImageDetail = ({ image }: Props) => (
+  <PictureDetailLayout
+    aspectRatio={image.widthPx / image.heightPx}
+    picture={
+      <ZoomableImage
+        url={image.fullUrl}
+        placeholderUrl={image.thumbUrl}
+        accessibilityLabel={`Picture of ${image.target}`}
+      />
+    }
+  >
+    <ImageActions image={image} />
+    <DevelopmentStatus image={image} />
+    <ImageFacts image={image} />
+    <ImageDownloads downloads={image.downloads} />
+    <RowGroup>
+      <Row
+        icon="format-list-checks"
+        title="Run log"
+        subtitle="How this image was made"
+        onPress={() => openRun(image.runId)}
+      />
+    </RowGroup>
+    <DeleteImageButton image={image} />
+  </PictureDetailLayout>
+);

@@ -1,0 +1,81 @@
+import { useWindowDimensions, View } from 'react-native';
+
+import { useLatestFrame } from '@/actions/frames';
+import { useTimeZone } from '@/actions/site';
+import type { FinishedImage, Night } from '@/api/types.gen';
+import { AuthenticatedImage } from '@/components/AuthenticatedImage';
+import { DotChip } from '@/components/DotChip';
+import { PictureScrim } from '@/components/PictureScrim';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { summarizeSession } from '@/helpers/describe-session';
+
+import { FrameCounter } from './FrameCounter';
+import { selectNightPicture } from './night-picture';
+import { NightStateChip } from './NightStateChip';
+import { TargetSkyImage } from './TargetSkyImage';
+
+const MIN_HEIGHT_PT = 160;
+const WINDOW_HEIGHT_FRACTION = 0.23;
+
+export const useHeroHeight = () =>
+  Math.max(
+    Math.round(useWindowDimensions().height * WINDOW_HEIGHT_FRACTION),
+    MIN_HEIGHT_PT,
+  );
+
+interface Props {
+  night: Night;
+  runImages: FinishedImage[];
+}
+
+/** The night's picture, with its state, target and progress drawn over it. */
+export const NightHero = ({ night, runImages }: Props) => {
+  const timeZone = useTimeZone();
+  const minHeight = useHeroHeight();
+  const { data: latestFrame } = useLatestFrame();
+  const picture = selectNightPicture(night, runImages, latestFrame);
+
+  return (
+    <View>
+      {picture ? (
+        <Touchable
+          aria-label={picture.label}
+          onPress={picture.onPress}
+          className="absolute inset-0"
+        >
+          <AuthenticatedImage url={picture.url} className="flex-1" />
+        </Touchable>
+      ) : (
+        <TargetSkyImage night={night} className="absolute inset-0" />
+      )}
+      <PictureScrim color="surface" className="-bottom-px h-3/5" />
+      <View
+        className="pointer-events-none justify-between gap-6"
+        style={{ minHeight }}
+      >
+        <View className="flex-row justify-between gap-1.5 p-2.5">
+          <NightStateChip state={night.state} />
+          {picture && (
+            <DotChip
+              label={picture.label}
+              icon={picture.icon}
+              className="shrink"
+            />
+          )}
+        </View>
+        <View className="flex-row items-end gap-3 px-4">
+          <View className="flex-1 pb-0.5">
+            <Text variant="metric" role="heading" numberOfLines={2}>
+              {night.targetName}
+            </Text>
+            <Text variant="caption" color="textMuted" numberOfLines={2}>
+              {summarizeSession(night, timeZone)}
+            </Text>
+          </View>
+          <FrameCounter night={night} />
+        </View>
+      </View>
+    </View>
+  );
+};

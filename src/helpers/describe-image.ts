@@ -1,0 +1,45 @@
+import type {
+  FinishedImage,
+  GallerySummary,
+  ImageDownload,
+} from '@/api/types.gen';
+
+import { formatDuration } from './format-duration';
+import { formatCount, joinDetails } from './format-number';
+import { formatDate } from './format-time';
+
+const PALETTE_LABELS: Record<FinishedImage['palette'], string> = {
+  colour: 'One-shot colour',
+  mono: 'Monochrome',
+  RGB: 'RGB',
+  LRGB: 'LRGB',
+  SHO: 'SHO',
+  HOO: 'HOO',
+};
+
+export const describePalette = ({ palette }: FinishedImage) =>
+  PALETTE_LABELS[palette];
+
+/** "6 h 12 min · 16 Oct". */
+export const summarizeImage = ({ integrationSec, nightDate }: FinishedImage) =>
+  joinDetails(formatDuration(integrationSec), formatDate(nightDate, 'UTC'));
+
+/** "5 images · 31 h of light". */
+export const summarizeGallery = ({
+  imageCount,
+  integrationSec,
+}: GallerySummary) =>
+  joinDetails(
+    formatCount(imageCount, 'image'),
+    `${formatDuration(integrationSec)} of light`,
+  );
+
+export const describeDownload = ({ format, filter }: ImageDownload) =>
+  ({
+    jpeg: { title: 'JPEG', subtitle: 'Ready to post' },
+    tiff: { title: '16-bit TIFF', subtitle: 'For further editing' },
+    fits: {
+      title: joinDetails('FITS master', filter),
+      subtitle: 'The linear stack',
+    },
+  })[format];
