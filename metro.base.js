@@ -1,6 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
+// The server's packages, build and frames, but no dependency's own server/ directory.
 const SERVER_DIRECTORY_PATTERN =
   /(?<!node_modules[\\/].*)[\\/]server[\\/](node_modules|dist|\.data)([\\/]|$)/;
 

@@ -1,2 +1,2 @@
-// Jest maps global.css to this module; class names have no effect in tests.
+// Jest maps global.css to this module, because it cannot import CSS.
 module.exports = {};

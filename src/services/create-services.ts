@@ -1,5 +1,3 @@
-import { Image } from 'expo-image';
-
 import { clearCommandRequests } from '@/stores/commands.store';
 import { resetConnection } from '@/stores/connection.store';
 import { resetPlanning } from '@/stores/planning.store';
@@ -10,6 +8,7 @@ import type { Adapters } from './adapters';
 import { createCachePersistence } from './cache-persistence.service';
 import { createEventStream } from './event-stream.service';
 import { configureHttpClient } from './http-client.service';
+import { clearImageCache } from './image-cache.service';
 import { createNotificationFeed } from './notification-feed.service';
 import { createQueryClient } from './query-cache.service';
 import { createSessionService } from './session.service';
@@ -58,8 +57,7 @@ export const createServices = (adapters: Adapters) => {
       cachePersistence.clear(),
       notificationFeed.reset(),
       pushGateway.unregister(),
-      Image.clearMemoryCache(),
-      Image.clearDiskCache(),
+      clearImageCache(),
     ]);
     adapters.fileSharing.deleteDownloads();
   }

@@ -1,5 +1,6 @@
 import { Stack, ThemeProvider } from 'expo-router';
 
+import { useStackOptions } from '@/hooks/use-stack-options';
 import { useSessionStore } from '@/stores/session.store';
 import { createNavigationTheme } from '@/theme/library-themes';
 import { useColors } from '@/theme/use-colors';
@@ -7,10 +8,11 @@ import { useColors } from '@/theme/use-colors';
 export const RootNavigator = () => {
   const isSignedIn = useSessionStore((state) => state.session !== null);
   const colors = useColors();
+  const stackOptions = useStackOptions();
 
   return (
     <ThemeProvider value={createNavigationTheme(colors)}>
-      <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+      <Stack screenOptions={{ ...stackOptions, animation: 'fade' }}>
         <Stack.Protected guard={isSignedIn}>
           <Stack.Screen name="(signed-in)" />
         </Stack.Protected>

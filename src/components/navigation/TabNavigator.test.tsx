@@ -1,6 +1,6 @@
 import { buildApproval } from '@dev/fixtures/approvals';
-import { pressButton } from '@dev/testing/user-actions';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 import { screen } from '@testing-library/react-native';
 
 describe('TabNavigator', () => {

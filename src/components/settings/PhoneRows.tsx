@@ -33,7 +33,7 @@ export const PhoneRows = () => {
       <SwitchRow
         icon="lightbulb-night-outline"
         title="Red light"
-        subtitle="Keeps your eyes dark-adapted"
+        subtitle="Keeps your night vision"
         value={isRedLight}
         onChange={(redLight) => updatePreferences({ redLight })}
       />
