@@ -8,7 +8,7 @@ import { ScreenList } from '@/components/ScreenList';
 import { SkeletonRows } from '@/components/SkeletonRows';
 import { useRefresh } from '@/hooks/use-refresh';
 
-import { CHARTS_HEIGHT_PT, FrameListHeader } from './FrameListHeader';
+import { FrameListHeader } from './FrameListHeader';
 import { FrameRow } from './FrameRow';
 import { NextPageButton } from './NextPageButton';
 
@@ -22,7 +22,6 @@ export const FrameList = ({ nightId, nightPicker }: Props) => {
   const refresh = useRefresh();
   const timeZone = useTimeZone();
   const [filter, setFilter] = useState<string | null>(null);
-  const [areChartsInView, setAreChartsInView] = useState(true);
   const framesQuery = useFrameList(nightId, filter);
   const frames = framesQuery.data ?? [];
 
@@ -55,17 +54,8 @@ export const FrameList = ({ nightId, nightPicker }: Props) => {
           {() => <NextPageButton query={framesQuery} label="Earlier frames" />}
         </QueryState>
       }
-      onEndReached={() =>
-        framesQuery.hasNextPage &&
-        void framesQuery.fetchNextPage({ cancelRefetch: false })
-      }
-      onEndReachedThreshold={2}
+      pagedQuery={framesQuery}
       onRefresh={refresh}
-      onScroll={({ nativeEvent }) =>
-        setAreChartsInView(nativeEvent.contentOffset.y < CHARTS_HEIGHT_PT)
-      }
-      // Holding the rows in position would push the charts up with each new frame.
-      maintainVisibleContentPosition={{ disabled: areChartsInView }}
     />
   );
 };

@@ -9,16 +9,13 @@ import { listFilterNames } from '@/helpers/frame-timeline';
 
 import { CHART_METRICS } from './chart-metrics';
 import { FrameCharts } from './FrameCharts';
+import { UploadBacklogNotice } from './UploadBacklogNotice';
 
 const ALL_METRICS = Object.values(CHART_METRICS);
 /** No filter has an empty name. */
 const ALL_FILTERS_OPTION = { value: '', label: 'All filters' };
 
-export const CHARTS_HEIGHT_PT = 518;
-
-export const ChartsSkeleton = () => (
-  <Skeleton style={{ height: CHARTS_HEIGHT_PT }} />
-);
+export const ChartsSkeleton = () => <Skeleton className="h-[518px]" />;
 
 interface Props {
   nightId: string;
@@ -62,6 +59,7 @@ export const FrameListHeader = ({
           />
         )}
       </QueryState>
+      <UploadBacklogNotice />
     </View>
   );
 };

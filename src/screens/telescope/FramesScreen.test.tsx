@@ -4,6 +4,7 @@ import {
   buildFrameResponses,
   buildFrames,
 } from '@dev/fixtures/frames';
+import { buildConnectorStatus, buildRig } from '@dev/fixtures/rig';
 import {
   createId,
   FIXTURE_NIGHT_DATE,
@@ -150,6 +151,19 @@ it('shows an earlier night on request', async () => {
   await pressButton('Night of 14 October', 'radio');
 
   expect(listRowNumbers()).toEqual(['5']);
+});
+
+it('shows the upload backlog of a slow link', async () => {
+  const connector = buildConnectorStatus({
+    backlogFrameCount: 12,
+    backlogBytes: 6.2e8,
+  });
+
+  await renderFrames([buildFrame()], {
+    'GET /api/rig': buildRig({ connector }),
+  });
+
+  expect(screen.getByText('12 originals still on the rig')).toBeVisible();
 });
 
 it('points to Plan without frames', async () => {
