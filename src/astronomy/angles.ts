@@ -5,8 +5,10 @@ export const ZENITH_ALT_DEG = 90;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** The same direction, from 0 up to but excluding 360 degrees. */
-export const normalizeDegrees = (angleDeg: number) =>
-  ((angleDeg % FULL_CIRCLE_DEG) + FULL_CIRCLE_DEG) % FULL_CIRCLE_DEG;
+export const normalizeDegrees = (angleDeg: number) => {
+  'worklet';
+  return ((angleDeg % FULL_CIRCLE_DEG) + FULL_CIRCLE_DEG) % FULL_CIRCLE_DEG;
+};
 
 /** The same direction, from −180 up to but excluding 180 degrees. */
 export const normalizeSignedDegrees = (angleDeg: number) =>

@@ -36,3 +36,15 @@ export interface AltitudeSample {
   timeMs: number;
   altDeg: number;
 }
+
+/** In points; x grows to the right and y downwards. */
+export interface ScreenPoint {
+  x: number;
+  y: number;
+}
+
+/** In points. */
+export interface ViewportSize {
+  width: number;
+  height: number;
+}

@@ -1,0 +1,1 @@
+export { FramingScreen as default } from '@/screens/plan/FramingScreen';

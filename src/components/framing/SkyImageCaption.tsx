@@ -1,0 +1,36 @@
+import { SkyImageCredit } from '@/components/catalog/SkyImageCredit';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useIsOffline } from '@/stores/connection.store';
+
+import type { SkyImageLayers } from './use-sky-image-layers';
+
+interface Props {
+  images: SkyImageLayers;
+}
+
+export const SkyImageCaption = ({
+  images: { loadedLayer, isError, refetch },
+}: Props) => {
+  const isOffline = useIsOffline();
+
+  if (isError && !isOffline) {
+    return (
+      <Touchable onPress={() => refetch()} className="-my-3.5 py-3.5">
+        <Text variant="small" color="textMuted">
+          Couldn’t load the sky image.{' '}
+          <Text variant="smallStrong" color="accent">
+            Retry
+          </Text>
+        </Text>
+      </Touchable>
+    );
+  }
+  if (loadedLayer) return <SkyImageCredit skyImage={loadedLayer.skyImage} />;
+
+  return (
+    <Text variant="small" color="textMuted">
+      {isOffline ? 'Outline only while offline' : 'Loading the sky image…'}
+    </Text>
+  );
+};

@@ -1,0 +1,54 @@
+import Animated, {
+  type DerivedValue,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
+
+import type { FramingView } from '@/astronomy/framing-view';
+import { AuthenticatedImage } from '@/components/AuthenticatedImage';
+
+import { createSkyTransform } from './frame-geometry';
+import type { ImageLayer } from './use-sky-image-layers';
+
+/** The layout size; a transform scales the image to the view. */
+const SIDE_PT = 1024;
+
+interface Props {
+  layer: ImageLayer;
+  view: DerivedValue<FramingView>;
+  isLoaded: boolean;
+  onLoad: (layer: ImageLayer) => void;
+}
+
+export const SkyImageLayer = ({ layer, view, isLoaded, onLoad }: Props) => {
+  const { field, skyImage } = layer;
+  const placementStyle = useAnimatedStyle(() => ({
+    transform: createSkyTransform(
+      view.get(),
+      field,
+      0,
+      (field.fieldDeg * view.get().scalePtPerDeg) / SIDE_PT,
+    ),
+  }));
+
+  return (
+    <Animated.View
+      style={[
+        {
+          position: 'absolute',
+          width: SIDE_PT,
+          height: SIDE_PT,
+          opacity: isLoaded ? 1 : 0,
+        },
+        placementStyle,
+      ]}
+    >
+      <AuthenticatedImage
+        url={skyImage.imageUrl}
+        accessibilityLabel="Sky image"
+        allowDownscaling={false}
+        onLoad={() => onLoad(layer)}
+        className="flex-1"
+      />
+    </Animated.View>
+  );
+};

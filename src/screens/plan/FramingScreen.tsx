@@ -1,0 +1,20 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { ObjectFraming } from '@/components/framing/ObjectFraming';
+import { TargetSelection } from '@/components/framing/TargetSelection';
+import { parseReframingParams } from '@/helpers/planning-routes';
+
+export const FramingScreen = () => {
+  const params = useLocalSearchParams<{ objectId?: string }>();
+  const sequenceFraming = parseReframingParams(params);
+  if (!params.objectId) return <TargetSelection />;
+
+  return (
+    <ObjectFraming
+      key={params.objectId}
+      objectId={params.objectId}
+      initialFraming={sequenceFraming ?? undefined}
+      isReframing={sequenceFraming !== null}
+    />
+  );
+};
