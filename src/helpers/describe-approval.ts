@@ -24,7 +24,7 @@ export const APPROVAL_EFFECTS: Record<Approval['kind'], ApprovalEffects> = {
   },
   developWithoutFlats: {
     approve: 'Keep this result',
-    reject: 'Develop again when flats arrive',
+    reject: 'Develop again when matching flats arrive',
     expire: 'this result is kept.',
   },
 };

@@ -1,8 +1,4 @@
-import type {
-  FinishedImage,
-  GallerySummary,
-  ImageDownload,
-} from '@/api/types.gen';
+import type { FinishedImage, GallerySummary } from '@/api/types.gen';
 
 import { formatDuration } from './format-duration';
 import { formatCount, joinDetails } from './format-number';
@@ -33,13 +29,3 @@ export const summarizeGallery = ({
     formatCount(imageCount, 'image'),
     `${formatDuration(integrationSec)} of light`,
   );
-
-export const describeDownload = ({ format, filter }: ImageDownload) =>
-  ({
-    jpeg: { title: 'JPEG', subtitle: 'Ready to post' },
-    tiff: { title: '16-bit TIFF', subtitle: 'For further editing' },
-    fits: {
-      title: joinDetails('FITS master', filter),
-      subtitle: 'The linear stack',
-    },
-  })[format];

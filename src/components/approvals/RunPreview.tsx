@@ -21,8 +21,7 @@ export const RunPreview = ({ runId }: Props) => (
         <AuthenticatedImage
           url={run.thumbUrl}
           accessibilityLabel={`Picture of ${run.name}`}
-          contentFit="contain"
-          className="h-52 rounded-card"
+          className="h-48 rounded-card"
         />
         <InsetPanel>
           <RunMetrics run={run} />

@@ -43,7 +43,7 @@ export const DevelopAgainSheet = ({ image, onClose }: Props) => {
       }
     >
       <DevelopLevelPicker value={level} onChange={setLevel} />
-      <InlineMessage message="This image is replaced only once the new one is ready." />
+      <InlineMessage message="This image stays until the new one replaces it." />
     </Sheet>
   );
 };

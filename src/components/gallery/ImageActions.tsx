@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useShareMedia } from '@/actions/media';
+import type { useShareMedia } from '@/actions/media';
 import type { FinishedImage } from '@/api/types.gen';
 import { Button } from '@/components/Button';
 import { MutationErrorCard } from '@/components/MutationErrorCard';
@@ -11,11 +11,11 @@ import { DevelopAgainSheet } from './DevelopAgainSheet';
 
 interface Props {
   image: FinishedImage;
+  shareMedia: ReturnType<typeof useShareMedia>;
 }
 
-export const ImageActions = ({ image }: Props) => {
+export const ImageActions = ({ image, shareMedia }: Props) => {
   const isOffline = useIsOffline();
-  const shareMedia = useShareMedia();
   const developSheet = useDisclosure();
   const jpegDownload = image.downloads.find(({ format }) => format === 'jpeg');
 
@@ -41,10 +41,12 @@ export const ImageActions = ({ image }: Props) => {
           />
         )}
       </View>
-      <MutationErrorCard
-        title="Couldn’t share the image"
-        mutation={shareMedia}
-      />
+      {shareMedia.variables?.url === jpegDownload?.url && (
+        <MutationErrorCard
+          title="Couldn’t share the image"
+          mutation={shareMedia}
+        />
+      )}
       {developSheet.isOpen && (
         <DevelopAgainSheet image={image} onClose={developSheet.close} />
       )}

@@ -1,3 +1,4 @@
+import { useShareMedia } from '@/actions/media';
 import type { FinishedImage } from '@/api/types.gen';
 import { PictureDetailLayout } from '@/components/PictureDetailLayout';
 import { Row } from '@/components/Row';
@@ -15,29 +16,34 @@ interface Props {
   image: FinishedImage;
 }
 
-export const ImageDetail = ({ image }: Props) => (
-  <PictureDetailLayout
-    aspectRatio={image.widthPx / image.heightPx}
-    picture={
-      <ZoomableImage
-        url={image.fullUrl}
-        placeholderUrl={image.thumbUrl}
-        accessibilityLabel={`Picture of ${image.target}`}
-      />
-    }
-  >
-    <ImageActions image={image} />
-    <DevelopmentStatus image={image} />
-    <ImageFacts image={image} />
-    <ImageDownloads downloads={image.downloads} />
-    <RowGroup>
-      <Row
-        icon="format-list-checks"
-        title="Run log"
-        subtitle="How this image was made"
-        onPress={() => openRun(image.runId)}
-      />
-    </RowGroup>
-    <DeleteImageButton image={image} />
-  </PictureDetailLayout>
-);
+export const ImageDetail = ({ image }: Props) => {
+  // Share and the downloads use one mutation, because a download deletes the previous one's file.
+  const shareMedia = useShareMedia();
+
+  return (
+    <PictureDetailLayout
+      aspectRatio={image.widthPx / image.heightPx}
+      picture={
+        <ZoomableImage
+          url={image.fullUrl}
+          placeholderUrl={image.thumbUrl}
+          accessibilityLabel={`Picture of ${image.target}`}
+        />
+      }
+    >
+      <ImageActions image={image} shareMedia={shareMedia} />
+      <DevelopmentStatus image={image} />
+      <ImageFacts image={image} />
+      <ImageDownloads image={image} shareMedia={shareMedia} />
+      <RowGroup>
+        <Row
+          icon="format-list-checks"
+          title="Run log"
+          subtitle="How this image was made"
+          onPress={() => openRun(image.runId)}
+        />
+      </RowGroup>
+      <DeleteImageButton image={image} />
+    </PictureDetailLayout>
+  );
+};

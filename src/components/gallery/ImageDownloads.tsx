@@ -1,22 +1,34 @@
-import { useShareMedia } from '@/actions/media';
-import type { ImageDownload } from '@/api/types.gen';
+import type { useShareMedia } from '@/actions/media';
+import type { FinishedImage, ImageDownload } from '@/api/types.gen';
 import { Icon } from '@/components/Icon';
 import { MutationErrorCard } from '@/components/MutationErrorCard';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
-import { describeDownload } from '@/helpers/describe-image';
-import { formatBytes } from '@/helpers/format-number';
+import { formatBytes, joinDetails } from '@/helpers/format-number';
 import { useIsOffline } from '@/stores/connection.store';
 
+const describeDownload = ({ format, filter }: ImageDownload) =>
+  format === 'fits'
+    ? {
+        title: joinDetails('FITS master', filter),
+        subtitle: 'The linear stack',
+      }
+    : { title: '16-bit TIFF', subtitle: 'For further editing' };
+
 interface Props {
-  downloads: ImageDownload[];
+  image: FinishedImage;
+  shareMedia: ReturnType<typeof useShareMedia>;
 }
 
-export const ImageDownloads = ({ downloads }: Props) => {
+/** Every file except the JPEG, which Share covers. */
+export const ImageDownloads = ({ image, shareMedia }: Props) => {
   const isOffline = useIsOffline();
-  const shareMedia = useShareMedia();
-  const pendingUrl = shareMedia.isPending ? shareMedia.variables.url : null;
+  const downloads = image.downloads.filter(({ format }) => format !== 'jpeg');
+  const requestedDownload = downloads.find(
+    ({ url }) => url === shareMedia.variables?.url,
+  );
+  const pendingDownload = shareMedia.isPending ? requestedDownload : undefined;
 
   return (
     <>
@@ -28,21 +40,23 @@ export const ImageDownloads = ({ downloads }: Props) => {
             {...describeDownload(download)}
             value={formatBytes(download.sizeBytes)}
             trailing={
-              download.url !== pendingUrl && (
+              download !== pendingDownload && (
                 <Icon name="tray-arrow-down" size={20} color="accent" />
               )
             }
             hasChevron={false}
-            isBusy={download.url === pendingUrl}
+            isBusy={download === pendingDownload}
             isDisabled={isOffline || shareMedia.isPending}
             onPress={() => shareMedia.mutate(download)}
           />
         ))}
       </RowGroup>
-      <MutationErrorCard
-        title="Couldn’t download the file"
-        mutation={shareMedia}
-      />
+      {requestedDownload && (
+        <MutationErrorCard
+          title="Couldn’t download the file"
+          mutation={shareMedia}
+        />
+      )}
     </>
   );
 };

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import type { FinishedImage } from '@/api/types.gen';
 import { AuthenticatedImage } from '@/components/AuthenticatedImage';
 import { PictureScrim } from '@/components/PictureScrim';
@@ -24,15 +26,17 @@ export const ImageTile = ({ image, className }: Props) => {
       <AuthenticatedImage
         url={image.thumbUrl}
         recyclingKey={image.id}
-        className="flex-1 justify-end rounded-card px-3 py-2.5"
+        className="flex-1 justify-end rounded-card"
       >
-        <PictureScrim />
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {image.target}
-        </Text>
-        <Text variant="small" color="textMuted" numberOfLines={1}>
-          {summary}
-        </Text>
+        <View className="px-3 pb-2.5 pt-9">
+          <PictureScrim className="top-0 h-auto" />
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {image.target}
+          </Text>
+          <Text variant="small" numberOfLines={1}>
+            {summary}
+          </Text>
+        </View>
       </AuthenticatedImage>
     </Touchable>
   );

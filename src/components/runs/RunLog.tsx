@@ -1,17 +1,22 @@
+import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import type { Run } from '@/api/types.gen';
 import { Card } from '@/components/Card';
+import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
 import { Text } from '@/components/Text';
 import { DEVELOP_LEVELS } from '@/helpers/develop-levels';
 import { joinDetails } from '@/helpers/format-number';
 import { formatNightName } from '@/helpers/format-time';
+import { findFailedRigStep } from '@/helpers/run-steps';
 
 import { ActiveDevelopments } from './ActiveDevelopments';
 import { DevelopRunButton } from './DevelopRunButton';
 import { RunImages } from './RunImages';
 import { RunMetrics } from './RunMetrics';
 import { RunSteps } from './RunSteps';
+import { SendAgainButton } from './SendAgainButton';
 
 interface Props {
   run: Run;
@@ -36,6 +41,17 @@ export const RunLog = ({ run }: Props) => (
     <RunSteps steps={run.steps} />
     <ActiveDevelopments isIncluded={({ runId }) => runId === run.id} />
     <DevelopRunButton run={run} />
+    {findFailedRigStep(run) && <SendAgainButton run={run} />}
     <RunImages run={run} />
+    {run.frameCount > 0 && (
+      <RowGroup>
+        <Row
+          icon="chart-line"
+          title="Frames of this night"
+          subtitle="Review what was accepted"
+          onPress={() => router.push(`/frames?nightId=${run.nightId}`)}
+        />
+      </RowGroup>
+    )}
   </>
 );

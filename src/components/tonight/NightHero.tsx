@@ -49,9 +49,8 @@ export const NightHero = ({ night, runImages }: Props) => {
       ) : (
         <TargetSkyImage night={night} className="absolute inset-0" />
       )}
-      <PictureScrim color="surface" className="-bottom-px h-3/5" />
       <View
-        className="pointer-events-none justify-between gap-6"
+        className="pointer-events-none justify-between"
         style={{ minHeight }}
       >
         <View className="flex-row justify-between gap-1.5 p-2.5">
@@ -64,7 +63,8 @@ export const NightHero = ({ night, runImages }: Props) => {
             />
           )}
         </View>
-        <View className="flex-row items-end gap-3 px-4">
+        <View className="flex-row items-end gap-3 px-4 pt-12">
+          <PictureScrim color="surface" className="-bottom-px top-0 h-auto" />
           <View className="flex-1 pb-0.5">
             <Text variant="metric" role="heading" numberOfLines={2}>
               {night.targetName}
@@ -73,7 +73,7 @@ export const NightHero = ({ night, runImages }: Props) => {
               {summarizeSession(night, timeZone)}
             </Text>
           </View>
-          <FrameCounter night={night} />
+          {night.state !== 'planned' && <FrameCounter night={night} />}
         </View>
       </View>
     </View>
