@@ -1,3 +1,4 @@
+import { averagePixels } from '../develop/pixel-math.ts';
 import type { LinearImage, Plane, Point } from '../frame.types.ts';
 import { isIsolatedPeak } from '../hot-pixels.ts';
 import { measureCellMedians, subtractMesh } from '../mesh.ts';
@@ -26,19 +27,6 @@ const MAX_COMPONENT_SIZE_BINS = 48;
 const MIN_NOISE = 1e-7;
 
 const getBinnedArray = createScratchArray();
-
-const averagePlanes = ([
-  first,
-  second,
-  third,
-]: Float32Array[]): Float32Array => {
-  if (!second || !third) return first!;
-  const mean = new Float32Array(second.length);
-  for (let index = 0; index < mean.length; index++) {
-    mean[index] = (first![index]! + second[index]! + third[index]!) / 3;
-  }
-  return mean;
-};
 
 const readBin = (
   pixels: Float32Array,
@@ -117,7 +105,8 @@ export const detectStars = (
   { width, height, planes }: LinearImage,
   { isMosaic = false } = {},
 ): StarField => {
-  const luminance = { pixels: averagePlanes(planes), width, height, isMosaic };
+  const pixels = planes.length === 1 ? planes[0]! : averagePixels(planes);
+  const luminance = { pixels, width, height, isMosaic };
   const noise = estimateNoise(luminance.pixels, width);
   const binned = binPlane(luminance);
   const skyPixels = binned.pixels.length > 0 ? binned.pixels : luminance.pixels;
