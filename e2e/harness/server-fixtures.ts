@@ -1,7 +1,3 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-
 import { test } from '@playwright/test';
 
 import { FAST_TIMINGS } from '../../server/dev/fast-connector-timings.ts';
@@ -73,19 +69,16 @@ export const serverTest = test.extend<ServerOptions & ServerFixtures>({
   },
 
   rig: async ({ server, account, rigOptions }, provideFixture) => {
-    const directory = await mkdtemp(path.join(tmpdir(), 'culmina-rig-'));
     const rig = await startSimulatedRig(
       {
         context: server.context,
         serverUrl: server.url,
         accountId: account.id,
-        directory,
       },
       { timings: CONNECTOR_TIMINGS, ...rigOptions },
     );
     await provideFixture(rig);
     await rig.close();
-    await rm(directory, { recursive: true });
   },
 
   sequence: async ({ account, sequenceInput }, provideFixture) => {

@@ -1,3 +1,5 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import type { Connector } from '../src/connector/connector.types.ts';
@@ -24,18 +26,18 @@ export interface RigOptions extends Omit<
 }
 
 interface RigEnvironment {
-  context: ServerContext;
+  context: Pick<ServerContext, 'database' | 'clock' | 'logger'>;
   serverUrl: string;
   accountId: string;
-  /** Receives the simulator's frames and the connector's state. */
-  directory: string;
 }
 
 export interface SimulatedRig {
   simulator: Simulator;
+  stateDirectory: string;
   stopConnector: () => Promise<void>;
   /** Starts the connector again with its pairing and queues, by default with its first timings. */
   restartConnector: (timings?: Partial<Timings>) => Promise<void>;
+  /** Also deletes the rig's frames and the connector's state. */
   close: () => Promise<void>;
 }
 
@@ -56,8 +58,9 @@ export async function startSimulatedRig(
   environment: RigEnvironment,
   { timings: initialTimings, ...simulatorOptions }: RigOptions = {},
 ): Promise<SimulatedRig> {
-  const { context, serverUrl, accountId, directory } = environment;
+  const { context, serverUrl, accountId } = environment;
   const { clock, logger } = context;
+  const directory = await mkdtemp(path.join(tmpdir(), 'culmina-rig-'));
   const stateDirectory = path.join(directory, 'connector');
   const simulator = await startSimulator({
     ...simulatorOptions,
@@ -85,11 +88,13 @@ export async function startSimulatedRig(
 
   return {
     simulator,
+    stateDirectory,
     stopConnector,
     restartConnector,
     close: async () => {
       await stopConnector();
       await simulator.close();
+      await rm(directory, { recursive: true });
     },
   };
 }

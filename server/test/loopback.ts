@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { type AddressInfo, createServer, type Server } from 'node:net';
 
-export const LOOPBACK_HOST = '127.0.0.1';
+import { LOOPBACK_HOST } from '../dev/simulator/api/start-server.ts';
 
 export function getLoopbackUrl(port: number): string {
   return `http://${LOOPBACK_HOST}:${port}`;

@@ -4,6 +4,7 @@ import type { Command } from '../src/commands/commands.schemas.ts';
 import type { Frame } from '../src/frames/frames.schemas.ts';
 import type { Night } from '../src/nights/nights.schemas.ts';
 import type { SequenceTarget } from '../src/rig-protocol/sequence-plan.schemas.ts';
+import type { Rig } from '../src/rigs/rigs.schemas.ts';
 import type { Run } from '../src/runs/runs.schemas.ts';
 import type { SequenceInput } from '../src/sequences/sequences.schemas.ts';
 import type { TestAccount } from './test-account.ts';
@@ -88,6 +89,21 @@ export function waitForCommandEnd(
   );
 }
 
+export function waitForRigState(
+  account: TestAccount,
+  expectedState: Rig['state'],
+): Promise<Rig> {
+  return waitForRecord<Rig>(
+    account,
+    '/api/rig',
+    ({ state }) => state === expectedState,
+  );
+}
+
+export function hasRunEnded(run: Run): boolean {
+  return [run, ...run.steps].every(({ state }) => state !== 'running');
+}
+
 function createNightControls(
   account: TestAccount,
   simulator: Simulator,
@@ -102,9 +118,7 @@ function createNightControls(
     frame !== undefined &&
     simulator.getSavedFrames().at(-1)?.path.endsWith(frame.fileName) === true;
   const waitForRunEnd = () =>
-    waitForRecord<Run>(account, `/api/runs/${runId}`, (run) =>
-      [run, ...run.steps].every(({ state }) => state !== 'running'),
-    );
+    waitForRecord<Run>(account, `/api/runs/${runId}`, hasRunEnded);
 
   return {
     runId,

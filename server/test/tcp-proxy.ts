@@ -2,7 +2,8 @@ import { once } from 'node:events';
 import { connect, createServer, type Socket } from 'node:net';
 import { pipeline, Transform } from 'node:stream';
 
-import { getLoopbackUrl, listenOnFreePort, LOOPBACK_HOST } from './loopback.ts';
+import { LOOPBACK_HOST } from '../dev/simulator/api/start-server.ts';
+import { getLoopbackUrl, listenOnFreePort } from './loopback.ts';
 
 export interface TcpProxy {
   url: string;
@@ -10,7 +11,7 @@ export interface TcpProxy {
   disconnect: () => void;
   reconnect: () => void;
   /**
-   * Stops forwarding on the next connection whose client sends text that matches `pattern`.
+   * Stops forwarding on the next connection that carries text matching `pattern`.
    * Resolves at that moment, with a function that resumes the forwarding.
    */
   stallAt: (pattern: RegExp) => Promise<() => void>;
@@ -28,7 +29,7 @@ export async function startTcpProxy(targetPort: number): Promise<TcpProxy> {
   let isConnected = true;
   let stallRequest: StallRequest | null = null;
 
-  const createRequestFilter = () =>
+  const createStallFilter = () =>
     new Transform({
       transform: (chunk: Buffer, _encoding, callback) => {
         const forwardChunk = () => callback(null, chunk);
@@ -49,8 +50,13 @@ export async function startTcpProxy(targetPort: number): Promise<TcpProxy> {
       host: LOOPBACK_HOST,
       noDelay: true,
     });
-    pipeline(client, createRequestFilter(), target, client, () =>
-      clients.delete(client),
+    pipeline(
+      client,
+      createStallFilter(),
+      target,
+      createStallFilter(),
+      client,
+      () => clients.delete(client),
     );
   });
   const disconnectClients = () => {

@@ -7,6 +7,7 @@ import type {
   FrameType,
 } from '../../../src/imaging/frame.types.ts';
 import { groupBy } from '../../../src/imaging/group-by.ts';
+import { StartupError } from '../../../src/startup-error.ts';
 import type {
   EquipmentSettings,
   ImageType,
@@ -106,7 +107,9 @@ export async function scanFramesDirectory(
     (frame) => frame.header.frameType === 'light',
   )?.header;
   if (!header)
-    throw new Error(`framesDirectory ${directory} contains no light frame`);
+    throw new StartupError(
+      `framesDirectory ${directory} contains no light frame`,
+    );
 
   const unreadableLights = unreadableFiles
     .filter(({ frameType }) => frameType === 'light')
