@@ -255,6 +255,7 @@ describe('capture reports', () => {
   it('close a run that the rig no longer knows when the night is ended', async () => {
     const run = await startRun(observer);
 
+    await reportCapture(observer, 'ending');
     await reportCapture(observer, 'ended');
 
     expect((await getRun(run)).state).toBe('aborted');
