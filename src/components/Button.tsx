@@ -7,7 +7,7 @@ import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export type ButtonVariant =
+type ButtonVariant =
   'primary' | 'secondary' | 'destructive' | 'destructiveOutline' | 'link';
 
 const VARIANTS: Record<ButtonVariant, { classes: string; color: ColorToken }> =

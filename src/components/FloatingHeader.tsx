@@ -1,20 +1,27 @@
 import type { ReactNode } from 'react';
+import type { ViewProps } from 'react-native';
 
 import { ConnectionBanner } from './ConnectionBanner';
 import { SafeArea } from './SafeArea';
 import { StackHeader } from './StackHeader';
 
-interface Props {
+interface Props extends Pick<ViewProps, 'onLayout'> {
   title?: string;
   trailing?: ReactNode;
   dependsOnRig?: boolean;
 }
 
 /** The header of a screen whose picture runs to the edges; render it after the picture. */
-export const FloatingHeader = ({ title, trailing, dependsOnRig }: Props) => (
+export const FloatingHeader = ({
+  title,
+  trailing,
+  dependsOnRig,
+  onLayout,
+}: Props) => (
   <SafeArea
     edges={['top', 'left', 'right']}
     pointerEvents="box-none"
+    onLayout={onLayout}
     className="absolute inset-x-0 top-0"
   >
     <StackHeader title={title} trailing={trailing} />

@@ -4,14 +4,16 @@ import { AuthenticatedImage } from './AuthenticatedImage';
 
 interface Props {
   url: string | null;
+  onLoad?: () => void;
   className?: string;
 }
 
 /** The picture at the start of a row. */
-export const Thumbnail = ({ url, className }: Props) => (
+export const Thumbnail = ({ url, onLoad, className }: Props) => (
   <AuthenticatedImage
     url={url}
     recyclingKey={url}
+    onLoad={onLoad}
     className={mergeClasses('h-12 w-12 rounded-lg', className)}
   />
 );

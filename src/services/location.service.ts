@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
 
-export type LocationResult =
+type LocationResult =
   | { status: 'found'; lat: number; lon: number; elevationM: number | null }
   | { status: 'denied' }
   /** Location services are off, or there is no fix. */

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export type CommandRequest =
+type CommandRequest =
   | { state: 'sending' }
   | { state: 'accepted'; commandId: string }
   | { state: 'failed'; error: unknown };

@@ -1,10 +1,10 @@
 import { create } from 'zustand';
 
-interface ToastState {
-  toast: { message: string; tone: 'success' | 'info' | 'error' } | null;
-}
+type ToastTone = 'success' | 'info' | 'error';
 
-export type ToastTone = NonNullable<ToastState['toast']>['tone'];
+interface ToastState {
+  toast: { message: string; tone: ToastTone } | null;
+}
 
 export const useToastStore = create<ToastState>(() => ({ toast: null }));
 

@@ -28,6 +28,13 @@ const DATA_CREDITS: Credit[] = [
     license: 'GPL-2.0-or-later',
     url: 'https://stellarium.org',
   },
+  {
+    name: 'World Magnetic Model',
+    description:
+      'True north for the sky map, by NOAA NCEI and the British Geological Survey, through the geomagnetism library',
+    license: 'Public domain; library Apache-2.0',
+    url: 'https://github.com/naturalatlas/geomagnetism',
+  },
 ];
 
 const SOFTWARE_CREDITS: Credit[] = [
