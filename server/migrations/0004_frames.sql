@@ -22,6 +22,7 @@ create table frames (
   guiding_rms_arcsec double precision,
   sensor_temp_c double precision,
   focus_pos double precision,
+  has_thumbnail boolean not null default false,
   has_preview boolean not null default false,
   -- pending, cancelled, stored or deleted
   upload_state text not null default 'pending',

@@ -1,5 +1,4 @@
 import { existsSync } from 'node:fs';
-import { writeFile } from 'node:fs/promises';
 
 import pLimit from 'p-limit';
 import sharp from 'sharp';
@@ -8,7 +7,7 @@ import type { ServerContext } from '../context.ts';
 import { ApiError, requireRecord } from '../http/api-error.ts';
 import { replaceFile } from '../storage/file-system.ts';
 import { type FrameKey, getFramePath } from '../storage/storage-paths.ts';
-import { findFrameRow } from './frame-rows.repository.ts';
+import { findFrameRow, type FrameRow } from './frame-rows.repository.ts';
 import type { FrameImageSize } from './frames.schemas.ts';
 
 const THUMBNAIL_SIZE_PX = 400;
@@ -34,7 +33,7 @@ function saveThumbnail(
   );
 }
 
-/** Returns false for a preview that cannot be used; one is then rendered from the original. */
+/** The rig's small preview becomes the thumbnail. Returns false when it cannot be used. */
 export async function saveReportedPreview(
   context: ServerContext,
   frame: FrameKey,
@@ -45,10 +44,6 @@ export async function saveReportedPreview(
     return false;
   try {
     await saveThumbnail(context, frame, preview);
-    await replaceFile(
-      getFramePath(context.settings, frame, 'preview'),
-      (outputPath) => writeFile(outputPath, preview),
-    );
     return true;
   } catch (error) {
     context.logger.warn(
@@ -74,15 +69,16 @@ function renderOriginal(
 /** Returns false on failure: a frame without a preview can still be stacked. */
 export async function renderPreviewFromOriginal(
   context: ServerContext,
-  frame: FrameKey,
+  frame: FrameRow,
 ): Promise<boolean> {
   try {
     await renderOriginal(context, frame, 'preview');
-    await saveThumbnail(
-      context,
-      frame,
-      getFramePath(context.settings, frame, 'preview'),
-    );
+    if (!frame.hasThumbnail)
+      await saveThumbnail(
+        context,
+        frame,
+        getFramePath(context.settings, frame, 'preview'),
+      );
     return true;
   } catch (error) {
     context.logger.error(

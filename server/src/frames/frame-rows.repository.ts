@@ -18,6 +18,7 @@ export interface FrameRow extends Omit<FrameReport, 'previewJpegBase64'> {
   id: string;
   accountId: string;
   nightId: string | null;
+  hasThumbnail: boolean;
   hasPreview: boolean;
   uploadState: 'pending' | 'cancelled' | 'stored' | 'deleted';
   receivedBytes: number;
@@ -42,12 +43,12 @@ export function insertFrame(
   database: Database,
   accountId: string,
   report: FrameReport,
-  hasPreview: boolean,
+  hasThumbnail: boolean,
 ): Promise<FrameRow | null> {
   return queryOptionalRow(
     database,
     `insert into frames (account_id, sha256, size_bytes, file_name, frame_type, is_calibration_import, run_id, at,
-       target_name, filter, exposure_sec, hfr, stars, guiding_rms_arcsec, sensor_temp_c, focus_pos, has_preview)
+       target_name, filter, exposure_sec, hfr, stars, guiding_rms_arcsec, sensor_temp_c, focus_pos, has_thumbnail)
      values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17)
      on conflict do nothing returning *`,
     [
@@ -67,7 +68,7 @@ export function insertFrame(
       report.guidingRmsArcsec,
       report.sensorTempC,
       report.focusPos,
-      hasPreview,
+      hasThumbnail,
     ],
   );
 }
@@ -121,7 +122,8 @@ export async function updateInspectedFrame(
   await executeStatement(
     database,
     `update frames
-     set is_inspected = true, frame_type = $2, header = $3, measurement = $4, rejection = $5, has_preview = $6,
+     set is_inspected = true, frame_type = $2, header = $3, measurement = $4, rejection = $5,
+       has_preview = $6, has_thumbnail = has_thumbnail or $6,
        filter = $7, exposure_sec = $8, hfr = $9, stars = $10, sensor_temp_c = $11, focus_pos = $12
      where id = $1`,
     [

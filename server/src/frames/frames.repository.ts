@@ -10,12 +10,14 @@ import type { Frame, FrameImageSize, FrameSeries } from './frames.schemas.ts';
 
 export const REJECTION_REASON_SQL = `case when quality_status = 'rejected' then coalesce(rejection ->> 'reason', 'Rejected by you') end`;
 
+const IMAGE_CONDITIONS: Record<FrameImageSize, string> = {
+  thumbnail: 'has_thumbnail',
+  preview: 'has_preview',
+  full: `upload_state = 'stored' and header is not null`,
+};
+
 export function selectFrameImageUrl(size: FrameImageSize): string {
-  const availability =
-    size === 'full'
-      ? `upload_state = 'stored' and header is not null`
-      : 'has_preview';
-  return `case when ${availability} then '/api/frames/' || id || '/images/${size}' end`;
+  return `case when ${IMAGE_CONDITIONS[size]} then '/api/frames/' || id || '/images/${size}' end`;
 }
 
 const POINT_COLUMNS =
@@ -29,7 +31,7 @@ const SELECT_FRAMES = `
     ${REJECTION_REASON_SQL} as rejection_reason,
     override_status is not null as is_overridden,
     ${selectFrameImageUrl('thumbnail')} as thumb_url,
-    ${selectFrameImageUrl('preview')} as image_url,
+    coalesce(${selectFrameImageUrl('preview')}, ${selectFrameImageUrl('thumbnail')}) as image_url,
     ${selectFrameImageUrl('full')} as full_url
   from frames where account_id = $1 and night_id is not null`;
 

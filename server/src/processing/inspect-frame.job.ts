@@ -138,11 +138,10 @@ export const inspectFrameJob = defineJob({
     );
     const frame = mergeInspection(storedFrame, inspection);
 
-    const needsPreview =
-      inspection.isReadable && isSkyFrame(frame) && !frame.hasPreview;
-    const hasPreview = needsPreview
-      ? await renderPreviewFromOriginal(context, frame)
-      : frame.hasPreview;
+    const hasPreview =
+      inspection.isReadable &&
+      isSkyFrame(frame) &&
+      (await renderPreviewFromOriginal(context, frame));
     await saveInspectedFrame(context, {
       ...frame,
       hasPreview,

@@ -38,7 +38,7 @@ export async function saveFrameReport(
   const { sha256 } = report;
   if (await findFrameByChecksum(context.database, accountId, sha256)) return;
   const preview = isSkyFrame(report) ? report.previewJpegBase64 : null;
-  const hasPreview =
+  const hasThumbnail =
     preview !== null &&
     (await saveReportedPreview(context, { accountId, sha256 }, preview));
 
@@ -48,7 +48,7 @@ export async function saveFrameReport(
       locked.database,
       accountId,
       { ...report, runId: run?.id ?? null },
-      hasPreview,
+      hasThumbnail,
     );
     if (!frame) return;
     if (run)
