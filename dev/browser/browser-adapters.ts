@@ -7,6 +7,7 @@ import { showToast } from '@/stores/toast.store';
 
 import { getDevServerUrl } from '../dev-server-url';
 import { createFakePushGateway } from '../stand-ins/fake-push-gateway';
+import { browserOrientation } from './browser-orientation';
 
 const secureStorage: SecureStorage = {
   getItem: async (key) => localStorage.getItem(key),
@@ -72,6 +73,7 @@ export const browserAdapters: Adapters = {
   secureStorage,
   network,
   location,
+  orientation: browserOrientation,
   fileSharing,
   createPushGateway: createFakePushGateway().connect,
   openSystemSettings: () =>

@@ -3,6 +3,7 @@ import { SESSION_STORAGE_KEY } from '@/services/session.service';
 import type { Session } from '@/stores/session.store';
 
 import type { StandInApi } from '../stand-ins/api/stand-in-api';
+import { createFakeOrientationSensor } from '../stand-ins/fake-orientation-sensor';
 import { createFakePushGateway } from '../stand-ins/fake-push-gateway';
 import { createMemoryStorage } from '../stand-ins/memory-storage';
 
@@ -26,6 +27,7 @@ export const createTestAdapters = (
       elevationM: 519,
     }),
   },
+  orientation: createFakeOrientationSensor(),
   fileSharing: {
     shareFile: jest.fn(async () => undefined),
     deleteDownloads: jest.fn(),

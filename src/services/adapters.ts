@@ -5,6 +5,7 @@ import type { FileSharing } from './file-sharing.service';
 import type { LocationProvider } from './location.service';
 import type { NetworkMonitor } from './network.service';
 import type { NotificationFeed } from './notification-feed.service';
+import type { OrientationSensor } from './orientation.service';
 import type { PushGateway } from './push-gateway.service';
 import type { SecureStorage } from './secure-storage.service';
 
@@ -17,6 +18,7 @@ export interface Adapters {
   secureStorage: SecureStorage;
   network: NetworkMonitor;
   location: LocationProvider;
+  orientation: OrientationSensor;
   fileSharing: FileSharing;
   createPushGateway: (feed: NotificationFeed) => PushGateway;
   openSystemSettings: () => void;

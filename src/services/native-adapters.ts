@@ -5,6 +5,7 @@ import type { Adapters } from './adapters';
 import { nativeFileSharing } from './file-sharing.service';
 import { nativeLocation } from './location.service';
 import { nativeNetwork } from './network.service';
+import { nativeOrientation } from './orientation.service';
 import { createLocalPushGateway } from './push-gateway.service';
 import { nativeSecureStorage } from './secure-storage.service';
 
@@ -15,6 +16,7 @@ export const nativeAdapters: Adapters = {
   secureStorage: nativeSecureStorage,
   network: nativeNetwork,
   location: nativeLocation,
+  orientation: nativeOrientation,
   fileSharing: nativeFileSharing,
   createPushGateway: createLocalPushGateway,
   openSystemSettings: () => void Linking.openSettings(),

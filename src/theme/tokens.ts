@@ -33,6 +33,20 @@ export const darkColors = {
   twilight: '#3b6fb6',
   /** Multiplied with every picture. */
   pictureTint: '#ffffff',
+  /** The sky map. */
+  sky: '#03050c',
+  skyGround: '#121314',
+  skyGrid: '#1d2330',
+  skyLabel: '#fafafa',
+  skyLabelMuted: '#9ca3af',
+  constellationLine: '#27497c',
+  constellationName: '#7d9bcb',
+  milkyWay: '#93a7dd',
+  starBlue: '#b9d0ff',
+  starWhite: '#fafafa',
+  starYellow: '#ffeec7',
+  starOrange: '#ffc08f',
+  planet: '#f5d58a',
 };
 
 export type ColorToken = keyof typeof darkColors;
@@ -65,6 +79,19 @@ export const redLightColors: Palette = {
   curveSecondary: '#ff0000',
   twilight: '#990000',
   pictureTint: '#b30000',
+  sky: '#000000',
+  skyGround: '#120000',
+  skyGrid: '#200000',
+  skyLabel: '#f00000',
+  skyLabelMuted: '#b30000',
+  constellationLine: '#4d0000',
+  constellationName: '#b30000',
+  milkyWay: '#800000',
+  starBlue: '#b30000',
+  starWhite: '#b30000',
+  starYellow: '#b30000',
+  starOrange: '#b30000',
+  planet: '#cc0000',
 };
 
 export const fontFamilies = {

@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import type { CatalogObject } from '@/api/types.gen';
 import { ARCMIN_PER_DEGREE } from '@/astronomy/angles';
 import type { Equatorial, ViewportSize } from '@/astronomy/astronomy.types';
+import { computeSeparationDeg } from '@/astronomy/coordinates';
 import type { FieldOfView } from '@/astronomy/field-of-view';
 import { computeTangentSpanDeg } from '@/astronomy/framing-view';
 import { IconButton } from '@/components/IconButton';
@@ -29,6 +30,7 @@ const WIDTH_SHARE = 0.96;
 const HEIGHT_SHARE = 0.72;
 /** The first view shows a large object up to this multiple of the frame's diagonal. */
 const MAX_SPAN_RATIO = 2;
+const CENTERED_TOLERANCE_DEG = 0.001;
 
 const computeBaseScalePtPerDeg = (
   frameSize: FieldOfView,
@@ -78,7 +80,7 @@ export const FramingCanvas = ({
   const images = useSkyImageLayers(camera.settledView, viewport);
   const { raHours, decDeg } = object;
   const isOffCenter =
-    center.snapshot.raHours !== raHours || center.snapshot.decDeg !== decDeg;
+    computeSeparationDeg(center.snapshot, object) > CENTERED_TOLERANCE_DEG;
 
   return (
     <>

@@ -6,13 +6,7 @@ import { EdgeBackSwipe } from '@/components/EdgeBackSwipe';
 import { FloatingHeader } from '@/components/FloatingHeader';
 import { HeaderScrim } from '@/components/HeaderScrim';
 import { MeasuredView } from '@/components/MeasuredView';
-import { Metric } from '@/components/Metric';
-import { MetricRow } from '@/components/MetricRow';
-import {
-  formatDeclination,
-  formatRightAscension,
-} from '@/helpers/format-coordinates';
-import { formatQuantity, joinDetails } from '@/helpers/format-number';
+import { joinDetails } from '@/helpers/format-number';
 import { useIsLandscape } from '@/hooks/use-is-landscape';
 import type { Framing } from '@/stores/reframing.store';
 import { mergeClasses } from '@/theme/merge-classes';
@@ -21,6 +15,7 @@ import { FieldChip } from './FieldChip';
 import { FramingActions } from './FramingActions';
 import { FramingCanvas } from './FramingCanvas';
 import { FramingPanel } from './FramingPanel';
+import { FramingReadout } from './FramingReadout';
 import { RotationRuler } from './RotationRuler';
 import { useFrameRotation } from './use-frame-rotation';
 import { useGestureValue } from './use-gesture-value';
@@ -80,18 +75,7 @@ export const FramingEditor = ({
         />
       </View>
       <FramingPanel>
-        <MetricRow className="gap-x-2">
-          <Metric
-            label="Centre RA"
-            value={formatRightAscension(framing.centerRa)}
-          />
-          <Metric label="Dec" value={formatDeclination(framing.centerDec)} />
-          <Metric
-            label="Rotation"
-            value={formatQuantity(framing.rotationDeg, '°')}
-            className="min-w-[52px]"
-          />
-        </MetricRow>
+        <FramingReadout framing={framing} />
         <RotationRuler rotation={rotation} />
         <FramingActions
           object={object}

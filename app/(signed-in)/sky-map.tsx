@@ -1,0 +1,1 @@
+export { SkyMapScreen as default } from '@/screens/plan/SkyMapScreen';
