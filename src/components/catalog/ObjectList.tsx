@@ -2,6 +2,7 @@ import type { CatalogObject } from '@/api/types.gen';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
 import type { PlanningNight } from '@/hooks/use-planning-night';
+import { useThumbnailQueue } from '@/hooks/use-thumbnail-queue';
 
 import { ObjectRow } from './ObjectRow';
 
@@ -13,8 +14,13 @@ interface Props {
 }
 
 /** Renders nothing without `objects`. */
-export const ObjectList = ({ title, objects, planning, onSelect }: Props) =>
-  objects.length > 0 && (
+export const ObjectList = ({ title, objects, ...rowProps }: Props) => {
+  const { queuedIds, markLoaded } = useThumbnailQueue(
+    objects.map(({ id }) => id),
+  );
+  if (objects.length === 0) return null;
+
+  return (
     <>
       {title && <SectionHeader title={title} />}
       <RowGroup>
@@ -22,10 +28,12 @@ export const ObjectList = ({ title, objects, planning, onSelect }: Props) =>
           <ObjectRow
             key={object.id}
             object={object}
-            planning={planning}
-            onSelect={onSelect}
+            isThumbnailQueued={queuedIds.includes(object.id)}
+            onThumbnailLoad={markLoaded}
+            {...rowProps}
           />
         ))}
       </RowGroup>
     </>
   );
+};

@@ -16,6 +16,8 @@ interface Props {
   detail?: string;
   /** Without a site there is no altitude curve. */
   planning: PlanningNight | null;
+  isThumbnailQueued?: boolean;
+  onThumbnailLoad?: (objectId: string) => void;
   onSelect: (object: CatalogObject) => void;
 }
 
@@ -23,12 +25,19 @@ const UnmemoizedObjectRow = ({
   object,
   detail = object.type,
   planning,
+  isThumbnailQueued = false,
+  onThumbnailLoad,
   onSelect,
 }: Props) => (
   <Row
     title={object.name}
     subtitle={joinDetails(listOtherDesignations(object)[0], detail)}
-    leading={<ObjectThumbnail objectId={object.id} />}
+    leading={
+      <ObjectThumbnail
+        objectId={isThumbnailQueued ? null : object.id}
+        onLoad={() => onThumbnailLoad?.(object.id)}
+      />
+    }
     trailing={
       planning && (
         <AltitudeSparkline

@@ -4,8 +4,12 @@ import { Thumbnail } from '@/components/Thumbnail';
 interface Props {
   /** Without an id the well stays empty. */
   objectId?: string | null;
+  onLoad?: () => void;
 }
 
-export const ObjectThumbnail = ({ objectId }: Props) => (
-  <Thumbnail url={objectId ? getObjectThumbnailUrl(objectId) : null} />
+export const ObjectThumbnail = ({ objectId, onLoad }: Props) => (
+  <Thumbnail
+    url={objectId ? getObjectThumbnailUrl(objectId) : null}
+    onLoad={onLoad}
+  />
 );
