@@ -4,6 +4,8 @@ import type { Sequence } from '../server/src/sequences/sequences.schemas.ts';
 import { getJson } from '../server/test/test-capture.ts';
 import { test } from './harness/fixtures.ts';
 
+const M31 = { raHours: 0.712319, decDeg: 41.26906 };
+
 function clickButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true }).click();
 }
@@ -65,4 +67,41 @@ test('acceptance check 9: a sequence sent at level Full shows sent, then running
   expect(await getJson<Sequence[]>(account, '/api/sequences')).toMatchObject([
     { id: sequence.id, state: 'running', developLevel: 'full' },
   ]);
+});
+
+test('search, framing and the editor lead to a running sequence with that center and rotation', async ({
+  page,
+  account,
+  rig: { simulator },
+  openApp,
+}) => {
+  simulator.holdExposures();
+  await openApp('/plan');
+
+  await openAndromedaFromSearch(page);
+  await clickButton(page, 'Frame');
+  // The upper left of a sky image is north-east of its center.
+  await page
+    .getByRole('img', { name: 'Your frame on the sky' })
+    .dblclick({ position: { x: 120, y: 200 } });
+  await clickButton(page, 'Decrease rotation');
+  await page.getByLabel('Rotation: 359°').waitFor();
+  await clickButton(page, 'Save to sequence');
+  await clickButton(page, 'New sequence');
+  await page.getByLabel('Name', { exact: true }).fill('North-east arm');
+  await clickButton(page, 'Save as ready');
+  await sendSequence(page, 'North-east arm', 'Quick');
+
+  await expect(page.getByText('Running', { exact: true })).toBeVisible();
+  const sequences = await getJson<Sequence[]>(account, '/api/sequences');
+  const { centerRa = NaN, centerDec = NaN } = sequences[0]?.targets[0] ?? {};
+  expect(centerRa).toBeGreaterThan(M31.raHours + 0.001);
+  expect(centerDec).toBeGreaterThan(M31.decDeg + 0.01);
+  await expect
+    .poll(() => simulator.getLastSlewTarget())
+    .toEqual({
+      raHours: expect.closeTo(centerRa, 4),
+      decDeg: expect.closeTo(centerDec, 3),
+      rotationDeg: 359,
+    });
 });
