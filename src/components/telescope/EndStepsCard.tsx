@@ -1,11 +1,9 @@
 import { View } from 'react-native';
 
-import type { EndStep, Night, NightState, StepState } from '@/api/types.gen';
+import type { EndStep, Night, NightState } from '@/api/types.gen';
 import { Card } from '@/components/Card';
-import { Icon, type IconName } from '@/components/Icon';
-import { Spinner } from '@/components/Spinner';
+import { STEP_STATE_LABELS, StepStateIcon } from '@/components/StepStateIcon';
 import { Text } from '@/components/Text';
-import type { ColorToken } from '@/theme/tokens';
 
 const TITLES: Partial<Record<NightState, string>> = {
   ending: 'Ending the night',
@@ -13,23 +11,8 @@ const TITLES: Partial<Record<NightState, string>> = {
   failed: 'The night did not end safely',
 };
 
-const STEP_STATES: Record<
-  StepState,
-  { label: string; icon: IconName | null; color: ColorToken }
-> = {
-  pending: { label: 'Waiting', icon: 'circle-outline', color: 'textMuted' },
-  running: { label: 'In progress', icon: null, color: 'accent' },
-  done: { label: 'Done', icon: 'check', color: 'accent' },
-  failed: { label: 'Failed', icon: 'close-circle', color: 'error' },
-  skipped: {
-    label: 'Skipped',
-    icon: 'chevron-double-right',
-    color: 'textMuted',
-  },
-};
-
 const EndStepRow = ({ name, state }: EndStep) => {
-  const { label, icon, color } = STEP_STATES[state];
+  const label = STEP_STATE_LABELS[state];
 
   return (
     <View
@@ -37,13 +20,7 @@ const EndStepRow = ({ name, state }: EndStep) => {
       aria-label={`${name}: ${label}`}
       className="flex-row items-center gap-3"
     >
-      <View className="w-5 items-center">
-        {icon ? (
-          <Icon name={icon} size={20} color={color} />
-        ) : (
-          <Spinner size={16} />
-        )}
-      </View>
+      <StepStateIcon state={state} />
       <Text
         color={
           state === 'pending' || state === 'skipped' ? 'textMuted' : 'text'
