@@ -15,7 +15,7 @@ import {
   getImage,
   listImages,
 } from '@/api/sdk.gen';
-import type { FinishedImage, Run } from '@/api/types.gen';
+import type { FinishedImage } from '@/api/types.gen';
 import {
   createNewestFirstComparator,
   flattenPages,
@@ -27,6 +27,7 @@ import { unwrapResponse } from '@/services/http-client.service';
 import { setRecord, updateQueries } from '@/services/query-cache.service';
 
 import type { CacheUpdates } from './cache-updates.types';
+import { useRun } from './runs';
 
 const compareImages = createNewestFirstComparator<FinishedImage>(
   (image) => image.createdAt,
@@ -91,12 +92,14 @@ export const useImage = (id: string) => {
   });
 };
 
-/** Those images of `run` that have loaded. */
-export const useRunImages = (run: Run | undefined) =>
-  useQueries({
-    queries: (run?.imageIds ?? []).map(createImageQuery),
+/** Those images of the run that have loaded. */
+export const useRunImages = (runId: string) => {
+  const imageIds = useRun(runId).data?.imageIds ?? [];
+  return useQueries({
+    queries: imageIds.map(createImageQuery),
     combine: (results) => results.flatMap(({ data }) => data ?? []),
   });
+};
 
 /** `onDeleted` also runs when the stream's event has already unmounted the caller. */
 export const useDeleteImage = (id: string, onDeleted: () => void) => {

@@ -2,6 +2,7 @@ import type { Approval } from '@/api/types.gen';
 import { NoticeCard } from '@/components/NoticeCard';
 import { describeTimeLeft } from '@/helpers/describe-approval';
 import { joinDetails } from '@/helpers/format-number';
+import { preventWrapping } from '@/helpers/prevent-wrapping';
 import { SECOND_MS } from '@/helpers/time-units';
 import { useNowMs } from '@/hooks/use-now-ms';
 
@@ -21,7 +22,7 @@ export const ApprovalCard = ({ approval }: Props) => {
       title={approval.question}
       message={joinDetails(
         'Needs your answer',
-        describeTimeLeft(approval, nowMs),
+        preventWrapping(describeTimeLeft(approval, nowMs)),
       )}
       onPress={() => openApproval(approval.id)}
     />

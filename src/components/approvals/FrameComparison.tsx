@@ -6,12 +6,15 @@ import { InsetPanel } from '@/components/InsetPanel';
 import { Metric } from '@/components/Metric';
 import { MetricRow } from '@/components/MetricRow';
 import { Text } from '@/components/Text';
-import { formatNumber, formatQuantity } from '@/helpers/format-number';
+import { formatGuidingError } from '@/helpers/describe-device';
+import { formatNumber } from '@/helpers/format-number';
+import { useIsLandscape } from '@/hooks/use-is-landscape';
+import { mergeClasses } from '@/theme/merge-classes';
 
 const METRIC_FORMATTERS: Record<string, (frame: ApprovalFrame) => string> = {
   Stars: ({ stars }) => formatNumber(stars),
   HFR: ({ hfr }) => formatNumber(hfr, 2),
-  Guiding: ({ guidingRmsArcsec }) => formatQuantity(guidingRmsArcsec, '″', 1),
+  Guiding: ({ guidingRmsArcsec }) => formatGuidingError(guidingRmsArcsec),
 };
 
 interface CaptionedThumbnailProps {
@@ -24,7 +27,7 @@ const CaptionedThumbnail = ({ url, caption }: CaptionedThumbnailProps) => (
     <AuthenticatedImage
       url={url}
       accessibilityLabel={`Picture of ${caption.toLowerCase()}`}
-      className="aspect-[10/7] rounded-control"
+      className="aspect-[10/7] rounded-control border border-border"
     />
     <Text variant="small" color="textMuted">
       {caption}
@@ -38,31 +41,39 @@ interface Props {
   typicalFrame: ApprovalFrame | null;
 }
 
-export const FrameComparison = ({ frame, typicalFrame }: Props) => (
-  <>
-    <View className="flex-row gap-2">
-      <CaptionedThumbnail
-        url={frame.thumbUrl}
-        caption={`Frame ${formatNumber(frame.number)}`}
-      />
-      {typicalFrame && (
+export const FrameComparison = ({ frame, typicalFrame }: Props) => {
+  const isLandscape = useIsLandscape();
+
+  return (
+    <View
+      className={mergeClasses('gap-3', isLandscape && 'flex-row items-start')}
+    >
+      <View className={mergeClasses('flex-row gap-2', isLandscape && 'flex-1')}>
         <CaptionedThumbnail
-          url={typicalFrame.thumbUrl}
-          caption="A typical frame"
+          url={frame.thumbUrl}
+          caption={`Frame ${formatNumber(frame.number)}`}
         />
-      )}
-    </View>
-    <InsetPanel>
-      <MetricRow className="gap-x-1">
-        {Object.entries(METRIC_FORMATTERS).map(([label, formatMetric]) => (
-          <Metric
-            key={label}
-            label={label}
-            value={formatMetric(frame)}
-            unit={typicalFrame ? `/ ${formatMetric(typicalFrame)}` : undefined}
+        {typicalFrame && (
+          <CaptionedThumbnail
+            url={typicalFrame.thumbUrl}
+            caption="A typical frame"
           />
-        ))}
-      </MetricRow>
-    </InsetPanel>
-  </>
-);
+        )}
+      </View>
+      <InsetPanel>
+        <MetricRow>
+          {Object.entries(METRIC_FORMATTERS).map(([label, formatMetric]) => (
+            <View key={label}>
+              <Metric label={label} value={formatMetric(frame)} />
+              {typicalFrame && (
+                <Text variant="small" color="textMuted" isTabular>
+                  typical {formatMetric(typicalFrame)}
+                </Text>
+              )}
+            </View>
+          ))}
+        </MetricRow>
+      </InsetPanel>
+    </View>
+  );
+};

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import type { NightEvent } from '@/api/types.gen';
 import { Icon } from '@/components/Icon';
-import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { Thumbnail } from '@/components/Thumbnail';
+import { Touchable } from '@/components/Touchable';
 import { isFailureEvent, summarizePayload } from '@/helpers/describe-event';
 import { formatTime } from '@/helpers/format-time';
 
@@ -19,7 +19,10 @@ interface Props {
 
 const EventSymbol = ({ event }: Pick<Props, 'event'>) =>
   event.type === 'frame' ? (
-    <Thumbnail url={event.payload.thumbUrl} className="h-10 w-10" />
+    <Thumbnail
+      url={event.payload.thumbUrl}
+      className="h-10 w-10 border border-border"
+    />
   ) : (
     <View className="h-10 w-10 items-center justify-center rounded-lg bg-surfaceRaised">
       <Icon
@@ -35,23 +38,31 @@ const EventRowContent = ({ event, timeZone, onOpen }: Props) => {
     event.type === 'frame' && event.payload.qualityStatus === 'rejected';
 
   return (
-    <Row
-      title={event.summary}
-      leading={<EventSymbol event={event} />}
-      value={formatTime(event.at, timeZone)}
-      hasChevron={false}
+    <Touchable
       onPress={() => onOpen(event)}
+      className="flex-row items-center gap-3 px-3.5 py-2.5"
     >
-      {Boolean(detail) && (
-        <Text
-          variant="caption"
-          color={isRejectedFrame ? 'warning' : 'textMuted'}
-          numberOfLines={2}
-        >
-          {detail}
-        </Text>
-      )}
-    </Row>
+      <EventSymbol event={event} />
+      <View className="flex-1">
+        <View className="flex-row items-baseline gap-2">
+          <Text variant="bodyStrong" numberOfLines={2} className="flex-1">
+            {event.summary}
+          </Text>
+          <Text variant="caption" color="textMuted" isTabular>
+            {formatTime(event.at, timeZone)}
+          </Text>
+        </View>
+        {Boolean(detail) && (
+          <Text
+            variant="caption"
+            color={isRejectedFrame ? 'warning' : 'textMuted'}
+            numberOfLines={2}
+          >
+            {detail}
+          </Text>
+        )}
+      </View>
+    </Touchable>
   );
 };
 

@@ -1,5 +1,6 @@
 import { useTimeZone } from '@/actions/site';
 import { Button } from '@/components/Button';
+import { RunImages } from '@/components/runs/RunImages';
 import { Sheet } from '@/components/Sheet';
 import { joinDetails } from '@/helpers/format-number';
 import { formatNightName, formatTime } from '@/helpers/format-time';
@@ -16,11 +17,6 @@ export const EventSheet = ({ event, onClose }: Props) => {
   const timeZone = useTimeZone();
   const runId = 'runId' in event.payload ? event.payload.runId : null;
 
-  const openRunLog = (id: string) => {
-    onClose();
-    openRun(id);
-  };
-
   return (
     <Sheet
       isOpen
@@ -36,12 +32,13 @@ export const EventSheet = ({ event, onClose }: Props) => {
             label="Open the run log"
             variant="secondary"
             icon="format-list-checks"
-            onPress={() => openRunLog(runId)}
+            onPress={() => openRun(runId)}
           />
         )
       }
     >
       <EventDetail event={event} />
+      {event.type === 'info' && runId !== null && <RunImages runId={runId} />}
     </Sheet>
   );
 };

@@ -42,7 +42,7 @@ export const RunLog = ({ run }: Props) => (
     <ActiveDevelopments isIncluded={({ runId }) => runId === run.id} />
     <DevelopRunButton run={run} />
     {findFailedRigStep(run) && <SendAgainButton run={run} />}
-    <RunImages run={run} />
+    <RunImages runId={run.id} />
     {run.frameCount > 0 && (
       <RowGroup>
         <Row

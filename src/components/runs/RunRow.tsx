@@ -29,7 +29,12 @@ export const RunRow = ({ run }: Props) => {
         formatNightDate(run.nightDate),
         run.integrationSec > 0 && formatDuration(run.integrationSec),
       )}
-      leading={<Thumbnail url={run.thumbUrl} className="h-14 w-14" />}
+      leading={
+        <Thumbnail
+          url={run.thumbUrl}
+          className="h-14 w-14 border border-border"
+        />
+      }
       onPress={() => openRun(run.id)}
     >
       <View className="mt-0.5 flex-row items-center gap-1">

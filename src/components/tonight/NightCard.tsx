@@ -1,14 +1,13 @@
+import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { useRunImages } from '@/actions/images';
 import { useIsSequenceRunning } from '@/actions/nights';
-import { useRun } from '@/actions/runs';
 import type { Night } from '@/api/types.gen';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { InlineMessage } from '@/components/InlineMessage';
 import { openImage, openRun } from '@/helpers/gallery-routes';
-import { router } from 'expo-router';
 
 import { NightHero } from './NightHero';
 import { SessionBar } from './SessionBar';
@@ -20,7 +19,7 @@ interface Props {
 
 export const NightCard = ({ night, runId }: Props) => {
   const isSequenceRunning = useIsSequenceRunning();
-  const runImages = useRunImages(useRun(runId).data);
+  const runImages = useRunImages(runId);
   const [firstImage, secondImage] = runImages;
 
   return (

@@ -8,9 +8,10 @@ import { DotChip } from '@/components/DotChip';
 import { PictureScrim } from '@/components/PictureScrim';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { summarizeSession } from '@/helpers/describe-session';
+import { summarizeCapture } from '@/helpers/describe-capture';
 
 import { FrameCounter } from './FrameCounter';
+import { useEstimatedEndMs } from './night-hooks';
 import { selectNightPicture } from './night-picture';
 import { NightStateChip } from './NightStateChip';
 import { TargetSkyImage } from './TargetSkyImage';
@@ -33,6 +34,7 @@ interface Props {
 export const NightHero = ({ night, runImages }: Props) => {
   const timeZone = useTimeZone();
   const minHeight = useHeroHeight();
+  const estimatedEndMs = useEstimatedEndMs(night);
   const { data: latestFrame } = useLatestFrame();
   const picture = selectNightPicture(night, runImages, latestFrame);
 
@@ -63,17 +65,22 @@ export const NightHero = ({ night, runImages }: Props) => {
             />
           )}
         </View>
-        <View className="flex-row items-end gap-3 px-4 pt-12">
+        <View className="px-4 pt-12">
           <PictureScrim color="surface" className="-bottom-px top-0 h-auto" />
-          <View className="flex-1 pb-0.5">
-            <Text variant="metric" role="heading" numberOfLines={2}>
-              {night.targetName}
+          <Text variant="metric" role="heading" numberOfLines={2}>
+            {night.targetName}
+          </Text>
+          <View className="-mt-1 min-h-[27px] flex-row items-end gap-3">
+            <Text
+              variant="caption"
+              color="textMuted"
+              numberOfLines={2}
+              className="flex-1 pb-0.5 pt-1"
+            >
+              {summarizeCapture(night, estimatedEndMs, timeZone)}
             </Text>
-            <Text variant="caption" color="textMuted" numberOfLines={2}>
-              {summarizeSession(night, timeZone)}
-            </Text>
+            {night.state !== 'planned' && <FrameCounter night={night} />}
           </View>
-          {night.state !== 'planned' && <FrameCounter night={night} />}
         </View>
       </View>
     </View>

@@ -24,5 +24,5 @@ export const NightNotice = ({ night: { state, notice } }: Props) => {
       />
     );
 
-  return <NoticeCard title="From your rig" message={notice} />;
+  return <NoticeCard title="About this night" message={notice} />;
 };

@@ -2,8 +2,9 @@ import { type DeviceOfKind, useDevice } from '@/actions/devices';
 import type { Night } from '@/api/types.gen';
 import { NightBar } from '@/components/night/NightBar';
 import { isKnown } from '@/helpers/format-number';
-import { DAY_MS, SECOND_MS } from '@/helpers/time-units';
-import { usePlanningNight } from '@/hooks/use-planning-night';
+import { SECOND_MS } from '@/helpers/time-units';
+
+import { useEstimatedEndMs, useSessionNight } from './night-hooks';
 
 const getFlipMs = ({ status, updatedAt }: DeviceOfKind<'mount'>) =>
   status?.tracking && isKnown(status.timeToFlipSec)
@@ -11,25 +12,17 @@ const getFlipMs = ({ status, updatedAt }: DeviceOfKind<'mount'>) =>
     : null;
 
 const listCaptureSpans = (
-  { startedAt, endedAt, estimatedEndAt }: Night,
-  nowMs: number,
+  { startedAt, endedAt }: Night,
+  expectedEndMs: number,
 ) =>
   startedAt
     ? [
         {
           startMs: Date.parse(startedAt),
-          endMs: new Date(endedAt ?? estimatedEndAt ?? nowMs).getTime(),
+          endMs: endedAt ? Date.parse(endedAt) : expectedEndMs,
         },
       ]
     : [];
-
-/** Planning moves on at sunrise, but a session that is over stays on its own night. */
-const useSessionNight = ({ date, endedAt }: Night) => {
-  const planningDate = usePlanningNight()?.night.date ?? date;
-  return usePlanningNight(
-    endedAt ? (Date.parse(date) - Date.parse(planningDate)) / DAY_MS : 0,
-  );
-};
 
 interface Props {
   night: Night;
@@ -39,6 +32,7 @@ interface Props {
 export const SessionBar = ({ night }: Props) => {
   const mount = useDevice('mount');
   const sessionNight = useSessionNight(night);
+  const estimatedEndMs = useEstimatedEndMs(night);
   if (!sessionNight) return null;
 
   const { nowMs } = sessionNight;
@@ -48,7 +42,7 @@ export const SessionBar = ({ night }: Props) => {
     <NightBar
       night={sessionNight.night}
       nowMs={nowMs}
-      spans={listCaptureSpans(night, nowMs)}
+      spans={listCaptureSpans(night, estimatedEndMs ?? nowMs)}
       progressMs={nowMs}
       flipMs={isCapturing && mount ? getFlipMs(mount) : null}
     />

@@ -1,8 +1,8 @@
-import { useSequences } from '@/actions/sequences';
 import type { Night } from '@/api/types.gen';
 import { AuthenticatedImage } from '@/components/AuthenticatedImage';
 
 import { FieldSkyImage } from './FieldSkyImage';
+import { useNightSequence } from './night-hooks';
 
 interface Props {
   night: Night;
@@ -11,9 +11,7 @@ interface Props {
 
 /** Only a sequence made in the app tells where its target is; others get an empty image well. */
 export const TargetSkyImage = ({ night, className }: Props) => {
-  const sequence = useSequences().data?.find(
-    ({ id }) => id === night.sequenceId,
-  );
+  const sequence = useNightSequence(night);
   const target = sequence?.targets.find(
     ({ objectId }) => objectId === night.targetId,
   );

@@ -11,23 +11,24 @@ const findDesignation = (objectId: string | null) => {
   return object && listOtherDesignations(object)[0];
 };
 
-const describeCapture = (
-  { startedAt, endedAt, exposureSec, activity, estimatedEndAt }: Night,
+const describeProgress = (
+  { state, startedAt, endedAt, exposureSec, activity }: Night,
   timeZone: string,
 ) => {
+  if (state === 'planned') return 'Sent to N.I.N.A.';
   if (startedAt && endedAt)
     return formatTimeRange(startedAt, endedAt, timeZone);
-  return joinDetails(
-    isKnown(exposureSec) ? formatExposure(exposureSec) : activity,
-    estimatedEndAt && `ends ${formatTime(estimatedEndAt, timeZone)}`,
-  );
+  return isKnown(exposureSec) ? formatExposure(exposureSec) : activity;
 };
 
 /** "IC 1805 · 300 s · ends 04:30", and "IC 1805 · 20:20 – 04:30" afterwards. */
-export const summarizeSession = (night: Night, timeZone: string) =>
+export const summarizeCapture = (
+  night: Night,
+  estimatedEndMs: number | null,
+  timeZone: string,
+) =>
   joinDetails(
     findDesignation(night.targetId),
-    night.state === 'planned'
-      ? 'Sent to N.I.N.A.'
-      : describeCapture(night, timeZone),
+    describeProgress(night, timeZone),
+    estimatedEndMs !== null && `ends ${formatTime(estimatedEndMs, timeZone)}`,
   );

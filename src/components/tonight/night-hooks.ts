@@ -1,0 +1,27 @@
+import { useSequences } from '@/actions/sequences';
+import type { Night } from '@/api/types.gen';
+import { DAY_MS } from '@/helpers/time-units';
+import { usePlanningNight } from '@/hooks/use-planning-night';
+
+/** Undefined for a sequence that was started at the rig or has been deleted. */
+export const useNightSequence = ({ sequenceId }: Night) =>
+  useSequences().data?.find(({ id }) => id === sequenceId);
+
+/** Planning moves on at sunrise, but a session that is over stays on its own night. */
+export const useSessionNight = ({ date, endedAt }: Night) => {
+  const planningDate = usePlanningNight()?.night.date ?? date;
+  return usePlanningNight(
+    endedAt ? (Date.parse(date) - Date.parse(planningDate)) / DAY_MS : 0,
+  );
+};
+
+/** The server adds up the remaining exposures; a sequence made in the app also ends at dawn. */
+export const useEstimatedEndMs = (night: Night) => {
+  const planning = usePlanningNight();
+  const endsAtDawn = useNightSequence(night)?.origin === 'app';
+  const limitMs =
+    planning && endsAtDawn ? planning.night.darkestSpan.endMs : Infinity;
+  return night.estimatedEndAt
+    ? Math.min(Date.parse(night.estimatedEndAt), limitMs)
+    : null;
+};
