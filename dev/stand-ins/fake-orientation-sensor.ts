@@ -1,9 +1,8 @@
-import type { Attitude } from '@/astronomy/sky-map/attitude';
 import type { OrientationSensor } from '@/services/orientation.service';
 
-/** Motion sensors that report only what `emitAttitude` is given. */
+/** Motion sensors that never report, and tell whether they are running. */
 export const createFakeOrientationSensor = ({ isAvailable = true } = {}) => {
-  const listeners = new Set<(attitude: Attitude) => void>();
+  const listeners = new Set<unknown>();
   const sensor: OrientationSensor = {
     isAvailable: async () => isAvailable,
     watchAttitude: (listener) => {
@@ -12,10 +11,5 @@ export const createFakeOrientationSensor = ({ isAvailable = true } = {}) => {
     },
   };
 
-  return {
-    ...sensor,
-    isWatched: () => listeners.size > 0,
-    emitAttitude: (attitude: Attitude) =>
-      listeners.forEach((listener) => listener(attitude)),
-  };
+  return { ...sensor, isWatched: () => listeners.size > 0 };
 };

@@ -123,11 +123,6 @@ export const computeLocalSky = (
     packVectors(
       directions.map((direction) => convertToJ2000(localBasis, direction)),
     );
-  const listCircleSegments = (altDeg: number) =>
-    listAzimuthsDeg(GRID_STEP_DEG).flatMap((azDeg) => [
-      { altDeg, azDeg },
-      { altDeg, azDeg: azDeg + GRID_STEP_DEG },
-    ]);
 
   return {
     localBasis,
@@ -137,8 +132,10 @@ export const computeLocalSky = (
         altDeg: horizon.getAltDeg(azDeg),
       })),
     ),
-    gridSegments: packDirections(
-      GRID_ALTITUDES_DEG.flatMap(listCircleSegments),
+    altitudeCircles: GRID_ALTITUDES_DEG.map((altDeg) =>
+      packDirections(
+        listAzimuthsDeg(GRID_STEP_DEG).map((azDeg) => ({ azDeg, altDeg })),
+      ),
     ),
     moon: computeMoon(observation),
   };

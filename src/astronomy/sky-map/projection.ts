@@ -1,6 +1,7 @@
 import { RADIANS_PER_DEGREE } from '../angles';
 import type { ScreenPoint, ViewportSize } from '../astronomy.types';
 import { type Attitude, computeScreenBasis } from './attitude';
+import type { Polyline } from './sky-map.types';
 import {
   type Basis,
   computeDotProduct,
@@ -10,12 +11,6 @@ import {
 
 /** The angle across the viewport's longer side at zoom 1. */
 const BASE_FIELD_DEG = 110;
-
-/** Keeps the direction opposite the view finite. */
-const MIN_DENOMINATOR = 0.0000002;
-
-/** No constellation or grid line is longer. */
-const MAX_SEGMENT_LENGTH_DEG = 27;
 
 const VECTOR_LENGTH = 3;
 
@@ -67,25 +62,16 @@ export const createSkyCamera = (
   };
 };
 
-const projectComponents = (
+export const projectDirection = (
   { right, up, forward, scalePt, width, height }: SkyCamera,
-  x: number,
-  y: number,
-  z: number,
+  direction: Vector,
 ): ScreenPoint => {
   'worklet';
-  const factor =
-    scalePt /
-    (1 + MIN_DENOMINATOR + x * forward.x + y * forward.y + z * forward.z);
+  const factor = scalePt / (1 + computeDotProduct(direction, forward));
   return {
-    x: width / 2 + factor * (x * right.x + y * right.y + z * right.z),
-    y: height / 2 - factor * (x * up.x + y * up.y + z * up.z),
+    x: width / 2 + factor * computeDotProduct(direction, right),
+    y: height / 2 - factor * computeDotProduct(direction, up),
   };
-};
-
-export const projectDirection = (camera: SkyCamera, { x, y, z }: Vector) => {
-  'worklet';
-  return projectComponents(camera, x, y, z);
 };
 
 /** The cosine of the largest angle from `forward` that can lie within `marginPt` of the viewport. */
@@ -106,11 +92,16 @@ export const projectVisiblePoints = (
   marginPt: number,
 ) => {
   'worklet';
-  // This loop visits every star in every frame, so it reads only local variables.
+  // Every star passes this loop in every frame, and Hermes inlines neither calls nor property reads.
+  const { x: rightX, y: rightY, z: rightZ } = camera.right;
+  const { x: upX, y: upY, z: upZ } = camera.up;
   const { x: forwardX, y: forwardY, z: forwardZ } = camera.forward;
+  const { scalePt } = camera;
+  const centerX = camera.width / 2;
+  const centerY = camera.height / 2;
+  const maxOffsetX = centerX + marginPt;
+  const maxOffsetY = centerY + marginPt;
   const minDepth = computeMinDepth(camera, marginPt);
-  const maxX = camera.width + marginPt;
-  const maxY = camera.height + marginPt;
   const { length } = vectors;
   const points: ScreenPoint[] = [];
 
@@ -118,62 +109,40 @@ export const projectVisiblePoints = (
     const x = vectors[index] ?? 0;
     const y = vectors[index + 1] ?? 0;
     const z = vectors[index + 2] ?? 0;
-    if (x * forwardX + y * forwardY + z * forwardZ < minDepth) continue;
-    const point = projectComponents(camera, x, y, z);
-    if (
-      point.x > -marginPt &&
-      point.x < maxX &&
-      point.y > -marginPt &&
-      point.y < maxY
+    const depth = x * forwardX + y * forwardY + z * forwardZ;
+    if (depth <= minDepth) continue;
+    const factor = scalePt / (1 + depth);
+    const offsetX = factor * (x * rightX + y * rightY + z * rightZ);
+    if (offsetX > maxOffsetX || -offsetX > maxOffsetX) continue;
+    const offsetY = factor * (x * upX + y * upY + z * upZ);
+    if (offsetY > maxOffsetY || -offsetY > maxOffsetY) continue;
+    points.push({ x: centerX + offsetX, y: centerY - offsetY });
+  }
+  return points;
+};
+
+/** The vertices of those `polylines` that can reach the viewport. */
+export const projectPolylines = (camera: SkyCamera, polylines: Polyline[]) => {
+  'worklet';
+  const viewRadiusRad = Math.acos(computeMinDepth(camera, 0));
+  return polylines
+    .filter(
+      ({ center, radiusRad }) =>
+        computeDotProduct(center, camera.forward) >
+        Math.cos(viewRadiusRad + radiusRad),
     )
-      points.push(point);
-  }
-  return points;
-};
-
-const readVector = (vectors: Float32Array, index: number): Vector => {
-  'worklet';
-  return {
-    x: vectors[index] ?? 0,
-    y: vectors[index + 1] ?? 0,
-    z: vectors[index + 2] ?? 0,
-  };
-};
-
-/** Both ends of each line in `vectors` that starts near enough to cross the viewport. */
-export const projectSegments = (camera: SkyCamera, vectors: Float32Array) => {
-  'worklet';
-  const radiusRad = Math.acos(computeMinDepth(camera, 0));
-  const minDepth = Math.cos(
-    radiusRad + MAX_SEGMENT_LENGTH_DEG * RADIANS_PER_DEGREE,
-  );
-  const points: ScreenPoint[] = [];
-
-  for (let index = 0; index < vectors.length; index += 2 * VECTOR_LENGTH) {
-    const start = readVector(vectors, index);
-    if (computeDotProduct(start, camera.forward) < minDepth) continue;
-    points.push(
-      projectDirection(camera, start),
-      projectDirection(camera, readVector(vectors, index + VECTOR_LENGTH)),
-    );
-  }
-  return points;
+    .map(({ vectors }) => projectVisiblePoints(camera, vectors, Infinity));
 };
 
 /** The horizon is a closed line on the screen. It encloses the sky when looking up, and the ground when looking down. */
 export const projectHorizon = (camera: SkyCamera, vectors: Float32Array) => {
   'worklet';
-  const points: ScreenPoint[] = [];
-  let previous = projectDirection(
-    camera,
-    readVector(vectors, vectors.length - VECTOR_LENGTH),
-  );
+  const points = projectVisiblePoints(camera, vectors, Infinity);
+  let previous = points.at(-1) ?? { x: 0, y: 0 };
   let signedArea = 0;
 
-  for (let index = 0; index < vectors.length; index += VECTOR_LENGTH) {
-    const point = projectDirection(camera, readVector(vectors, index));
+  for (const point of points) {
     signedArea += previous.x * point.y - point.x * previous.y;
-    points.push(point);
     previous = point;
   }
   return { points, isGroundInside: signedArea > 0 };

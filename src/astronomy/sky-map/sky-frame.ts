@@ -4,7 +4,7 @@ import {
   computeScalePtPerDeg,
   projectDirection,
   projectHorizon,
-  projectSegments,
+  projectPolylines,
   projectVisiblePoints,
   type SkyCamera,
 } from './projection';
@@ -89,11 +89,10 @@ export const projectSkyFrame = (
       ),
     })),
     milkyWaySpacingPt,
-    constellationSegments: projectSegments(
-      camera,
-      catalog.constellationSegments,
+    constellationLines: projectPolylines(camera, catalog.constellationLines),
+    altitudeCircles: localSky.altitudeCircles.map((vectors) =>
+      projectVisiblePoints(camera, vectors, Infinity),
     ),
-    gridSegments: projectSegments(camera, localSky.gridSegments),
     horizon: projectHorizon(camera, localSky.horizonVectors),
     moonOutline: projectMoonOutline(camera, localSky.moon),
     annotations: placeAnnotations(camera, annotations, obstacles),

@@ -3,6 +3,13 @@ import type { Basis, Vector } from './vector';
 
 export type StarColor = 'starBlue' | 'starWhite' | 'starYellow' | 'starOrange';
 
+/** Packed vertices, which all lie within `radiusRad` of `center`. */
+export interface Polyline {
+  vectors: Float32Array;
+  center: Vector;
+  radiusRad: number;
+}
+
 /** The part of the map that depends on neither site nor time. Typed arrays hold packed J2000 unit vectors. */
 export interface StarCatalog {
   /** Brightest first. */
@@ -10,8 +17,7 @@ export interface StarCatalog {
   /** `level` runs from 1 (faint) to 5. */
   milkyWayLayers: { level: number; vectors: Float32Array }[];
   milkyWaySpacingDeg: number;
-  /** Two vectors for each line. */
-  constellationSegments: Float32Array;
+  constellationLines: Polyline[];
 }
 
 export type AnnotationKind =
@@ -47,8 +53,7 @@ export interface LocalSky {
   localBasis: Basis;
   /** A closed line, by increasing azimuth. */
   horizonVectors: Float32Array;
-  /** The altitude circles, with two vectors for each line. */
-  gridSegments: Float32Array;
+  altitudeCircles: Float32Array[];
   moon: {
     direction: Vector;
     /** Slightly off `direction`, towards the sun. */
@@ -76,8 +81,8 @@ export interface SkyFrame {
   starLayers: { mag: number; color: StarColor; points: ScreenPoint[] }[];
   milkyWayLayers: { level: number; points: ScreenPoint[] }[];
   milkyWaySpacingPt: number;
-  constellationSegments: ScreenPoint[];
-  gridSegments: ScreenPoint[];
+  constellationLines: ScreenPoint[][];
+  altitudeCircles: ScreenPoint[][];
   horizon: { points: ScreenPoint[]; isGroundInside: boolean };
   /** The outline of the moon's lit part, relative to the moon's centre. */
   moonOutline: ScreenPoint[];

@@ -2,8 +2,17 @@ import constellations from '@assets/sky/constellations.json';
 import milkyWay from '@assets/sky/milky-way.json';
 import starData from '@assets/sky/stars.json';
 
-import type { Annotation, StarCatalog, StarColor } from './sky-map.types';
-import { convertEquatorialToVector, packVectors } from './vector';
+import type {
+  Annotation,
+  Polyline,
+  StarCatalog,
+  StarColor,
+} from './sky-map.types';
+import {
+  computeDotProduct,
+  convertEquatorialToVector,
+  packVectors,
+} from './vector';
 
 /** Starts with right ascension in hours and declination in degrees. */
 type CatalogRow = number[];
@@ -52,8 +61,17 @@ const groupIntoLayers = <Style extends object>(
   }));
 };
 
-const listSegmentEnds = (polyline: CatalogRow[]) =>
-  polyline.flatMap((row) => [row, row]).slice(1, -1);
+const createPolyline = (rows: CatalogRow[]): Polyline => {
+  const center = convertRowToVector(rows[Math.floor(rows.length / 2)] ?? []);
+  const cosines = rows.map((row) =>
+    computeDotProduct(convertRowToVector(row), center),
+  );
+  return {
+    vectors: packRows(rows),
+    center,
+    radiusRad: Math.acos(Math.min(...cosines)),
+  };
+};
 
 export const createStarCatalog = (): StarCatalog => ({
   starLayers: groupIntoLayers(
@@ -67,8 +85,8 @@ export const createStarCatalog = (): StarCatalog => ({
     level,
   })),
   milkyWaySpacingDeg: milkyWay.spacingDeg,
-  constellationSegments: packRows(
-    constellations.flatMap(({ lines }) => lines.flatMap(listSegmentEnds)),
+  constellationLines: constellations.flatMap(({ lines }) =>
+    lines.map(createPolyline),
   ),
 });
 

@@ -73,17 +73,17 @@ const drawStars = (context: DrawingContext, { starLayers, zoom }: SkyFrame) => {
 
 export const drawSky = (context: DrawingContext, frame: SkyFrame) => {
   'worklet';
-  const { gridSegments, constellationSegments, horizon } = frame;
+  const { altitudeCircles, constellationLines, horizon } = frame;
   context.canvas.drawPaint(configurePaint(context, { color: 'sky' }));
   drawMilkyWay(context, frame);
-  drawPoints(context, PointMode.Lines, gridSegments, {
-    color: 'skyGrid',
-    strokeWidthPt: 1,
-  });
-  drawPoints(context, PointMode.Lines, constellationSegments, {
-    color: 'constellationLine',
-    strokeWidthPt: 1,
-  });
+  for (const points of altitudeCircles)
+    drawPolygon(context, points, { color: 'skyGrid', strokeWidthPt: 1 });
+  for (const points of constellationLines) {
+    drawPoints(context, PointMode.Polygon, points, {
+      color: 'constellationLine',
+      strokeWidthPt: 1,
+    });
+  }
   drawStars(context, frame);
   drawPolygon(context, horizon.points, {
     color: 'skyGround',
