@@ -1,6 +1,5 @@
 import { test } from '@playwright/test';
 
-import { FAST_TIMINGS } from '../../server/dev/fast-connector-timings.ts';
 import { previewCors } from '../../server/dev/preview-cors.ts';
 import {
   type RigOptions,
@@ -26,9 +25,6 @@ import {
   type TestServer,
   type TestServerOptions,
 } from '../../server/test/test-server.ts';
-
-/** Each device poll makes the app render, so it is slower than in server tests. */
-const CONNECTOR_TIMINGS = { ...FAST_TIMINGS, devicePollIntervalMs: 500 };
 
 interface ServerOptions {
   serverOptions: TestServerOptions;
@@ -75,7 +71,7 @@ export const serverTest = test.extend<ServerOptions & ServerFixtures>({
         serverUrl: server.url,
         accountId: account.id,
       },
-      { timings: CONNECTOR_TIMINGS, ...rigOptions },
+      rigOptions,
     );
     await provideFixture(rig);
     await rig.close();

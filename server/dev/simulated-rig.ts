@@ -11,17 +11,25 @@ import { listDevices } from '../src/devices/devices.repository.ts';
 import { createPairingCode } from '../src/rigs/pairing.service.ts';
 import { getRig } from '../src/rigs/rigs.service.ts';
 import { waitUntil } from '../test/wait-until.ts';
+import { FAST_TIMINGS } from './fast-connector-timings.ts';
 import type {
   Simulator,
   SimulatorOptions,
 } from './simulator/simulator.types.ts';
 import { startSimulator } from './simulator/start-simulator.ts';
 
+/** Socket events prompt the polls that callers wait for, so frequent device polls would only cost time. */
+const DEFAULT_RIG_TIMINGS = {
+  ...FAST_TIMINGS,
+  devicePollIntervalMs: 500,
+  sequencePollIntervalMs: 500,
+};
+
 export interface RigOptions extends Omit<
   SimulatorOptions,
   'imageDirectory' | 'clock'
 > {
-  /** Overrides of the connector's production timings. */
+  /** Overrides of the connector's production timings; fast ones by default. */
   timings?: Partial<Timings>;
 }
 
@@ -56,7 +64,10 @@ async function isRigReady({
  */
 export async function startSimulatedRig(
   environment: RigEnvironment,
-  { timings: initialTimings, ...simulatorOptions }: RigOptions = {},
+  {
+    timings: initialTimings = DEFAULT_RIG_TIMINGS,
+    ...simulatorOptions
+  }: RigOptions = {},
 ): Promise<SimulatedRig> {
   const { context, serverUrl, accountId } = environment;
   const { clock, logger } = context;

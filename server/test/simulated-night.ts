@@ -1,4 +1,6 @@
 /** Drives a night on the simulator through the API, one exposure at a time. */
+import retryOperation from 'p-retry';
+
 import type { Simulator, SkyState } from '../dev/simulator/simulator.types.ts';
 import type { Command } from '../src/commands/commands.schemas.ts';
 import type { Frame } from '../src/frames/frames.schemas.ts';
@@ -9,9 +11,13 @@ import type { Run } from '../src/runs/runs.schemas.ts';
 import type { SequenceInput } from '../src/sequences/sequences.schemas.ts';
 import type { TestAccount } from './test-account.ts';
 import { getJson, postCommand, READY_SEQUENCE } from './test-capture.ts';
-import { waitUntil } from './wait-until.ts';
 
-const RECORD_TIMEOUT_MS = 180_000;
+const POLL_OPTIONS = {
+  forever: true,
+  factor: 1,
+  minTimeout: 100,
+  maxRetryTime: 180_000,
+};
 
 const CLEAR_SKY: SkyState = {
   transparency: 1,
@@ -59,23 +65,17 @@ export function buildAndromedaSequence(
 }
 
 /** Polls `path` until its body satisfies `isExpected`, and returns that body. */
-export async function waitForRecord<Body>(
+export function waitForRecord<Body>(
   account: TestAccount,
   path: string,
   isExpected: (body: Body) => boolean,
 ): Promise<Body> {
-  let body = await getJson<Body>(account, path);
-  try {
-    await waitUntil(async () => {
-      body = await getJson<Body>(account, path);
-      return isExpected(body);
-    }, RECORD_TIMEOUT_MS);
-  } catch (error) {
-    throw new Error(`GET ${path} last returned ${JSON.stringify(body)}`, {
-      cause: error,
-    });
-  }
-  return body;
+  return retryOperation(async () => {
+    const body = await getJson<Body>(account, path);
+    if (!isExpected(body))
+      throw new Error(`GET ${path} last returned ${JSON.stringify(body)}`);
+    return body;
+  }, POLL_OPTIONS);
 }
 
 export function waitForCommandEnd(
