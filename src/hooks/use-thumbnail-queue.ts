@@ -1,15 +1,31 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { useIsOffline } from '@/stores/connection.store';
 
 const MAX_PENDING_COUNT = 2;
 
+/** Longer than the pause between two keystrokes. */
+const DEBOUNCE_MS = 300;
+
+const useIsStable = (value: string) => {
+  const [stableValue, setStableValue] = useState<string>();
+
+  useEffect(() => {
+    const timer = setTimeout(() => setStableValue(value), DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [value]);
+
+  return value === stableValue;
+};
+
 /**
- * Loads the thumbnails of `objectIds` from the top, a few at a time. The server renders each on first
- * request, and a whole list per keystroke would take the connections that the search needs.
+ * Loads the thumbnails of `objectIds` from the top, a few at a time, once the list stops changing.
+ * The server renders each on first request, and a whole list per keystroke would take the
+ * connections that the search needs.
  */
 export const useThumbnailQueue = (objectIds: string[]) => {
   const isOffline = useIsOffline();
+  const maxPendingCount = useIsStable(objectIds.join()) ? MAX_PENDING_COUNT : 0;
   const [loadedIds, setLoadedIds] = useState<ReadonlySet<string>>(new Set());
   const markLoaded = useCallback(
     (objectId: string) =>
@@ -24,6 +40,6 @@ export const useThumbnailQueue = (objectIds: string[]) => {
     ? []
     : objectIds
         .filter((objectId) => !loadedIds.has(objectId))
-        .slice(MAX_PENDING_COUNT);
+        .slice(maxPendingCount);
   return { queuedIds, markLoaded };
 };

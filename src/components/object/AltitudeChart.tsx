@@ -6,7 +6,7 @@ import { computeHorizontal } from '@/astronomy/coordinates';
 import type { Horizon } from '@/astronomy/horizon';
 import type { NightEphemeris } from '@/astronomy/night-ephemeris';
 import { isWithinSpan } from '@/astronomy/time-spans';
-import type { Visibility } from '@/astronomy/visibility';
+import type { CurveSample, Visibility } from '@/astronomy/visibility';
 import { DotChip } from '@/components/DotChip';
 import { AXIS_SIZE, getAxisX, getAxisY } from '@/components/night/night-axis';
 import { NightAxis } from '@/components/night/NightAxis';
@@ -20,6 +20,17 @@ import { AltitudeLines, GRID_ALTITUDES_DEG } from './AltitudeLines';
 /** The extent of a grid label on the plot. */
 const LABEL_SAMPLE_COUNT = 8;
 const LABEL_HEIGHT_DEG = 10;
+
+const HORIZON_LABEL_FRACTIONS = [0.3, 0.5, 0.7];
+
+/** The label goes where the altitude curve is farthest from the horizon line. */
+const findHorizonLabelAnchor = (curve: CurveSample[]) => {
+  const getGapDeg = ({ altDeg, horizonAltDeg }: CurveSample) =>
+    Math.abs(altDeg - horizonAltDeg);
+  return HORIZON_LABEL_FRACTIONS.flatMap(
+    (fraction) => curve[Math.floor(fraction * curve.length)] ?? [],
+  ).sort((first, second) => getGapDeg(second) - getGapDeg(first))[0];
+};
 
 const crossesLeftLabel = (curve: AltitudeSample[], labelAltDeg: number) =>
   curve
@@ -50,7 +61,7 @@ export const AltitudeChart = ({
   const [size, setSize] = useState<{ width: number; height: number }>();
   const [selection, setSelection] = useState<AltitudeSample>();
   const { timeZone } = night.site;
-  const middleSample = curve[Math.floor(curve.length / 2)];
+  const horizonAnchor = findHorizonLabelAnchor(curve);
 
   return (
     <NightAxis
@@ -88,8 +99,13 @@ export const AltitudeChart = ({
         <Text
           variant="small"
           color="textMuted"
-          className="absolute inset-x-0 mb-0.5 text-center"
-          style={getLabelStyle(middleSample?.horizonAltDeg ?? 0)}
+          className="absolute -ml-20 mb-0.5 w-40 text-center"
+          style={
+            horizonAnchor && {
+              ...getLabelStyle(horizonAnchor.horizonAltDeg),
+              left: `${getAxisX(night, horizonAnchor.timeMs)}%`,
+            }
+          }
         >
           {horizon.profile.length > 0
             ? 'Your horizon'

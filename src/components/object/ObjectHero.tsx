@@ -36,17 +36,16 @@ interface Props {
 
 export const ObjectHero = ({ object }: Props) => {
   const insets = useSafeAreaInsets();
-  const { data: skyImage, isError } = useSkyImage({
+  const { data: skyImage } = useSkyImage({
     raHours: object.raHours,
     decDeg: object.decDeg,
     fieldDeg: getFieldDeg(object),
   });
-  // Offline, the thumbnail is likely to be in the image cache.
-  const fallbackUrl = isError ? getObjectThumbnailUrl(object.id) : null;
 
   return (
     <AuthenticatedImage
-      url={skyImage?.imageUrl ?? fallbackUrl}
+      url={skyImage?.imageUrl ?? null}
+      placeholderUrl={getObjectThumbnailUrl(object.id)}
       accessibilityLabel={`Picture of ${object.name}`}
       className="-mx-4 justify-end px-4"
       style={{ minHeight: insets.top + HERO_HEIGHT_PT }}

@@ -26,7 +26,7 @@ const UnmemoizedPlanOverview = ({ planning }: Props) => (
       />
     )}
     <SectionHeader
-      title="Ready sequences"
+      title="Sequences"
       action={{
         label: 'New',
         accessibilityLabel: 'New sequence',

@@ -11,23 +11,42 @@ import { fireEvent, screen } from '@testing-library/react-native';
 const SEARCH_LABEL = 'Search the catalogue';
 
 describe('Plan: sequences', () => {
-  it('lists ready sequences, drafts and those saved in N.I.N.A.', async () => {
+  it.each([
+    ['Ready', '100 × 180 s · 5 h'],
+    ['Drafts', 'No target yet'],
+    ['In N.I.N.A.', 'Dome night'],
+  ])('lists the group %s', async (groupName, expectedText) => {
     const sequences = [
       buildSequence(),
-      buildSequence({ name: 'Orion', state: 'draft', targets: [] }),
+      buildSequence({ state: 'draft', targets: [] }),
       buildNinaSequence('Dome night'),
     ];
-
     await renderApp('/plan', {
       responses: { 'GET /api/sequences': sequences },
     });
 
-    expect(screen.getByText('100 × 180 s · 5 h')).toBeOnTheScreen();
-    expect(screen.getByText('No target yet')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Send Orion' })).toBeNull();
-    expect(
-      screen.getByRole('button', { name: 'Send Dome night' }),
-    ).toBeEnabled();
+    await pressButton(groupName, 'tab');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('follows a draft that becomes ready', async () => {
+    const drafts = [
+      buildSequence({ state: 'draft' }),
+      buildSequence({ name: 'Orion', state: 'draft' }),
+    ];
+    const { api } = await renderApp('/plan', {
+      responses: { 'GET /api/sequences': drafts },
+    });
+    await pressButton('Drafts', 'tab');
+
+    api.emitEvent({
+      type: 'sequence',
+      record: { ...drafts[1], state: 'ready' },
+    });
+    await advanceTime();
+
+    expect(screen.getByRole('button', { name: 'Send Orion' })).toBeEnabled();
   });
 
   it('shows the progress of the running sequence', async () => {

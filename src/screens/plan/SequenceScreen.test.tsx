@@ -117,6 +117,20 @@ describe('SequenceScreen', () => {
     ]);
   });
 
+  it('takes over a new framing and keeps unsaved edits', async () => {
+    const { api } = await renderEditor();
+    await fillField(`Frames, ${FIRST_ROW}`, '7');
+
+    await pressButton('Frame Andromeda Galaxy');
+    await pressButton('Increase rotation');
+    await pressButton('Save to sequence');
+    const body = await saveAsReady(api);
+
+    expect(body.targets).toMatchObject([
+      { rotationDeg: 51, exposures: [{ count: 7 }] },
+    ]);
+  });
+
   it('reorders targets', async () => {
     const { api } = await renderEditor(buildSequence({ targets: TWO_TARGETS }));
 
