@@ -60,8 +60,30 @@ create index on frames (run_id, target_name)
 
 create view calibration_frames as
   select * from frames where frame_type in ('dark', 'flat', 'bias') and upload_state = 'stored' and header is not null;
-create index on frames (account_id) include (size_bytes)
+create index on frames (account_id, at, id)
   where frame_type in ('dark', 'flat', 'bias') and upload_state = 'stored' and header is not null;
+
+-- Totals over calibration frames with the same settings, stored so that the library's list needs no aggregation.
+create table calibration_sets (
+  -- Of the first frame.
+  id uuid primary key,
+  account_id uuid not null references accounts on delete cascade,
+  settings_hash text not null,
+  frame_type text not null,
+  is_master boolean not null,
+  camera_name text,
+  gain numeric,
+  "offset" numeric,
+  binning numeric,
+  filter text,
+  -- Means over the frames.
+  exposure_sec numeric,
+  sensor_temp_c numeric,
+  frame_count integer not null,
+  size_bytes bigint not null,
+  captured_at timestamptz not null,
+  unique (account_id, settings_hash)
+);
 
 -- One per target of a run.
 create table stacks (
@@ -135,4 +157,4 @@ create table calibration_changes (
 -- Down Migration
 
 drop view calibration_frames, stackable_lights, pending_frames;
-drop table calibration_changes, storage_usage, images, developments, stacks, frames;
+drop table calibration_changes, storage_usage, images, developments, stacks, calibration_sets, frames;

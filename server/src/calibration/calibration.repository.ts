@@ -17,29 +17,61 @@ export function listCalibrationFrames(
   );
 }
 
-/** Flats group by filter and day, darks by exposure and temperature. Each master is a set of its own. */
+function selectCombinedMean(column: string): string {
+  return `coalesce(
+    (sets.${column} * sets.frame_count + excluded.${column} * excluded.frame_count) / (sets.frame_count + excluded.frame_count),
+    sets.${column}, excluded.${column})`;
+}
+
+/**
+ * Counts the new calibration frames `frameIds` in their sets. Flats group by filter and day,
+ * darks by exposure and temperature. Each master is a set of its own.
+ */
+export async function addToCalibrationSets(
+  database: Database,
+  frameIds: string[],
+): Promise<void> {
+  await executeStatement(
+    database,
+    `insert into calibration_sets as sets (
+       id, account_id, settings_hash, frame_type, is_master, camera_name, gain, "offset", binning,
+       filter, exposure_sec, sensor_temp_c, frame_count, size_bytes, captured_at)
+     select (array_agg(id order by at))[1], account_id, settings_hash, frame_type, "isMaster", "cameraName",
+       gain, "offset", binning, min(keywords.filter) filter (where frame_type = 'flat'),
+       avg("exposureSec"), avg("sensorTempC"), count(*), sum(size_bytes), max(coalesce("observedAt", at))
+     from calibration_frames,
+       jsonb_to_record(header) as keywords (
+         "isMaster" boolean, "cameraName" text, width integer, height integer, binning numeric, gain numeric,
+         "offset" numeric, filter text, "exposureSec" numeric, "sensorTempC" numeric, "observedAt" timestamptz),
+       md5(row(
+         frame_type, "cameraName", width, height, binning, gain, "offset",
+         case
+           when "isMaster" then id::text
+           when frame_type = 'flat' then concat(lower(keywords.filter), ' ', coalesce("observedAt", at)::date)
+           when frame_type = 'dark' then concat("exposureSec", ' ', round("sensorTempC" / 5))
+         end
+       )::text) as settings_hash
+     where id = any($1)
+     group by account_id, settings_hash, frame_type, "isMaster", "cameraName", gain, "offset", binning
+     on conflict (account_id, settings_hash) do update
+     set exposure_sec = ${selectCombinedMean('exposure_sec')},
+       sensor_temp_c = ${selectCombinedMean('sensor_temp_c')},
+       frame_count = sets.frame_count + excluded.frame_count,
+       size_bytes = sets.size_bytes + excluded.size_bytes,
+       captured_at = greatest(sets.captured_at, excluded.captured_at)`,
+    [frameIds],
+  );
+}
+
 export async function getCalibrationLibrary(
   database: Database,
   accountId: string,
 ): Promise<CalibrationLibrary> {
   const sets = await queryRows<CalibrationLibrary['sets'][number]>(
     database,
-    `select (array_agg(id order by at))[1] as id, frame_type, count(*) as frame_count,
-       "isMaster" as is_master, "cameraName" as camera_name, gain, "offset", binning,
-       min(keywords.filter) filter (where frame_type = 'flat') as filter,
-       round(avg("exposureSec"), 6) as exposure_sec, round(avg("sensorTempC"), 1) as sensor_temp_c,
-       max(coalesce("observedAt", at)) as captured_at, sum(size_bytes) as size_bytes
-     from calibration_frames, jsonb_to_record(header) as keywords (
-       "isMaster" boolean, "cameraName" text, width integer, height integer, binning numeric, gain numeric,
-       "offset" numeric, filter text, "exposureSec" numeric, "sensorTempC" numeric, "observedAt" timestamptz)
-     where account_id = $1
-     group by frame_type, "isMaster", "cameraName", width, height, binning, gain, "offset",
-       case
-         when "isMaster" then id::text
-         when frame_type = 'flat' then concat(lower(keywords.filter), ' ', coalesce("observedAt", at)::date)
-         when frame_type = 'dark' then concat("exposureSec", ' ', round("sensorTempC" / 5))
-       end
-     order by captured_at desc`,
+    `select id, frame_type, frame_count, is_master, camera_name, gain, "offset", binning, filter,
+       round(exposure_sec, 6) as exposure_sec, round(sensor_temp_c, 1) as sensor_temp_c, captured_at, size_bytes
+     from calibration_sets where account_id = $1 order by captured_at desc`,
     [accountId],
   );
   return { sets };

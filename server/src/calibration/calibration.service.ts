@@ -5,6 +5,7 @@ import { UPDATE_STACK_JOB } from '../processing/processing-queue.ts';
 import { publishMessage } from '../stream/message-bus.ts';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../time.ts';
 import {
+  addToCalibrationSets,
   deleteSettledCalibrationChanges,
   listRecalibratedStacks,
   upsertCalibrationChange,
@@ -16,10 +17,12 @@ export const RESTACK_DEBOUNCE_MS = MINUTE_MS;
 /** Older images are developed with new calibration frames only on request. */
 const MAX_RESTACK_AGE_MS = 24 * HOUR_MS;
 
-export async function recordLibraryChange(
+export async function addFrameToLibrary(
   { database, clock }: DatabaseContext,
   accountId: string,
+  frameId: string,
 ): Promise<void> {
+  await addToCalibrationSets(database, [frameId]);
   await upsertCalibrationChange(database, accountId, clock.now());
   await publishMessage(database, { accountId, topic: 'calibration' });
   await publishMessage(database, { accountId, topic: 'storage' });

@@ -1,4 +1,4 @@
-import { recordLibraryChange } from '../calibration/calibration.service.ts';
+import { addFrameToLibrary } from '../calibration/calibration.service.ts';
 import type { ServerContext } from '../context.ts';
 import { runWithAccountLock } from '../database/account-lock.ts';
 import { recordNotice } from '../events/events.service.ts';
@@ -118,7 +118,7 @@ function saveInspectedFrame(
     await updateInspectedFrame(locked.database, frame);
     if (isSkyFrame(frame)) await saveSkyFrame(locked, frame);
     else if (frame.header && frame.header.frameType !== 'light')
-      await recordLibraryChange(locked, frame.accountId);
+      await addFrameToLibrary(locked, frame.accountId, frame.id);
     else await discardFile(locked, frame);
     if (frame.runId) await advanceRun(locked, frame.runId);
   });

@@ -19,7 +19,7 @@ export function getStoredUsage(
        (select coalesce(sum(size_bytes), 0) from images where account_id = $1)
          + (select coalesce(sum(size_bytes), 0) from stacks where account_id = $1 and size_bytes > 0) as image_bytes,
        blocked_by
-     from (select coalesce(sum(size_bytes), 0) as size_bytes from calibration_frames where account_id = $1) as library
+     from (select coalesce(sum(size_bytes), 0) as size_bytes from calibration_sets where account_id = $1) as library
      left join storage_usage on account_id = $1`,
     [accountId],
   );
