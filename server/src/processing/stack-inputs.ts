@@ -2,14 +2,12 @@ import { createHash } from 'node:crypto';
 
 import { listCalibrationFrames } from '../calibration/calibration.repository.ts';
 import type { ServerContext } from '../context.ts';
-import { matchCalibration } from '../imaging/calibration/match-calibration.ts';
+import {
+  type CalibrationMatches,
+  createCalibrationMatcher,
+} from '../imaging/calibration/match-calibration.ts';
 import type { StackRequest } from '../imaging/engine.types.ts';
-import { getFilterKey } from '../imaging/filter-key.ts';
-import type {
-  FrameFile,
-  FrameHeader,
-  MeasuredFrame,
-} from '../imaging/frame.types.ts';
+import type { FrameFile, MeasuredFrame } from '../imaging/frame.types.ts';
 import { getFramePath } from '../storage/storage-paths.ts';
 import {
   listStackLights,
@@ -52,65 +50,34 @@ export async function loadStackInputs(
   };
 }
 
-/** Lights with equal keys match the same calibration frames, so one of them stands for all. */
-function getSettingsKey({
-  filter,
-  exposureSec,
-  gain,
-  offset,
-  binning,
-  readoutMode,
-  sensorTempC,
-  rotatorDeg,
-}: FrameHeader): string {
-  return [
-    getFilterKey(filter),
-    exposureSec,
-    gain,
-    offset,
-    binning,
-    readoutMode,
-    sensorTempC?.toFixed(),
-    rotatorDeg?.toFixed(),
-  ].join();
-}
-
 /** Darks take precedence over biases. */
 function listOffsetFrames({
   dark,
   bias,
-}: ReturnType<typeof matchCalibration<FrameFile>>): FrameFile[] {
+}: CalibrationMatches<FrameFile>): FrameFile[] {
   return dark.frames.length > 0 ? dark.frames : bias.frames;
 }
 
-function listMatchingFrames(
-  light: FrameHeader,
-  library: FrameFile[],
-): FrameFile[] {
-  const matches = matchCalibration(light, library);
-  const [flat] = matches.flat.frames;
-  const flatOffsetFrames = flat
-    ? listOffsetFrames(matchCalibration(flat.header, library))
-    : [];
-  return [
-    ...listOffsetFrames(matches),
-    ...matches.flat.frames,
-    ...flatOffsetFrames,
-  ];
+function listMatchingFrames({
+  lights,
+  calibrationFrames,
+}: StackInputs): FrameFile[] {
+  const matchFrames = createCalibrationMatcher(calibrationFrames);
+  const frameGroups = lights.flatMap(({ header }) => {
+    const matches = matchFrames(header);
+    const [flat] = matches.flat.frames;
+    const flatOffsetFrames = flat
+      ? listOffsetFrames(matchFrames(flat.header))
+      : [];
+    return [listOffsetFrames(matches), matches.flat.frames, flatOffsetFrames];
+  });
+  return [...new Set(frameGroups)].flat();
 }
 
 /** Changes when the lights change, or the calibration frames that match them. */
-export function computeInputKey({
-  lights,
-  calibrationFrames,
-}: StackInputs): string {
-  const headers = new Map(
-    lights.map(({ header }) => [getSettingsKey(header), header]),
-  );
-  const matchingFrames = [...headers.values()].flatMap((header) =>
-    listMatchingFrames(header, calibrationFrames),
-  );
-  const frameIds = new Set([...lights, ...matchingFrames].map(({ id }) => id));
+export function computeInputKey(inputs: StackInputs): string {
+  const frames = [...inputs.lights, ...listMatchingFrames(inputs)];
+  const frameIds = new Set(frames.map(({ id }) => id));
   return createHash('sha256')
     .update([...frameIds].sort().join())
     .digest('hex')

@@ -1,10 +1,13 @@
+import { formatList } from '../../text/format-text.ts';
 import { getFilterKey } from '../filter-key.ts';
 import type { FrameFile, FrameHeader } from '../frame.types.ts';
 import { groupBy } from '../group-by.ts';
-import type { CalibrationMatch } from './match-calibration.ts';
-import type { CalibrationType } from './match-criteria.ts';
+import type {
+  CalibrationMatch,
+  CalibrationMatches,
+} from './match-calibration.ts';
 
-type Matches = Record<CalibrationType, CalibrationMatch<FrameFile>>;
+type Matches = CalibrationMatches<FrameFile>;
 
 export interface LightMatches {
   header: FrameHeader;
@@ -45,15 +48,20 @@ const describeOffset = ({ matches: { dark, bias } }: LightMatches): string[] =>
 
 const describeFlats = (
   { matches, flatMatches }: LightMatches,
-  filter: string | null,
+  filters: string[],
 ): string[] => {
+  const filterList = formatList(filters);
+  const preposition =
+    filters.length > 1 && matches.flat.frames.length > 0 ? 'each for' : 'for';
   const flatLine = describeMatch(
     'flat',
     matches.flat,
-    filter ? ` for ${filter}` : '',
+    filterList ? ` ${preposition} ${filterList}` : '',
   );
   if (!flatMatches) return [flatLine];
-  const purpose = filter ? ` for the ${filter} flats` : ' for the flats';
+  const purpose = filterList
+    ? ` for the ${filterList} flats`
+    : ' for the flats';
   return flatMatches.dark.frames.length > 0
     ? [flatLine, describeMatch('darkFlat', flatMatches.dark, purpose)]
     : [flatLine, describeMatch('bias', flatMatches.bias, purpose)];
@@ -68,6 +76,21 @@ const summarizeLines = (linesPerLight: string[][]): string[] =>
         : `${line}: ${length} of ${linesPerLight.length} lights`,
   );
 
+/** Filters whose flats have the same description share their lines. */
+const describeFilterGroups = (filterGroups: LightMatches[][]): string[] => {
+  const describeGroup = (lights: LightMatches[], filters: string[]) =>
+    summarizeLines(lights.map((light) => describeFlats(light, filters)));
+  const groupsByDescription = groupBy(filterGroups, (lights) =>
+    describeGroup(lights, []).join(),
+  );
+  return [...groupsByDescription.values()].flatMap((groups) =>
+    describeGroup(
+      groups[0]!,
+      groups.flatMap((lights) => lights[0]!.header.filter ?? []),
+    ),
+  );
+};
+
 /** User-facing lines that say which calibration frames were used, or why none matched. */
 export const describeCalibration = (lights: LightMatches[]): string[] => {
   const filterGroups = [
@@ -75,10 +98,6 @@ export const describeCalibration = (lights: LightMatches[]): string[] => {
   ];
   return [
     ...summarizeLines(lights.map(describeOffset)),
-    ...filterGroups.flatMap((group) =>
-      summarizeLines(
-        group.map((light) => describeFlats(light, group[0]!.header.filter)),
-      ),
-    ),
+    ...describeFilterGroups(filterGroups),
   ];
 };

@@ -1,7 +1,10 @@
 import { describe, expect, it } from 'vitest';
 
 import { createHeader } from '../../../test/star-frames.ts';
-import { matchCalibration } from './match-calibration.ts';
+import {
+  createCalibrationMatcher,
+  matchCalibration,
+} from './match-calibration.ts';
 import { planCalibration } from './plan-calibration.ts';
 
 const LIGHT = createHeader({
@@ -115,6 +118,31 @@ describe('matchCalibration', () => {
   });
 });
 
+describe('createCalibrationMatcher', () => {
+  it('gives lights with the same settings the flats of their own dates', () => {
+    const dates = ['2026-10-01T06:00:00Z', '2026-10-11T06:00:00Z'];
+    const flatSets = dates.map((observedAt) =>
+      createFrames(2, 'flat', { observedAt }),
+    );
+    const matchFrames = createCalibrationMatcher(flatSets.flat());
+
+    const matches = dates.map((observedAt) =>
+      matchFrames({ ...LIGHT, observedAt }),
+    );
+
+    expect(matches.map(({ flat }) => flat.frames)).toEqual(flatSets);
+  });
+
+  it('does not reuse a match for a light with other settings', () => {
+    const matchFrames = createCalibrationMatcher(createFrames(2, 'dark'));
+    matchFrames(LIGHT);
+
+    const { dark } = matchFrames({ ...LIGHT, gain: 100 });
+
+    expect(dark).toEqual({ frames: [], mismatch: 'gain 0 instead of 100' });
+  });
+});
+
 describe('planCalibration', () => {
   it('calibrates every spelling of a filter with the same flats', () => {
     const lights = ['Ha', 'HA', 'Ha '].flatMap((filter) =>
@@ -129,6 +157,20 @@ describe('planCalibration', () => {
 
     expect(masters).toHaveLength(1);
     expect(notes).toContain('Used 10 flats for Ha');
+  });
+
+  it('names filters with equally many flats in one note', () => {
+    const createSets = (count, frameType) =>
+      ['R', 'G', 'B'].flatMap((filter) =>
+        createFrames(count, frameType, { filter }),
+      );
+
+    const { notes } = planCalibration({
+      lights: createSets(1, 'light'),
+      library: createSets(3, 'flat'),
+    });
+
+    expect(notes).toContain('Used 3 flats each for R, G and B');
   });
 
   it('calibrates flats with dark-flats rather than biases', () => {

@@ -1,6 +1,11 @@
 import { getFilterKey } from '../filter-key.ts';
 import type { FrameHeader } from '../frame.types.ts';
-import { type CalibrationType, listMismatches } from './match-criteria.ts';
+import { getOrCreate } from './get-or-create.ts';
+import {
+  type CalibrationType,
+  getCriteriaKey,
+  listMismatches,
+} from './match-criteria.ts';
 
 interface LibraryFrame {
   header: FrameHeader;
@@ -13,6 +18,14 @@ export interface CalibrationMatch<Frame> {
   mismatch: string | null;
 }
 
+export type CalibrationMatches<Frame> = Record<
+  CalibrationType,
+  CalibrationMatch<Frame>
+>;
+
+/** Selects among the frames that match a light's settings, by the light's date. */
+type FrameSelector<Frame> = (light: Partial<FrameHeader>) => Frame[];
+
 /** A longer pause between two flats starts a new set. */
 const MAX_FLAT_INTERVAL_MS = 3 * 60 * 60 * 1000;
 /** Fewer single frames than this are noisier than an imported master is likely to be. */
@@ -22,15 +35,26 @@ const MIN_FRAME_COUNT_OVER_MASTER = 10;
 const getTimeMs = ({ header }: LibraryFrame): number =>
   header.observedAt ? Date.parse(header.observedAt) : 0;
 
-/** The index of the frame nearest in time to `light`, or of the newest if `light` has no date. */
+const sortByTime = <Frame extends LibraryFrame>(frames: Frame[]) =>
+  frames
+    .map((frame) => ({ frame, timeMs: getTimeMs(frame) }))
+    .sort((first, second) => first.timeMs - second.timeMs);
+
+/** The index in the ascending `timesMs` nearest to `light`'s time, or the last if `light` has no date. */
 const findNearestIndex = (
   timesMs: number[],
   light: Partial<FrameHeader>,
 ): number => {
-  if (!light.observedAt) return timesMs.indexOf(Math.max(...timesMs));
-  const lightTimeMs = Date.parse(light.observedAt);
-  const distancesMs = timesMs.map((timeMs) => Math.abs(timeMs - lightTimeMs));
-  return distancesMs.indexOf(Math.min(...distancesMs));
+  const lightTimeMs = light.observedAt
+    ? Date.parse(light.observedAt)
+    : Infinity;
+  const nextIndex = timesMs.findIndex((timeMs) => timeMs >= lightTimeMs);
+  if (nextIndex === -1) return timesMs.length - 1;
+  const previousDistanceMs =
+    lightTimeMs - (timesMs[nextIndex - 1] ?? -Infinity);
+  return previousDistanceMs <= timesMs[nextIndex]! - lightTimeMs
+    ? nextIndex - 1
+    : nextIndex;
 };
 
 /** Flats that only lack the keyword are never mixed with those that name the light's filter. */
@@ -45,48 +69,54 @@ const preferSameFilter = <Frame extends LibraryFrame>(
   return sameFilterFlats.length > 0 ? sameFilterFlats : flats;
 };
 
-const selectNearestSet = <Frame extends LibraryFrame>(
-  flats: Frame[],
-  light: Partial<FrameHeader>,
-): Frame[] => {
-  const timeline = flats
-    .map((flat) => ({ flat, timeMs: getTimeMs(flat) }))
-    .sort((first, second) => first.timeMs - second.timeMs);
-  const timesMs = timeline.map(({ timeMs }) => timeMs);
-  const continuesSet = (index: number) =>
-    index > 0 &&
-    index < timesMs.length &&
-    timesMs[index]! - timesMs[index - 1]! <= MAX_FLAT_INTERVAL_MS;
-
-  let startIndex = findNearestIndex(timesMs, light);
-  let endIndex = startIndex + 1;
-  while (continuesSet(startIndex)) startIndex--;
-  while (continuesSet(endIndex)) endIndex++;
-  return timeline.slice(startIndex, endIndex).map(({ flat }) => flat);
-};
-
-const selectMasterOrSingles = <Frame extends LibraryFrame>(
+const createMasterOrSinglesSelector = <Frame extends LibraryFrame>(
   frames: Frame[],
-  light: Partial<FrameHeader>,
-): Frame[] => {
-  const masters = frames.filter(({ header }) => header.isMaster);
+): FrameSelector<Frame> => {
+  const masters = sortByTime(frames.filter(({ header }) => header.isMaster));
   const singles = frames.filter(({ header }) => !header.isMaster);
   if (masters.length === 0 || singles.length >= MIN_FRAME_COUNT_OVER_MASTER)
-    return singles;
-  return [masters[findNearestIndex(masters.map(getTimeMs), light)]!];
+    return () => singles;
+  const timesMs = masters.map(({ timeMs }) => timeMs);
+  return (light) => [masters[findNearestIndex(timesMs, light)]!.frame];
 };
 
-const matchType = <Frame extends LibraryFrame>(
+const splitIntoSets = <Frame extends LibraryFrame>(flats: Frame[]) => {
+  const sets: { frames: Frame[]; startMs: number; endMs: number }[] = [];
+  for (const { frame, timeMs } of sortByTime(flats)) {
+    const set = sets.at(-1);
+    if (set && timeMs - set.endMs <= MAX_FLAT_INTERVAL_MS) {
+      set.frames.push(frame);
+      set.endMs = timeMs;
+    } else {
+      sets.push({ frames: [frame], startMs: timeMs, endMs: timeMs });
+    }
+  }
+  return sets;
+};
+
+const createNearestSetSelector = <Frame extends LibraryFrame>(
+  flats: Frame[],
+): FrameSelector<Frame> => {
+  const setBounds = splitIntoSets(flats).flatMap(
+    ({ frames, startMs, endMs }) => {
+      const selectFrames = createMasterOrSinglesSelector(frames);
+      return [startMs, endMs].map((timeMs) => ({ timeMs, selectFrames }));
+    },
+  );
+  const timesMs = setBounds.map(({ timeMs }) => timeMs);
+  return (light) =>
+    setBounds[findNearestIndex(timesMs, light)]!.selectFrames(light);
+};
+
+const matchSettings = <Frame extends LibraryFrame>(
   type: CalibrationType,
   light: Partial<FrameHeader>,
-  library: Frame[],
-): CalibrationMatch<Frame> => {
-  const candidates = library
-    .filter(({ header }) => header.frameType === type)
-    .map((frame) => ({
-      frame,
-      mismatches: listMismatches(type, frame.header, light),
-    }));
+  framesOfType: Frame[],
+): { selectFrames: FrameSelector<Frame>; mismatch: string | null } => {
+  const candidates = framesOfType.map((frame) => ({
+    frame,
+    mismatches: listMismatches(type, frame.header, light),
+  }));
   const matches = candidates
     .filter(({ mismatches }) => mismatches.length === 0)
     .map(({ frame }) => frame);
@@ -94,22 +124,56 @@ const matchType = <Frame extends LibraryFrame>(
     const [closest] = candidates.sort(
       (first, second) => first.mismatches.length - second.mismatches.length,
     );
-    return { frames: [], mismatch: closest?.mismatches.join(', ') ?? null };
+    return {
+      selectFrames: () => [],
+      mismatch: closest?.mismatches.join(', ') ?? null,
+    };
   }
 
-  const frames =
+  const selectFrames =
     type === 'flat'
-      ? selectNearestSet(preferSameFilter(matches, light), light)
-      : matches;
-  return { frames: selectMasterOrSingles(frames, light), mismatch: null };
+      ? createNearestSetSelector(preferSameFilter(matches, light))
+      : createMasterOrSinglesSelector(matches);
+  return { selectFrames, mismatch: null };
+};
+
+const createTypeMatcher = <Frame extends LibraryFrame>(
+  type: CalibrationType,
+  library: Frame[],
+) => {
+  const framesOfType = library.filter(
+    ({ header }) => header.frameType === type,
+  );
+  const matchesBySettings = new Map<
+    string,
+    ReturnType<typeof matchSettings<Frame>>
+  >();
+  return (light: Partial<FrameHeader>): CalibrationMatch<Frame> => {
+    const { selectFrames, mismatch } = getOrCreate(
+      matchesBySettings,
+      getCriteriaKey(type, light),
+      () => matchSettings(type, light, framesOfType),
+    );
+    return { frames: selectFrames(light), mismatch };
+  };
+};
+
+/** `matchCalibration` for many lights: scans `library` once per combination of settings, not once per light. */
+export const createCalibrationMatcher = <Frame extends LibraryFrame>(
+  library: Frame[],
+) => {
+  const matchDarks = createTypeMatcher('dark', library);
+  const matchFlats = createTypeMatcher('flat', library);
+  const matchBiases = createTypeMatcher('bias', library);
+  return (light: Partial<FrameHeader>): CalibrationMatches<Frame> => ({
+    dark: matchDarks(light),
+    flat: matchFlats(light),
+    bias: matchBiases(light),
+  });
 };
 
 /** Selects the darks, flats and biases of `library` for a light, which may be a planned one. */
 export const matchCalibration = <Frame extends LibraryFrame>(
   light: Partial<FrameHeader>,
   library: Frame[],
-): Record<CalibrationType, CalibrationMatch<Frame>> => ({
-  dark: matchType('dark', light, library),
-  flat: matchType('flat', light, library),
-  bias: matchType('bias', light, library),
-});
+): CalibrationMatches<Frame> => createCalibrationMatcher(library)(light);

@@ -3,11 +3,14 @@ import type { FrameHeader, FrameType } from '../frame.types.ts';
 
 export type CalibrationType = Exclude<FrameType, 'light'>;
 
-/** Returns a user-facing description of the difference, or null when the frames agree. */
-type Criterion = (
-  candidate: FrameHeader,
-  target: Partial<FrameHeader>,
-) => string | null;
+interface Criterion {
+  readValue: (header: Partial<FrameHeader>) => unknown;
+  /** Returns a user-facing description of the difference, or null when the frames agree. */
+  compareFrames: (
+    candidate: FrameHeader,
+    target: Partial<FrameHeader>,
+  ) => string | null;
+}
 
 const EXPOSURE_TOLERANCE_RATIO = 0.02;
 const TEMPERATURE_TOLERANCE_C = 2.5;
@@ -20,32 +23,33 @@ interface CriterionDefinition<Value> {
   formatValue?: (value: Value) => string;
 }
 
-const defineCriterion =
-  <Value>({
-    label,
-    readValue,
-    isMatch = (actual, expected) => actual === expected,
-    formatValue = String,
-  }: CriterionDefinition<Value>): Criterion =>
-  (candidate, target) => {
+const defineCriterion = <Value>({
+  label,
+  readValue,
+  isMatch = (actual, expected) => actual === expected,
+  formatValue = String,
+}: CriterionDefinition<Value>): Criterion => ({
+  readValue,
+  compareFrames: (candidate, target) => {
     const actual = readValue(candidate) ?? null;
     const expected = readValue(target) ?? null;
     if (actual === null || expected === null || isMatch(actual, expected))
       return null;
     return `${label} ${formatValue(actual)} instead of ${formatValue(expected)}`;
-  };
+  },
+});
 
 const isSameName = (actual: string, expected: string): boolean =>
   actual.trim().toLowerCase() === expected.trim().toLowerCase();
 
-export const compareCameras = defineCriterion({
+export const CAMERA_CRITERION = defineCriterion({
   label: 'camera',
   readValue: (header) => header.cameraName,
   isMatch: isSameName,
 });
 
 const SENSOR_CRITERIA = [
-  compareCameras,
+  CAMERA_CRITERION,
   defineCriterion({
     label: 'size',
     readValue: ({ width, height }) =>
@@ -118,5 +122,12 @@ export const listMismatches = (
   target: Partial<FrameHeader>,
 ): string[] =>
   CRITERIA[type]
-    .map((compare) => compare(candidate, target))
+    .map(({ compareFrames }) => compareFrames(candidate, target))
     .filter((mismatch) => mismatch !== null);
+
+/** Targets with equal keys have the same mismatches with every candidate of `type`. */
+export const getCriteriaKey = (
+  type: CalibrationType,
+  target: Partial<FrameHeader>,
+): string =>
+  JSON.stringify(CRITERIA[type].map(({ readValue }) => readValue(target)));

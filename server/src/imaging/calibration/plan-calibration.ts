@@ -5,8 +5,9 @@ import {
   describeCalibration,
   type LightMatches,
 } from './describe-calibration.ts';
-import { matchCalibration } from './match-calibration.ts';
-import { type CalibrationType, compareCameras } from './match-criteria.ts';
+import { getOrCreate } from './get-or-create.ts';
+import { createCalibrationMatcher } from './match-calibration.ts';
+import { type CalibrationType, CAMERA_CRITERION } from './match-criteria.ts';
 
 export interface MasterDefinition {
   /** Hash of everything that determines the master's pixels. */
@@ -36,30 +37,31 @@ export interface CalibrationPlan {
 
 const KEY_LENGTH = 32;
 
-const createMasterKey = ({
-  type,
-  frames,
-  isMosaic,
-  offsetKey,
-}: Omit<MasterDefinition, 'key'>): string => {
-  const content = JSON.stringify([
-    frames.map(({ id }) => id).sort(),
-    isMosaic,
-    offsetKey,
-  ]);
-  return `${type}-${createHash('sha256').update(content).digest('hex').slice(0, KEY_LENGTH)}`;
-};
+const hashValues = (values: unknown[]): string =>
+  createHash('sha256')
+    .update(JSON.stringify(values))
+    .digest('hex')
+    .slice(0, KEY_LENGTH);
 
-const lacksMatchingFlats = (
-  { header, matches }: LightMatches,
+/** True when a light has no matching flats although the library has flats of its camera. */
+const hasUnmatchedFlats = (
+  lights: LightMatches[],
   library: FrameFile[],
-): boolean =>
-  matches.flat.frames.length === 0 &&
-  library.some(
-    (frame) =>
-      frame.header.frameType === 'flat' &&
-      compareCameras(frame.header, header) === null,
+): boolean => {
+  const unmatchedLights = lights.filter(
+    ({ matches }) => matches.flat.frames.length === 0,
   );
+  const cameraNames = new Set(
+    unmatchedLights.map(({ header }) => header.cameraName),
+  );
+  return [...cameraNames].some((cameraName) =>
+    library.some(
+      ({ header }) =>
+        header.frameType === 'flat' &&
+        CAMERA_CRITERION.compareFrames(header, { cameraName }) === null,
+    ),
+  );
+};
 
 /** Decides from headers alone which masters each light needs. */
 export const planCalibration = ({
@@ -69,13 +71,20 @@ export const planCalibration = ({
   lights: FrameFile[];
   library: FrameFile[];
 }): CalibrationPlan => {
+  const matchFrames = createCalibrationMatcher(library);
   const masters = new Map<string, MasterDefinition>();
+  // The matcher returns one array for all lights with the same settings and frames.
+  const frameHashes = new Map<FrameFile[], string>();
 
   const defineMaster = (
     definition: Omit<MasterDefinition, 'key'>,
   ): string | null => {
-    if (definition.frames.length === 0) return null;
-    const key = createMasterKey(definition);
+    const { type, frames, isMosaic, offsetKey } = definition;
+    if (frames.length === 0) return null;
+    const framesHash = getOrCreate(frameHashes, frames, () =>
+      hashValues(frames.map(({ id }) => id).sort()),
+    );
+    const key = `${type}-${hashValues([framesHash, isMosaic, offsetKey])}`;
     masters.set(key, { ...definition, key });
     return key;
   };
@@ -98,13 +107,11 @@ export const planCalibration = ({
     });
 
   const lightMatches = lights.map(({ header }): LightMatches => {
-    const matches = matchCalibration(header, library);
+    const matches = matchFrames(header);
     const [flat] = matches.flat.frames;
     // An imported master flat has had its offset subtracted already.
     const flatMatches =
-      flat && !flat.header.isMaster
-        ? matchCalibration(flat.header, library)
-        : null;
+      flat && !flat.header.isMaster ? matchFrames(flat.header) : null;
     return { header, matches, flatMatches };
   });
 
@@ -123,8 +130,6 @@ export const planCalibration = ({
     masters: [...masters.values()],
     calibrations,
     notes: describeCalibration(lightMatches),
-    hasUnmatchedFlats: lightMatches.some((light) =>
-      lacksMatchingFlats(light, library),
-    ),
+    hasUnmatchedFlats: hasUnmatchedFlats(lightMatches, library),
   };
 };
