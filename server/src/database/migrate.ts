@@ -26,7 +26,7 @@ export async function runWithConnection<Result>(
     const { message, code } = error as NodeJS.ErrnoException;
     throw new StartupError(
       `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${message || String(code)}). ` +
-        'Start PostgreSQL, or set DATABASE_URL in server/.env.',
+        'Start PostgreSQL, or set DATABASE_URL.',
     );
   }
   try {
