@@ -27,12 +27,14 @@ create table rigs (
   ) stored
 );
 
-create table devices (
+-- Unlogged, because readings change every few seconds and connectors send them again after a database crash.
+create unlogged table devices (
   account_id uuid not null references rigs on delete cascade,
   kind text not null,
   name text not null,
   connected boolean not null,
-  status jsonb,
+  -- No statement reads its fields, so it is stored as received.
+  status json,
   updated_at timestamptz not null,
   primary key (account_id, kind)
 );

@@ -28,23 +28,22 @@ export function findDevice(
   ]);
 }
 
-export async function upsertDevice(
+/** Of several readings of one kind, the last is stored. */
+export async function upsertDevices(
   database: Database,
   accountId: string,
-  reading: DeviceReading,
+  readings: DeviceReading[],
   updatedAt: Date,
 ): Promise<void> {
+  const readingsByKind = new Map(
+    readings.map((reading) => [reading.kind, reading]),
+  );
   await executeStatement(
     database,
-    `insert into devices (account_id, kind, name, connected, status, updated_at) values ($1, $2, $3, $4, $5, $6)
-     on conflict (account_id, kind) do update set name = $3, connected = $4, status = $5, updated_at = $6`,
-    [
-      accountId,
-      reading.kind,
-      reading.name,
-      reading.connected,
-      reading.status,
-      updatedAt,
-    ],
+    `insert into devices (account_id, kind, name, connected, status, updated_at)
+     select $1, kind, name, connected, status, $3 from json_populate_recordset(null::devices, $2)
+     on conflict (account_id, kind) do update
+     set name = excluded.name, connected = excluded.connected, status = excluded.status, updated_at = $3`,
+    [accountId, JSON.stringify([...readingsByKind.values()]), updatedAt],
   );
 }

@@ -7,7 +7,7 @@ import { findNight } from '../nights/nights.repository.ts';
 import { enqueueRunStacks } from '../processing/processing-queue.ts';
 import { advanceRun } from '../runs/advance-run.ts';
 import { getRun } from '../runs/runs.repository.ts';
-import { publishMessage } from '../stream/message-bus.ts';
+import { publishMessages } from '../stream/message-bus.ts';
 import {
   addFrameToNight,
   type FrameRow,
@@ -33,8 +33,10 @@ export async function publishFrame(
   accountId: string,
   id: string,
 ): Promise<void> {
-  await publishMessage(database, { accountId, topic: 'frame', id });
-  await publishMessage(database, { accountId, topic: 'event', id });
+  await publishMessages(database, [
+    { accountId, topic: 'frame', id },
+    { accountId, topic: 'event', id },
+  ]);
 }
 
 /** Adds a sky frame to its night and to the timeline. Returns the target that it belongs to. */

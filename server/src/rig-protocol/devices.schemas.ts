@@ -187,7 +187,10 @@ export function createDeviceUnionSchema<Shape extends z.ZodRawShape>(
   ]);
 }
 
-export const deviceReadingSchema = createDeviceUnionSchema({});
+export const deviceReadingSchema = z.discriminatedUnion(
+  'kind',
+  createDeviceUnionSchema({}).options,
+);
 
 export type DeviceKind = z.infer<typeof deviceKindSchema>;
 export type DeviceReading = z.infer<typeof deviceReadingSchema>;

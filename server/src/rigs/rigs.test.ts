@@ -136,6 +136,20 @@ describe('socket', () => {
       .toMatchObject([SAFETY_MONITOR]);
   });
 
+  it('stores the last of several readings of one device in a message', async () => {
+    const rig = await connectTestRig(account);
+    const earlierReading = { ...SAFETY_MONITOR, name: 'Earlier name' };
+
+    rig.sendMessage({
+      type: 'devices',
+      devices: [earlierReading, SAFETY_MONITOR],
+    });
+
+    await expect
+      .poll(async () => (await account.api.get('/api/devices')).body)
+      .toMatchObject([SAFETY_MONITOR]);
+  });
+
   it('stays open after an invalid message', async () => {
     const rig = await connectTestRig(account);
 

@@ -4,7 +4,7 @@ import { applyCaptureToNight } from '../nights/night-outcomes.ts';
 import { getRunNight } from '../nights/nights.repository.ts';
 import { sendNotification } from '../notifications/notifications.service.ts';
 import { transitionSequence } from '../sequences/sequences.service.ts';
-import { publishMessage } from '../stream/message-bus.ts';
+import { publishMessages } from '../stream/message-bus.ts';
 import { getNextState } from '../transition-table.ts';
 import {
   isCaptureFailure,
@@ -18,8 +18,10 @@ export async function publishRun(
   { database }: ServerContext,
   { accountId, id }: Pick<RunRow, 'accountId' | 'id'>,
 ): Promise<void> {
-  await publishMessage(database, { accountId, topic: 'run', id });
-  await publishMessage(database, { accountId, topic: 'night' });
+  await publishMessages(database, [
+    { accountId, topic: 'run', id },
+    { accountId, topic: 'night' },
+  ]);
 }
 
 /** Applies `changes` to the stored run and returns the result. */

@@ -32,15 +32,22 @@ export interface MessageBus {
   close: () => Promise<void>;
 }
 
-/** Inside a transaction, `message` is delivered at commit. */
-export async function publishMessage(
+/** Publishes in order, with one statement. Inside a transaction, `messages` are delivered at commit. */
+export async function publishMessages(
+  database: Database,
+  messages: BusMessage[],
+): Promise<void> {
+  await executeStatement(database, 'select pg_notify($1, unnest($2::text[]))', [
+    CHANNEL,
+    messages.map((message) => JSON.stringify(message)),
+  ]);
+}
+
+export function publishMessage(
   database: Database,
   message: BusMessage,
 ): Promise<void> {
-  await executeStatement(database, 'select pg_notify($1, $2)', [
-    CHANNEL,
-    JSON.stringify(message),
-  ]);
+  return publishMessages(database, [message]);
 }
 
 export async function startMessageBus(
