@@ -1,10 +1,10 @@
 import {
   Body,
   Equator,
+  MakeTime,
   Observer,
   RotateVector,
   Rotation_HOR_EQJ,
-  MakeTime,
   Vector as TimedVector,
 } from 'astronomy-engine';
 
