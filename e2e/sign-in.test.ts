@@ -23,7 +23,7 @@ test('acceptance check 1: an unreachable server shows an error on Sign-in', asyn
   await submitCredentials(page, account);
 
   await expect(page.getByText('Server not reachable')).toBeVisible();
-  await expect(page).toHaveURL('/sign-in');
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeEnabled();
 });
 
 test('acceptance check 2: an empty account shows no session and an empty gallery', async ({

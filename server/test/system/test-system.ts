@@ -26,7 +26,10 @@ vi.setConfig({ testTimeout: 300_000 });
 export type TestSystem = Awaited<ReturnType<typeof startTestSystem>>;
 
 /** The test's own access to what its server processes share. */
-type SharedContext = Omit<ServerContext, 'bus' | 'imaging'>;
+type SharedContext = Pick<
+  ServerContext,
+  'settings' | 'clock' | 'logger' | 'database'
+>;
 
 async function createSharedContext(): Promise<SharedContext> {
   const testDatabase = await createTestDatabase();
