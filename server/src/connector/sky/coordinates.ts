@@ -1,8 +1,6 @@
 import * as Astronomy from 'astronomy-engine';
 
-import type { RigProfile } from '../../rig-protocol/profile.schemas.ts';
-
-export type Site = NonNullable<RigProfile['site']>;
+import { createObserver, type Site } from '../../rig-protocol/twilight.ts';
 
 export const DEGREES_PER_HOUR = 15;
 
@@ -25,7 +23,7 @@ export function getAngleDifferenceDeg(
   return Math.abs(wrapAngle(firstDeg - secondDeg + 180, 360) - 180);
 }
 
-function toVector({ raHours, decDeg }: EquatorialPosition, time: Date) {
+function createVector({ raHours, decDeg }: EquatorialPosition, time: Date) {
   const direction = new Astronomy.Spherical(
     decDeg,
     raHours * DEGREES_PER_HOUR,
@@ -34,11 +32,7 @@ function toVector({ raHours, decDeg }: EquatorialPosition, time: Date) {
   return Astronomy.VectorFromSphere(direction, time);
 }
 
-function toObserver({ lat, lon, elevationM }: Site) {
-  return new Astronomy.Observer(lat, lon, elevationM);
-}
-
-function toPosition(vector: Astronomy.Vector): EquatorialPosition {
+function convertToEquatorial(vector: Astronomy.Vector): EquatorialPosition {
   const { ra, dec } = Astronomy.EquatorFromVector(vector);
   return { raHours: ra, decDeg: dec };
 }
@@ -49,8 +43,8 @@ export function convertToJ2000(
   time: Date,
 ): EquatorialPosition {
   const rotation = Astronomy.Rotation_EQD_EQJ(time);
-  return toPosition(
-    Astronomy.RotateVector(rotation, toVector(positionOfDate, time)),
+  return convertToEquatorial(
+    Astronomy.RotateVector(rotation, createVector(positionOfDate, time)),
   );
 }
 
@@ -60,8 +54,8 @@ export function getSeparationDeg(
 ): number {
   const anyTime = new Date(0);
   return Astronomy.AngleBetween(
-    toVector(first, anyTime),
-    toVector(second, anyTime),
+    createVector(first, anyTime),
+    createVector(second, anyTime),
   );
 }
 
@@ -71,30 +65,18 @@ export function getHorizontalPosition(
   site: Site,
   time: Date,
 ) {
-  const rotation = Astronomy.Rotation_EQJ_HOR(time, toObserver(site));
-  const vector = Astronomy.RotateVector(rotation, toVector(position, time));
+  const rotation = Astronomy.Rotation_EQJ_HOR(time, createObserver(site));
+  const vector = Astronomy.RotateVector(rotation, createVector(position, time));
   const { lat, lon } = Astronomy.HorizonFromVector(vector, '');
   return { altDeg: lat, azDeg: lon };
 }
 
 export function getSunPosition(time: Date): EquatorialPosition {
-  return toPosition(Astronomy.GeoVector(Astronomy.Body.Sun, time, true));
+  return convertToEquatorial(
+    Astronomy.GeoVector(Astronomy.Body.Sun, time, true),
+  );
 }
 
 export function getSunAltitudeDeg(site: Site, time: Date): number {
   return getHorizontalPosition(getSunPosition(time), site, time).altDeg;
-}
-
-/** Null when the sun does not rise within a day of `time`. */
-export function findNextSunrise(site: Site, time: Date): Date | null {
-  const [risingDirection, limitDays] = [1, 1.1];
-  return (
-    Astronomy.SearchRiseSet(
-      Astronomy.Body.Sun,
-      toObserver(site),
-      risingDirection,
-      time,
-      limitDays,
-    )?.date ?? null
-  );
 }

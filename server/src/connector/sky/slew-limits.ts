@@ -1,4 +1,5 @@
 import type { RigProfile } from '../../rig-protocol/profile.schemas.ts';
+import { SUNRISE_ALTITUDE_DEG } from '../../rig-protocol/twilight.ts';
 import {
   type EquatorialPosition,
   getHorizontalPosition,
@@ -8,9 +9,6 @@ import {
 } from './coordinates.ts';
 
 const MIN_SUN_SEPARATION_DEG = 20;
-
-/** The altitude of the sun's center when refraction lifts its upper limb over the horizon. */
-export const SUNRISE_ALTITUDE_DEG = -0.833;
 
 function getHorizonAltitudeDeg(
   horizon: RigProfile['horizon'],

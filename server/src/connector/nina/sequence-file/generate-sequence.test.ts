@@ -11,9 +11,14 @@ import {
   fetchSequenceTree,
   fetchUtcOffsetMinutes,
 } from '../nina-queries.ts';
+import { findActiveNode } from '../sequence-tree.ts';
 import { isPlanLoaded } from './check-sequence.ts';
 import { generatePlanSequence } from './generate-sequence.ts';
 import { buildCoordinates } from './sequence-nodes.ts';
+
+/** At 20:20 on the test night it is 29° high and sinking; by dawn it has risen to 51°. */
+const M81 = { centerRa: 9.926, centerDec: 69.065 };
+const M42 = { centerRa: 5.588, centerDec: -5.39 };
 
 const buildHourlyPlan = (overrides) =>
   buildPlan({
@@ -28,11 +33,17 @@ const buildHourlyPlan = (overrides) =>
 
 async function prepareSequence(
   plan,
-  { lat = 48, time = '2026-10-10T20:00:00Z', horizon = [] } = {},
+  {
+    lat = 48,
+    time = '2026-10-10T20:00:00Z',
+    horizon = [],
+    skipsWaits = true,
+  } = {},
 ) {
   const nina = await startTestSimulator({
     site: { latitudeDeg: lat, longitudeDeg: 11, elevationM: 0 },
     horizon,
+    skipsWaits,
     onExposureEnd: ({ exposureSec }) =>
       nina.clock.advanceTime(exposureSec * 1000),
   });
@@ -53,6 +64,12 @@ async function runSequence(plan, options) {
   await nina.postAndStart(text);
   await nina.waitForSequenceEnd();
   return nina;
+}
+
+async function waitForInstruction(client, name) {
+  await expect
+    .poll(async () => findActiveNode(await fetchSequenceTree(client))?.Name)
+    .toBe(name);
 }
 
 describe('generatePlanSequence', () => {
@@ -122,6 +139,52 @@ describe('generatePlanSequence', () => {
     expect(text).toMatch(
       /WaitForTime.*\.DuskProvider.*CoolCamera.*\.DawnProvider.*UnparkScope/,
     );
+  });
+
+  it.each([
+    ['dusk', '2026-10-10T13:00:00Z', 'Wait for Time'],
+    ['the next target to rise', '2026-10-10T20:00:00Z', 'Wait for Altitude'],
+  ])(
+    'stops tracking while it waits for %s, when nothing would flip the mount',
+    async (_subject, time, instructionName) => {
+      const plan = buildPlan({ targets: [buildTarget(), buildTarget(M42)] });
+      const { nina, client, text } = await prepareSequence(plan, {
+        time,
+        skipsWaits: false,
+      });
+      await nina.getEnvelope('/equipment/mount/tracking?mode=0');
+
+      await nina.postAndStart(text);
+
+      await waitForInstruction(client, instructionName);
+      expect(nina.getDeviceInfo('mount').TrackingEnabled).toBe(false);
+      expect(nina.getDeviceInfo('guider').State).toBe('Stopped');
+    },
+  );
+
+  it('captures a target that is still sinking at dusk and rises before dawn', async () => {
+    const plan = buildPlan({ targets: [buildTarget(M81)], minAltitudeDeg: 35 });
+    const { nina, client, text } = await prepareSequence(plan, {
+      time: '2026-10-10T18:30:00Z',
+      skipsWaits: false,
+    });
+    await nina.postAndStart(text);
+    await waitForInstruction(client, 'Wait for Altitude');
+
+    nina.clock.setTime(new Date('2026-10-11T02:00:00Z'));
+    await nina.waitForSequenceEnd();
+
+    expect(nina.getSavedFrames()).toHaveLength(2);
+  });
+
+  it('skips a target that has set for the night', async () => {
+    const plan = buildPlan({
+      targets: [buildTarget({ centerRa: 16, centerDec: 0 })],
+    });
+
+    const nina = await runSequence(plan, { skipsWaits: false });
+
+    expect(nina.getSavedFrames()).toEqual([]);
   });
 
   it.each([-0.01328, -5.3911])(

@@ -7,7 +7,13 @@ import {
   buildEndTimeConditions,
   type RigTime,
 } from './night-limits.ts';
-import { buildLoopCondition, includeIf } from './sequence-nodes.ts';
+import {
+  buildLoopCondition,
+  includeIf,
+  prependMountStop,
+  STOP_GUIDING,
+  STOP_TRACKING,
+} from './sequence-nodes.ts';
 import {
   type Container,
   type Instruction,
@@ -17,9 +23,6 @@ import {
 import { buildTargetContainer } from './target-container.ts';
 
 const TEMPERATURE_RAMP_MINUTES = 3;
-
-/** In a sequence file; the tracking endpoint uses 4. */
-const TRACKING_STOPPED = 5;
 
 const FLIP_TRIGGER = { type: 'Trigger.MeridianFlip.MeridianFlipTrigger' };
 const FAILURE_TRIGGER = {
@@ -46,16 +49,13 @@ function buildEndContainer({
 }: Equipment): Container {
   const park =
     mount?.CanPark === false
-      ? {
-          type: 'SequenceItem.Telescope.SetTracking',
-          properties: { TrackingMode: TRACKING_STOPPED },
-        }
+      ? STOP_TRACKING
       : { type: 'SequenceItem.Telescope.ParkScope' };
   return {
     type: 'Container.SequentialContainer',
     name: END_CONTAINER_NAME,
     items: [
-      ...includeIf(guider, { type: 'SequenceItem.Guider.StopGuiding' }),
+      ...includeIf(guider, STOP_GUIDING),
       park,
       ...includeIf(flatpanel?.SupportsOpenClose, {
         type: 'SequenceItem.FlatDevice.CloseCover',
@@ -135,7 +135,7 @@ export function generatePlanSequence(
     name: plan.name,
     triggers: [FLIP_TRIGGER, FAILURE_TRIGGER],
     startItems: [
-      ...buildDuskWait(rig),
+      ...prependMountStop(buildDuskWait(rig), rig.equipment),
       ...includeIf(canCool && plan.coolingTempC !== null, {
         type: 'SequenceItem.Camera.CoolCamera',
         properties: {

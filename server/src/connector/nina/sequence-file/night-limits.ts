@@ -1,10 +1,12 @@
 import {
-  findNextSunrise,
-  getSunAltitudeDeg,
-  getSunPosition,
+  findDarkestTwilight,
+  findSunAscent,
   type Site,
-} from '../../sky/coordinates.ts';
-import { SUNRISE_ALTITUDE_DEG } from '../../sky/slew-limits.ts';
+  SUNRISE_ALTITUDE_DEG,
+  type Twilight,
+  TWILIGHTS,
+} from '../../../rig-protocol/twilight.ts';
+import { getSunAltitudeDeg } from '../../sky/coordinates.ts';
 import { HOUR_MS, MINUTE_MS } from '../../support/time.ts';
 import {
   type Condition,
@@ -19,33 +21,19 @@ export interface RigTime {
 }
 
 /**
- * Darkest first, with the names of N.I.N.A.'s time providers. Cooling, centering and focusing fill
+ * The names of N.I.N.A.'s time providers. Cooling, centering and focusing fill
  * the last of the twilight, but never start before sunset: until then N.I.N.A. counts dawn as past.
  */
-const TWILIGHTS = [
-  { sunAltitudeDeg: -18, dusk: 'Dusk', dawn: 'Dawn', startOffsetMinutes: -15 },
-  {
-    sunAltitudeDeg: -12,
+const TIME_PROVIDERS = {
+  astronomical: { dusk: 'Dusk', dawn: 'Dawn', startOffsetMinutes: -15 },
+  nautical: {
     dusk: 'NauticalDusk',
     dawn: 'NauticalDawn',
     startOffsetMinutes: -15,
   },
-  {
-    sunAltitudeDeg: -6,
-    dusk: 'CivilDusk',
-    dawn: 'CivilDawn',
-    startOffsetMinutes: 0,
-  },
-  {
-    sunAltitudeDeg: SUNRISE_ALTITUDE_DEG,
-    dusk: 'Sunset',
-    dawn: 'Sunrise',
-    startOffsetMinutes: 15,
-  },
-];
-
-/** N.I.N.A. may find no twilight that the sun only just reaches, and would then skip the night. */
-const TWILIGHT_MARGIN_DEG = 0.75;
+  civil: { dusk: 'CivilDusk', dawn: 'CivilDawn', startOffsetMinutes: 0 },
+  horizon: { dusk: 'Sunset', dawn: 'Sunrise', startOffsetMinutes: 15 },
+};
 
 const SUNRISE_MARGIN_MS = 15 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
@@ -53,22 +41,13 @@ const DAY_MS = 24 * HOUR_MS;
 /** Without a sunrise, N.I.N.A. starts its next night at noon on the rig's clock. */
 const POLAR_LIMIT_TIME_OF_DAY_MS = 11.5 * HOUR_MS;
 
-/** The darkest twilight that both begins and ends at this site and season. */
-function findTwilight({ site, now }: RigTime) {
-  if (!site) return TWILIGHTS[0];
-  const { decDeg } = getSunPosition(now);
-  const minAltitudeDeg = Math.abs(site.lat + decDeg) - 90;
-  const maxAltitudeDeg = 90 - Math.abs(site.lat - decDeg);
-  return TWILIGHTS.find(
-    ({ sunAltitudeDeg }) =>
-      minAltitudeDeg < sunAltitudeDeg - TWILIGHT_MARGIN_DEG &&
-      maxAltitudeDeg > sunAltitudeDeg + TWILIGHT_MARGIN_DEG,
-  );
+function findTwilight({ site, now }: RigTime): Twilight | undefined {
+  return site ? findDarkestTwilight(site, now) : TWILIGHTS[0];
 }
 
 /** N.I.N.A. would take a later time of day as already past, and skip the night. */
 function getLatestEndTime({ site, now, utcOffsetMinutes }: RigTime): Date {
-  const sunrise = site && findNextSunrise(site, now);
+  const sunrise = site && findSunAscent(site, now, SUNRISE_ALTITUDE_DEG);
   if (sunrise) return new Date(sunrise.getTime() - SUNRISE_MARGIN_MS);
   const localTimeMs = now.getTime() + utcOffsetMinutes * MINUTE_MS;
   const remainingMs =
@@ -109,12 +88,13 @@ export function buildDuskWait(rigTime: RigTime): Instruction[] {
   const twilight = findTwilight(rigTime);
   if (!twilight) return [];
   if (site && getSunAltitudeDeg(site, now) < twilight.sunAltitudeDeg) return [];
+  const { dusk, startOffsetMinutes } = TIME_PROVIDERS[twilight.kind];
   return [
     {
       type: 'SequenceItem.Utility.WaitForTime',
       properties: {
-        ...buildTimeProperties(twilight.dusk),
-        MinutesOffset: twilight.startOffsetMinutes,
+        ...buildTimeProperties(dusk),
+        MinutesOffset: startOffsetMinutes,
       },
     },
   ];
@@ -125,7 +105,7 @@ export function buildDawnCondition(rigTime: RigTime): Condition {
   if (twilight) {
     return {
       type: 'Conditions.TimeCondition',
-      properties: buildTimeProperties(twilight.dawn),
+      properties: buildTimeProperties(TIME_PROVIDERS[twilight.kind].dawn),
     };
   }
   return buildFixedTimeCondition(getLatestEndTime(rigTime), rigTime);

@@ -1,11 +1,36 @@
+import type { SequenceTarget } from '../../../rig-protocol/sequence-plan.schemas.ts';
 import type { EquatorialPosition } from '../../sky/coordinates.ts';
-import type { Condition, TypedObject } from './serialize-sequence.ts';
+import type { Equipment } from '../equipment.schemas.ts';
+import type {
+  Condition,
+  Instruction,
+  TypedObject,
+} from './serialize-sequence.ts';
 
 const UNITS_PER_SECOND = 100_000;
+/** In a sequence file; the tracking endpoint uses 4. */
+const TRACKING_STOPPED = 5;
+
+export const STOP_GUIDING: Instruction = {
+  type: 'SequenceItem.Guider.StopGuiding',
+};
+export const STOP_TRACKING: Instruction = {
+  type: 'SequenceItem.Telescope.SetTracking',
+  properties: { TrackingMode: TRACKING_STOPPED },
+};
 
 /** Returns `nodes` when `condition` is truthy, for spreading into a list. */
 export function includeIf<Node>(condition: unknown, ...nodes: Node[]): Node[] {
   return condition ? nodes : [];
+}
+
+/** No flip trigger runs during a wait, so a tracking mount could hit its pier. The next slew resumes tracking. */
+export function prependMountStop(
+  waits: Instruction[],
+  { guider }: Equipment,
+): Instruction[] {
+  if (waits.length === 0) return [];
+  return [...includeIf(guider, STOP_GUIDING), STOP_TRACKING, ...waits];
 }
 
 /** A container with any condition repeats, so one pass also needs a loop count. */
@@ -44,4 +69,11 @@ export function buildCoordinates({
     DecMinutes: declination.minutes,
     DecSeconds: declination.seconds,
   };
+}
+
+export function buildTargetCoordinates({
+  centerRa,
+  centerDec,
+}: SequenceTarget): TypedObject {
+  return buildCoordinates({ raHours: centerRa, decDeg: centerDec });
 }

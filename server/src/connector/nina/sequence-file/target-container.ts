@@ -1,22 +1,25 @@
-import type {
-  SequencePlan,
-  SequenceTarget,
-} from '../../../rig-protocol/sequence-plan.schemas.ts';
+import type { SequenceTarget } from '../../../rig-protocol/sequence-plan.schemas.ts';
 import type { DeviceInfo, Equipment } from '../equipment.schemas.ts';
 import {
-  buildCoordinates,
+  type AltitudeContext,
+  buildExposureConditions,
+  buildRiseWaits,
+  buildTargetConditions,
+} from './altitude-limits.ts';
+import {
   buildLoopCondition,
+  buildTargetCoordinates,
   includeIf,
+  prependMountStop,
 } from './sequence-nodes.ts';
 import {
   type Container,
   type Instruction,
-  qualifyType,
   type SequenceTrigger,
 } from './serialize-sequence.ts';
 
 const CAMERA_DEFAULT = -1;
-const COMPARATORS = { lessThan: 1, greaterThan: 3 };
+
 const REFOCUS_TEMPERATURE_CHANGE_C = 2;
 const REFOCUS_HFR_INCREASE = { Amount: 15, SampleSize: 10 };
 
@@ -27,10 +30,8 @@ const RUN_AUTOFOCUS: Instruction = {
   type: 'SequenceItem.Autofocus.RunAutofocus',
 };
 
-interface TargetContext {
-  plan: SequencePlan;
+interface TargetContext extends AltitudeContext {
   equipment: Equipment;
-  hasCustomHorizon: boolean;
 }
 
 /** Prefers the exact name, and otherwise ignores case and surrounding spaces. */
@@ -40,26 +41,6 @@ export function findFilter(wheel: DeviceInfo<'filterwheel'>, name: string) {
     filters.find(({ Name }) => Name === name) ??
     filters.find(({ Name }) => Name.trim().toLowerCase() === name.toLowerCase())
   );
-}
-
-function buildTargetCoordinates({ centerRa, centerDec }: SequenceTarget) {
-  return buildCoordinates({ raHours: centerRa, decDeg: centerDec });
-}
-
-function buildAltitudeProperties(
-  target: SequenceTarget,
-  offsetDeg: number,
-  comparator: number,
-) {
-  return {
-    HasDsoParent: true,
-    Data: {
-      $type: qualifyType('SequenceItem.Utility.WaitLoopData'),
-      Coordinates: buildTargetCoordinates(target),
-      Offset: offsetDeg,
-      Comparator: comparator,
-    },
-  };
 }
 
 function buildFilterSwitch(
@@ -145,39 +126,18 @@ function buildExposureContainer(
   target: SequenceTarget,
   context: TargetContext,
 ): Container {
+  const conditions = buildExposureConditions(target, context);
   return {
     type: 'Container.SequentialContainer',
     name: 'Exposures',
-    conditions: includeIf(context.hasCustomHorizon, buildLoopCondition(1), {
-      type: 'Conditions.AboveHorizonCondition',
-      properties: buildAltitudeProperties(target, 0, COMPARATORS.greaterThan),
-    }),
+    conditions: includeIf(
+      conditions.length > 0,
+      buildLoopCondition(1),
+      ...conditions,
+    ),
     items: target.exposures.map((row) => buildSmartExposure(row, context)),
     triggers: buildAutofocusTriggers(context),
   };
-}
-
-function buildRiseWaits(
-  target: SequenceTarget,
-  { plan, hasCustomHorizon }: TargetContext,
-): Instruction[] {
-  return [
-    {
-      type: 'SequenceItem.Utility.WaitForAltitude',
-      properties: {
-        AboveOrBelow: '>',
-        ...buildAltitudeProperties(
-          target,
-          plan.minAltitudeDeg,
-          COMPARATORS.greaterThan,
-        ),
-      },
-    },
-    ...includeIf(hasCustomHorizon, {
-      type: 'SequenceItem.Utility.WaitUntilAboveHorizon',
-      properties: buildAltitudeProperties(target, 0, COMPARATORS.greaterThan),
-    }),
-  ];
 }
 
 function buildCentering(
@@ -216,17 +176,10 @@ export function buildTargetContainer(
     },
     conditions: [
       buildLoopCondition(1),
-      {
-        type: 'Conditions.AltitudeCondition',
-        properties: buildAltitudeProperties(
-          target,
-          plan.minAltitudeDeg,
-          COMPARATORS.lessThan,
-        ),
-      },
+      ...buildTargetConditions(target, context),
     ],
     items: [
-      ...buildRiseWaits(target, context),
+      ...prependMountStop(buildRiseWaits(target, context), equipment),
       buildCentering(target, equipment),
       ...includeIf(
         filterwheel && firstFilter,
