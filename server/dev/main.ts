@@ -8,6 +8,7 @@ import { exitOnStartupError } from '../src/startup-error.ts';
 import { formatBanner } from './banner.ts';
 import { checkPorts } from './check-ports.ts';
 import { claimDevDatabase } from './claim-database.ts';
+import { connectorBundler } from './connector-bundler.ts';
 import { parseDevSettings } from './dev-settings.ts';
 import { previewCors } from './preview-cors.ts';
 import { openScenario } from './scenario/open-scenario.ts';
@@ -29,7 +30,7 @@ async function main(): Promise<void> {
     settings: settings.server,
     clock,
     logger: createLogger(settings.server.logLevel),
-    middleware: [previewCors, clock.middleware],
+    middleware: [previewCors, connectorBundler, clock.middleware],
   });
   const scenario = await openScenario(server, clock, settings);
   console.log(formatBanner(server, scenario.rig.simulator.url));

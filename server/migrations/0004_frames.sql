@@ -47,6 +47,8 @@ create index on frames (account_id, at, id) where night_id is not null;
 create index on frames (account_id, lower(filter), at, id) where night_id is not null;
 create index on frames (night_id, at, id);
 create index on frames (run_id, target_name);
+create index on frames (account_id) include (size_bytes)
+  where run_id is null and night_id is not null and upload_state = 'stored';
 
 create view pending_frames as
   select * from frames where not is_inspected and upload_state in ('pending', 'stored');

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { build } from 'esbuild';
 
-const SERVER_DIRECTORY = join(import.meta.dirname, '..');
+import { CONNECTOR_BUNDLE_PATH } from '../src/rigs/connector-bundle.ts';
 
 /** The bundled CommonJS packages expect these names, which an ES module lacks. */
 const COMMONJS_GLOBALS = `
@@ -14,9 +14,8 @@ const __dirname = import.meta.dirname;
 `;
 
 await build({
-  entryPoints: [join(SERVER_DIRECTORY, 'src/connector/main.ts')],
-  outfile:
-    process.argv[2] ?? join(SERVER_DIRECTORY, 'dist/culmina-connector.mjs'),
+  entryPoints: [join(import.meta.dirname, '../src/connector/main.ts')],
+  outfile: process.argv[2] ?? CONNECTOR_BUNDLE_PATH,
   bundle: true,
   platform: 'node',
   target: 'node20',

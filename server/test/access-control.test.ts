@@ -71,15 +71,13 @@ let otherStream;
 
 /** Gives the owner one record of every kind, and returns their ids by path segment. */
 async function createOwnerRecords() {
-  await owner.api
-    .put('/api/site')
-    .send({
-      lat: 48,
-      lon: 11,
-      elevationM: 0,
-      source: 'manual',
-      name: PRIVATE_TEXT,
-    });
+  await owner.api.put('/api/site').send({
+    lat: 48,
+    lon: 11,
+    elevationM: 0,
+    source: 'manual',
+    name: PRIVATE_TEXT,
+  });
   await owner.api
     .put('/api/weather')
     .send({ hours: [{ at: '2026-10-10T22:00:00Z', cloudCoverPercent: 10 }] });
@@ -102,6 +100,7 @@ async function createOwnerRecords() {
   const [approval] = await getJson(owner, '/api/approvals');
   return {
     approvals: approval.id,
+    calibration: (await getJson(owner, '/api/calibration')).sets[0].id,
     commands: ownerRun.commandId,
     files: image.fullUrl.split('/').at(-2),
     frames: approval.context.frame.id,

@@ -4,10 +4,16 @@ import supertest from 'supertest';
 
 import type { SessionTokens } from '../src/auth/auth.schemas.ts';
 import { registerAccount } from '../src/auth/auth.service.ts';
+import type { DatabaseContext } from '../src/context.ts';
 import { createInvitation } from '../src/invitations/invitations.service.ts';
-import type { TestServer } from './test-server.ts';
 
 export type ApiClient = ReturnType<typeof supertest.agent>;
+
+/** What the helpers need of a server, which may run in another process. */
+export interface ServerAccess {
+  context: DatabaseContext;
+  url: string;
+}
 
 export interface TestAccount {
   id: string;
@@ -27,7 +33,7 @@ export function createApiClient(serverUrl: string, token?: string): ApiClient {
 export async function createTestAccount({
   context,
   url,
-}: Pick<TestServer, 'context' | 'url'>): Promise<TestAccount> {
+}: ServerAccess): Promise<TestAccount> {
   const email = `${randomUUID()}@example.org`;
   const password = randomUUID();
   const tokens = await registerAccount(context, {

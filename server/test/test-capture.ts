@@ -19,6 +19,7 @@ import type {
 import {
   createApiClient,
   createTestAccount,
+  type ServerAccess,
   type TestAccount,
 } from './test-account.ts';
 import {
@@ -34,7 +35,7 @@ import { waitUntil } from './wait-until.ts';
 
 /** An account with an online scripted rig. */
 export interface TestObserver extends TestAccount {
-  server: Pick<TestServer, 'context' | 'url' | 'clock'>;
+  server: ServerAccess;
   rig: TestRig;
   capturedFrameCount: number;
 }
@@ -81,7 +82,7 @@ export function getRun(run: TestRun): Promise<Run> {
 }
 
 export async function createTestObserver(
-  server: TestObserver['server'],
+  server: ServerAccess,
 ): Promise<TestObserver> {
   const account = await createTestAccount(server);
   return {
@@ -119,7 +120,7 @@ export async function listNotificationCauses(
 
 /** Moves the server's clock, renews the observer's session, and resolves once the deadlines that passed are enforced. */
 export async function advanceClock(
-  observer: TestObserver,
+  observer: TestObserver & { server: TestServer },
   durationMs: number,
 ): Promise<void> {
   const { server, api, tokens } = observer;
@@ -206,6 +207,7 @@ export async function reportCapture(
     targetName: null,
     activity: null,
     exposureSec: null,
+    isWaiting: false,
     progress: null,
     plannedFrameCount: null,
     remainingExposureSec: null,

@@ -6,6 +6,7 @@ import { onTestFinished } from 'vitest';
 import { FAST_TIMINGS } from '../dev/fast-connector-timings.ts';
 import type { SimulatorOptions } from '../dev/simulator/simulator.types.ts';
 import { M31, startTestSimulator } from '../dev/simulator/test-simulator.ts';
+import { isFinalState } from '../src/connector/capture/capture-state.ts';
 import type { Connector } from '../src/connector/connector.types.ts';
 import { NinaClient } from '../src/connector/nina/nina-client.ts';
 import { pairConnector } from '../src/connector/pair-connector.ts';
@@ -68,6 +69,12 @@ function createObservers(server: FakeRigServer) {
       listMessages('devices')
         .flatMap(({ devices }) => devices)
         .findLast((device) => device.kind === kind),
+    waitForOutcome: async () => {
+      await waitUntil(() =>
+        isFinalState(server.captures.at(-1)?.state ?? 'running'),
+      );
+      return server.captures.at(-1);
+    },
     waitForCapture: async (state: CaptureReport['state']) => {
       await waitUntil(() => server.captures.at(-1)?.state === state);
       return server.captures.at(-1);

@@ -113,6 +113,8 @@ export interface Faults {
   failsAutofocus: boolean;
   failsGuiding: boolean;
   failsConnect: boolean;
+  /** `/sequence/json` answers without an envelope, as when a plugin's instruction cannot be serialized. */
+  failsSequenceJson: boolean;
   /** `/sequence/state` answers with an empty body. */
   failsSequenceState: boolean;
   /** `/sequence/*` answers `Sequence is not initialized`, as shortly after launch. */

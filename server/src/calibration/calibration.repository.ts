@@ -1,9 +1,11 @@
 import {
   type Database,
   executeStatement,
+  queryOptionalRow,
   queryRows,
 } from '../database/queries.ts';
 import type { FrameHeader } from '../imaging/frame.types.ts';
+import type { FrameKey } from '../storage/storage-paths.ts';
 import type { CalibrationLibrary } from './calibration.schemas.ts';
 
 export function listCalibrationFrames(
@@ -16,6 +18,21 @@ export function listCalibrationFrames(
     [accountId],
   );
 }
+
+/** Adds `settings_hash`, which identifies a frame's set within its account. */
+const FROM_HASHED_FRAMES = `
+  from calibration_frames,
+    jsonb_to_record(header) as keywords (
+      "isMaster" boolean, "cameraName" text, width integer, height integer, binning numeric, gain numeric,
+      "offset" numeric, filter text, "exposureSec" numeric, "sensorTempC" numeric, "observedAt" timestamptz),
+    md5(row(
+      frame_type, "cameraName", width, height, binning, gain, "offset",
+      case
+        when "isMaster" then id::text
+        when frame_type = 'flat' then concat(lower(keywords.filter), ' ', coalesce("observedAt", at)::date)
+        when frame_type = 'dark' then concat("exposureSec", ' ', round("sensorTempC" / 5))
+      end
+    )::text) as settings_hash`;
 
 function selectCombinedMean(column: string): string {
   return `coalesce(
@@ -39,18 +56,7 @@ export async function addToCalibrationSets(
      select (array_agg(id order by at))[1], account_id, settings_hash, frame_type, "isMaster", "cameraName",
        gain, "offset", binning, min(keywords.filter) filter (where frame_type = 'flat'),
        avg("exposureSec"), avg("sensorTempC"), count(*), sum(size_bytes), max(coalesce("observedAt", at))
-     from calibration_frames,
-       jsonb_to_record(header) as keywords (
-         "isMaster" boolean, "cameraName" text, width integer, height integer, binning numeric, gain numeric,
-         "offset" numeric, filter text, "exposureSec" numeric, "sensorTempC" numeric, "observedAt" timestamptz),
-       md5(row(
-         frame_type, "cameraName", width, height, binning, gain, "offset",
-         case
-           when "isMaster" then id::text
-           when frame_type = 'flat' then concat(lower(keywords.filter), ' ', coalesce("observedAt", at)::date)
-           when frame_type = 'dark' then concat("exposureSec", ' ', round("sensorTempC" / 5))
-         end
-       )::text) as settings_hash
+     ${FROM_HASHED_FRAMES}
      where id = any($1)
      group by account_id, settings_hash, frame_type, "isMaster", "cameraName", gain, "offset", binning
      on conflict (account_id, settings_hash) do update
@@ -75,6 +81,38 @@ export async function getCalibrationLibrary(
     [accountId],
   );
   return { sets };
+}
+
+/** Deletes the set and marks its frames as deleted. Returns null when the account has no such set. */
+export function deleteCalibrationSetRow(
+  database: Database,
+  accountId: string,
+  setId: string,
+): Promise<{ sizeBytes: number } | null> {
+  return queryOptionalRow(
+    database,
+    `with deleted_set as (
+       delete from calibration_sets where account_id = $1 and id = $2 returning settings_hash, size_bytes
+     ), deleted_frames as (
+       update frames set upload_state = 'deleted' where id in (
+         select id ${FROM_HASHED_FRAMES}
+         where account_id = $1 and settings_hash = (select settings_hash from deleted_set)
+       )
+     )
+     select size_bytes from deleted_set`,
+    [accountId, setId],
+  );
+}
+
+export function listDeletedCalibrationFrames(
+  database: Database,
+  accountId: string,
+): Promise<(FrameKey & { id: string })[]> {
+  return queryRows(
+    database,
+    `select id, account_id, sha256 from frames where account_id = $1 and night_id is null and upload_state = 'deleted'`,
+    [accountId],
+  );
 }
 
 export async function upsertCalibrationChange(

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { idParamsSchema } from '../http/common.schemas.ts';
 import type { Operations } from '../http/operation.ts';
 import {
   readingSchema,
@@ -33,6 +34,14 @@ export const calibrationOperations = {
     method: 'get',
     path: '/api/calibration',
     summary: 'List darks, flats and biases, grouped by their settings',
+    response: calibrationLibrarySchema,
+  },
+  deleteCalibrationSet: {
+    method: 'delete',
+    path: '/api/calibration/{id}',
+    summary:
+      'Delete a set from the server; recent images are developed again without it',
+    params: idParamsSchema,
     response: calibrationLibrarySchema,
   },
 } satisfies Operations;

@@ -8,7 +8,9 @@ import {
   getJson,
   getRun,
   listNotificationCauses,
+  waitForJobs,
 } from '../../test/test-capture.ts';
+import { createFrameFile, deliverFrame } from '../../test/test-frames.ts';
 import { startTestServer } from '../../test/test-server.ts';
 import { HOUR_MS } from '../time.ts';
 import { calibrationLibrarySchema } from './calibration.schemas.ts';
@@ -99,6 +101,57 @@ it.each([
   const run = await completeRun(observer, 1);
 
   expect(await getStackMessage(run)).toContain(expectedText);
+});
+
+describe('deleting a set', () => {
+  async function deleteDarks() {
+    const { sets } = await getJson(observer, '/api/calibration');
+    const { id } = sets.find(({ frameType }) => frameType === 'dark');
+    const response = await observer.api
+      .delete(`/api/calibration/${id}`)
+      .expect(200);
+    await waitForJobs(observer);
+    return response.body;
+  }
+
+  it('frees its space and keeps the other sets', async () => {
+    await captureFrames(observer, 2, { frameType: 'dark' });
+    await captureFrames(observer, 1, { frameType: 'flat' });
+
+    const { sets } = await deleteDarks();
+
+    expect(sets).toMatchObject([{ frameType: 'flat' }]);
+    expect(await getJson(observer, '/api/storage')).toMatchObject({
+      originalBytes: 0,
+      calibrationBytes: sets[0].sizeBytes,
+    });
+  });
+
+  it('develops a recent image again without it', async () => {
+    await captureFrames(observer, 2, { frameType: 'dark' });
+    await captureFrames(observer, 2, { frameType: 'flat' });
+    const run = await completeRun(observer, 1);
+
+    await deleteDarks();
+    await advanceClock(run, RESTACK_DEBOUNCE_MS + 1);
+
+    expect(await getStackMessage(run)).not.toContain('2 darks');
+    expect(await getStackMessage(run)).toContain('2 flats');
+  });
+
+  it('lets the same files be imported again', async () => {
+    const file = await createFrameFile({ seed: 1, frameType: 'dark' });
+    await deliverFrame(observer.rig, file, IMPORT);
+    await waitForJobs(observer);
+    await deleteDarks();
+
+    await deliverFrame(observer.rig, file, IMPORT);
+    await waitForJobs(observer);
+
+    expect((await getJson(observer, '/api/calibration')).sets).toMatchObject([
+      { frameType: 'dark', frameCount: 1 },
+    ]);
+  });
 });
 
 describe('morning flats', () => {

@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 
 import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 
+import { bundleConnector } from '../../dev/connector-bundler.ts';
 import { startTestSimulator } from '../../dev/simulator/test-simulator.ts';
 import {
   PAIRING_CODE,
@@ -13,19 +14,12 @@ import {
 } from '../../test/fake-rig-server.ts';
 import { createTemporaryDirectory } from '../../test/temporary-directory.ts';
 
-const BUNDLE_SCRIPT = join(
-  import.meta.dirname,
-  '../../scripts/bundle-connector.ts',
-);
-
-const runNode = (...nodeArguments) =>
-  promisify(execFile)(process.execPath, nodeArguments);
 let bundlePath;
 
 beforeAll(async () => {
   const directory = await mkdtemp(join(tmpdir(), 'culmina-bundle-'));
   bundlePath = join(directory, 'culmina-connector.mjs');
-  await runNode('--import', 'tsx', BUNDLE_SCRIPT, bundlePath);
+  await bundleConnector(bundlePath);
   return () => rm(directory, { recursive: true });
 });
 
@@ -39,7 +33,11 @@ async function prepareProgram() {
     await createTemporaryDirectory(),
   ];
   const runProgram = (...programArguments) => {
-    const run = runNode(bundlePath, ...programArguments, ...options);
+    const run = promisify(execFile)(process.execPath, [
+      bundlePath,
+      ...programArguments,
+      ...options,
+    ]);
     onTestFinished(() => void run.child.kill());
     return run;
   };

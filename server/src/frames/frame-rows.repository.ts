@@ -198,3 +198,12 @@ export async function updateOverrideStatus(
     [frameId, overrideStatus],
   );
 }
+
+export async function deleteFrameRow(
+  database: Database,
+  frameId: string,
+): Promise<void> {
+  await executeStatement(database, 'delete from frames where id = $1', [
+    frameId,
+  ]);
+}

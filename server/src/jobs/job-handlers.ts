@@ -1,5 +1,6 @@
 import { deleteAccountDirectoryJob } from '../accounts/account-directory.ts';
 import {
+  deleteCalibrationFilesJob,
   deleteOldImageFilesJob,
   deleteOriginalsJob,
   deleteStackFilesJob,
@@ -12,6 +13,7 @@ import type { JobHandler } from './job.ts';
 
 export const JOB_HANDLERS: JobHandler[] = [
   deleteAccountDirectoryJob,
+  deleteCalibrationFilesJob,
   deleteOldImageFilesJob,
   deleteOriginalsJob,
   deleteStackFilesJob,

@@ -10,6 +10,14 @@ export function getNightDate(time: Date, timeZone: string): string {
     .toFormat('yyyy-MM-dd');
 }
 
+/** The noon in `timeZone` at which the night of `date` ends. */
+export function getRolloverTime(date: string, timeZone: string): Date {
+  return DateTime.fromISO(date, { zone: timeZone })
+    .plus({ days: 1 })
+    .set({ hour: NOON_HOUR })
+    .toJSDate();
+}
+
 /** The first instant after `now` at which clocks in `timeZone` show `timeOfDay` (hh:mm). */
 export function getNextOccurrence(
   timeOfDay: string,

@@ -1,6 +1,9 @@
 import type { ServerContext } from '../context.ts';
 import { recordNotice } from '../events/events.service.ts';
-import { sendNotification } from '../notifications/notifications.service.ts';
+import {
+  announceRigProblem,
+  sendNotification,
+} from '../notifications/notifications.service.ts';
 import type { EndStep } from '../rig-protocol/reports.schemas.ts';
 import type { CaptureTrigger } from '../runs/run-transitions.ts';
 import type { NightTrigger } from './night-transitions.ts';
@@ -26,19 +29,27 @@ const NIGHT_TRIGGERS: Record<CaptureTrigger, NightTrigger> = {
   unconfirmed: 'fail',
 };
 
-const DEFAULT_NOTICES: Partial<Record<CaptureTrigger, string>> = {
-  finished: 'The sequence finished without parking the mount.',
-  stopped: 'The sequence was stopped. Stopping does not park the mount.',
-};
+/** The rig's own message never replaces the warning that the mount is not parked. */
+function formatNotice({ state, message }: CaptureChange): string | null {
+  switch (state) {
+    case 'finished':
+      return `The sequence finished without parking the mount. ${message ?? ''}`.trim();
+    case 'stopped':
+      return `${message ?? 'The sequence was stopped.'} Stopping does not park the mount.`;
+    default:
+      return message;
+  }
+}
 
 export function applyCaptureToNight(
   locked: ServerContext,
   night: NightRow,
-  { state, at, message, endSteps }: CaptureChange,
+  change: CaptureChange,
 ): Promise<boolean> {
+  const { state, at, endSteps } = change;
   const isUnderWay = state === 'running' || state === 'ending';
   return transitionNight(locked, night, NIGHT_TRIGGERS[state], {
-    notice: message ?? DEFAULT_NOTICES[state] ?? null,
+    notice: formatNotice(change),
     endSteps: endSteps ?? night.endSteps,
     startedAt:
       night.startedAt ?? (state === 'running' ? at.toISOString() : null),
@@ -82,19 +93,9 @@ export async function applyEndProgress(
   if (change.state === 'ended') await announceNightEnd(locked, night, change);
   if (NIGHT_TRIGGERS[change.state] !== 'fail') return;
 
-  const title = 'The night could not be ended';
-  const body = change.message ?? 'Check that the mount is parked.';
-  await recordNotice(locked, night.accountId, {
-    type: 'error',
-    summary: title,
-    detail: body,
+  await announceRigProblem(locked, night.accountId, {
+    title: 'The night could not be ended',
+    body: change.message ?? 'Check that the mount is parked.',
     runId: null,
-    at: change.at,
-  });
-  await sendNotification(locked, night.accountId, {
-    cause: 'rigProblem',
-    title,
-    body,
-    subjectId: null,
   });
 }

@@ -59,24 +59,41 @@ export function findActiveNight(
   );
 }
 
+/** Also stores a `rolloverAt` that has changed with the site's time zone. */
 export async function findOrInsertNight(
   database: Database,
   accountId: string,
   date: string,
+  rolloverAt: Date,
 ): Promise<NightRow> {
+  const values = [accountId, date, rolloverAt];
   const night = await queryOptionalRow<NightRow>(
     database,
-    `${SELECT_NIGHTS} and date = $2`,
-    [accountId, date],
+    `${SELECT_NIGHTS} and date = $2 and rollover_at = $3`,
+    values,
   );
   return (
     night ??
     queryRow(
       database,
-      `insert into nights (account_id, date) values ($1, $2)
-       on conflict (account_id, date) do update set date = $2 returning ${NIGHT_COLUMNS}`,
-      [accountId, date],
+      `insert into nights (account_id, date, rollover_at) values ($1, $2, $3)
+       on conflict (account_id, date) do update set rollover_at = $3, is_rollover_published = false
+       returning ${NIGHT_COLUMNS}`,
+      values,
     )
+  );
+}
+
+/** Returns each night that has ended by `now` once, however many processes ask. */
+export function markNightsRolledOver(
+  database: Database,
+  now: Date,
+): Promise<Pick<NightRow, 'accountId'>[]> {
+  return queryRows(
+    database,
+    `update nights set is_rollover_published = true
+     where not is_rollover_published and rollover_at <= $1 returning account_id`,
+    [now],
   );
 }
 

@@ -1,14 +1,17 @@
 import type { DatabaseContext, ServerContext } from '../context.ts';
+import { runInTransaction } from '../database/transaction.ts';
+import { findNextDawn } from '../rig-protocol/twilight.ts';
 import { findRun, isCapturing, type RunRow } from '../runs/runs.repository.ts';
 import { findSite } from '../sites/sites.repository.ts';
 import { publishMessage } from '../stream/message-bus.ts';
 import { addMilliseconds, HOUR_MS, SECOND_MS } from '../time.ts';
 import { getNextState } from '../transition-table.ts';
-import { getNightDate } from './night-date.ts';
+import { getNightDate, getRolloverTime } from './night-date.ts';
 import { NIGHT_TRANSITIONS, type NightTrigger } from './night-transitions.ts';
 import {
   findActiveNight,
   findOrInsertNight,
+  markNightsRolledOver,
   type NightRow,
   updateNight,
 } from './nights.repository.ts';
@@ -33,8 +36,28 @@ export async function getNightAt(
   accountId: string,
   time: Date,
 ): Promise<NightRow> {
-  const date = getNightDate(time, await getSiteTimeZone(context, accountId));
-  return findOrInsertNight(context.database, accountId, date);
+  const timeZone = await getSiteTimeZone(context, accountId);
+  const date = getNightDate(time, timeZone);
+  return findOrInsertNight(
+    context.database,
+    accountId,
+    date,
+    getRolloverTime(date, timeZone),
+  );
+}
+
+/** The earlier of `endAt` and the site's first dawn after `startTime`; null when neither exists. */
+export async function findPlannedEnd(
+  { database }: DatabaseContext,
+  accountId: string,
+  startTime: Date,
+  endAt: string | null,
+): Promise<string | null> {
+  const site = await findSite(database, accountId);
+  const dawn = site && findNextDawn(site, startTime);
+  return !dawn || (endAt && new Date(endAt) < dawn)
+    ? endAt
+    : dawn.toISOString();
 }
 
 /** A night that is still under way stays current past noon. */
@@ -48,6 +71,17 @@ export async function getCurrentNight(
   );
 }
 
+async function saveNight(
+  locked: ServerContext,
+  night: NightRow,
+): Promise<void> {
+  await updateNight(locked.database, night, locked.clock.now());
+  await publishMessage(locked.database, {
+    accountId: night.accountId,
+    topic: 'night',
+  });
+}
+
 /** Returns false, and changes nothing, when `trigger` does not apply in the night's state. */
 export async function transitionNight(
   locked: ServerContext,
@@ -57,24 +91,40 @@ export async function transitionNight(
 ): Promise<boolean> {
   const state = getNextState(NIGHT_TRANSITIONS, night.state, trigger);
   if (!state) return false;
-  await updateNight(
-    locked.database,
-    { ...night, ...changes, state },
-    locked.clock.now(),
-  );
-  await publishMessage(locked.database, {
-    accountId: night.accountId,
-    topic: 'night',
-  });
+  await saveNight(locked, { ...night, ...changes, state });
   return true;
 }
 
+/** The notice of an idle night is the warning that the mount is not parked. */
+export async function clearUnparkedNotice(
+  locked: ServerContext,
+  accountId: string,
+): Promise<void> {
+  const night = await getCurrentNight(locked, accountId);
+  if (night.state === 'idle' && night.notice)
+    await saveNight(locked, { ...night, notice: null });
+}
+
+/** Announces the new current night of each account whose site has passed noon. */
+export function publishNightRollovers(context: DatabaseContext): Promise<void> {
+  return runInTransaction(context, async ({ database, clock }) => {
+    for (const { accountId } of await markNightsRolledOver(
+      database,
+      clock.now(),
+    ))
+      await publishMessage(database, { accountId, topic: 'night' });
+  });
+}
+
+/** Unknown during a wait. A user's own sequence may run past `plannedEndAt`, which then no longer applies. */
 function estimateCaptureEnd(run: RunRow): string | null {
   const report = run.latestReport;
-  if (!isCapturing(run) || !report?.remainingExposureSec) return null;
-  const limitMs = run.plannedEndAt
-    ? Date.parse(run.plannedEndAt) - Date.parse(report.at)
-    : MAX_REMAINING_CAPTURE_MS;
+  if (!isCapturing(run) || !report?.remainingExposureSec || report.isWaiting)
+    return null;
+
+  const plannedMs =
+    Date.parse(run.plannedEndAt ?? report.at) - Date.parse(report.at);
+  const limitMs = plannedMs > 0 ? plannedMs : MAX_REMAINING_CAPTURE_MS;
   const remainingMs = Math.min(
     report.remainingExposureSec * SECOND_MS,
     limitMs,

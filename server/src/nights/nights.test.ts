@@ -2,20 +2,24 @@ import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import {
   advanceClock,
+  createSequence,
   createTestObserver,
   getJson,
   getRun,
   listNotificationCauses,
   postCommand,
+  READY_SEQUENCE,
   reportCapture,
   settleCommand,
   startRun,
 } from '../../test/test-capture.ts';
 import { reportFrame } from '../../test/test-frames.ts';
 import { startTestServer, TEST_START_TIME } from '../../test/test-server.ts';
+import { openTestStream } from '../../test/test-stream.ts';
 import { HOUR_MS, MINUTE_MS } from '../time.ts';
 import { nightSchema } from './nights.schemas.ts';
 
+const SITE = { lat: 48, lon: 11, elevationM: 0, source: 'manual' };
 const PARK_STEPS = [{ name: 'Park Scope', state: 'running' }];
 
 let server;
@@ -74,6 +78,19 @@ describe('the current night', () => {
     });
   });
 
+  it("is streamed when the site's noon starts a new one", async () => {
+    await getNight(observer);
+    await observer.api.put('/api/site').send(SITE);
+    await getNight(observer);
+    const stream = await openTestStream(observer);
+
+    await advanceClock(observer, 14 * HOUR_MS);
+
+    await expect
+      .poll(() => stream.getRecords('night').at(-1))
+      .toMatchObject({ date: '2026-10-11', state: 'idle' });
+  });
+
   it('stays current past noon while it is capturing', async () => {
     const run = await startRun(observer);
 
@@ -113,6 +130,50 @@ describe('the current night', () => {
       runId: run.runId,
       frameCount: 1,
     });
+  });
+});
+
+describe('the estimated end', () => {
+  beforeEach(() => observer.api.put('/api/site').send(SITE));
+
+  it.each([
+    ['dawn', null, /^2026-10-11T03:4[4-8]/],
+    ['dawn before a later end time', '07:00', /^2026-10-11T03:4[4-8]/],
+    ['an end time before dawn', '02:00', /^2026-10-11T00:00/],
+  ])('is limited by %s', async (_limit, endTime, expectedPattern) => {
+    const options = { ...READY_SEQUENCE.options, endTime };
+    const run = await startRun(
+      observer,
+      await createSequence(observer, { options }),
+    );
+
+    await reportCapture(run, 'running', { remainingExposureSec: 20 * 3600 });
+
+    expect((await getNight(run)).estimatedEndAt).toMatch(expectedPattern);
+  });
+
+  it('follows a sequence that captures past dawn', async () => {
+    const run = await startRun(observer);
+
+    await reportCapture(run, 'running', {
+      at: '2026-10-11T04:00:00Z',
+      remainingExposureSec: 600,
+    });
+
+    expect((await getNight(run)).estimatedEndAt).toBe(
+      '2026-10-11T04:10:00.000Z',
+    );
+  });
+
+  it('is unknown while the sequence waits', async () => {
+    const run = await startRun(observer);
+
+    await reportCapture(run, 'running', {
+      isWaiting: true,
+      remainingExposureSec: 600,
+    });
+
+    expect((await getNight(run)).estimatedEndAt).toBeNull();
   });
 });
 
@@ -208,4 +269,27 @@ it('says after Stop that the mount is not parked', async () => {
     state: 'idle',
     notice: expect.stringContaining('does not park'),
   });
+});
+
+it.each(['stopped', 'finished'])(
+  "warns that the mount is not parked beside the rig's message for a %s sequence",
+  async (state) => {
+    const run = await startRun(observer);
+
+    await reportCapture(run, state, { message: 'Run Autofocus failed.' });
+
+    const { notice } = await getNight(run);
+    expect(notice).toContain('Run Autofocus failed.');
+    expect(notice).toMatch(/park(ing)? the mount/);
+  },
+);
+
+it('drops that warning once the user has parked', async () => {
+  const run = await startRun(observer);
+  await reportCapture(run, 'stopped');
+  const command = await postCommand(run, '/api/mount/park');
+
+  await settleCommand(run, command.id, { state: 'succeeded' });
+
+  expect(await getNight(run)).toMatchObject({ state: 'idle', notice: null });
 });

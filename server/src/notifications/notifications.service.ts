@@ -1,4 +1,5 @@
 import type { ServerContext } from '../context.ts';
+import { recordNotice } from '../events/events.service.ts';
 import { publishMessage } from '../stream/message-bus.ts';
 import {
   insertNotification,
@@ -22,5 +23,25 @@ export async function sendNotification(
     accountId,
     topic: 'notification',
     id,
+  });
+}
+
+/** Adds the problem to the timeline and notifies the user. */
+export async function announceRigProblem(
+  locked: ServerContext,
+  accountId: string,
+  { title, body, runId }: { title: string; body: string; runId: string | null },
+): Promise<void> {
+  await recordNotice(locked, accountId, {
+    type: 'error',
+    summary: title,
+    detail: body,
+    runId,
+  });
+  await sendNotification(locked, accountId, {
+    cause: 'rigProblem',
+    title,
+    body,
+    subjectId: null,
   });
 }

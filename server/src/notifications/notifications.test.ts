@@ -127,8 +127,28 @@ it('notifies about an exposure that never ends', async () => {
   ]);
 });
 
-it('stays quiet while the sequence waits for darkness', async () => {
-  await reportCapture(run, 'running', { activity: 'Wait for Time' });
+it('notifies about a centering that never ends', async () => {
+  await reportCapture(run, 'running', { activity: 'Slew and center' });
+
+  await advanceClock(run, 31 * MINUTE_MS);
+  await passGracePeriod();
+
+  expect(await listNotifications()).toMatchObject([
+    {
+      title: 'Capture has stalled',
+      body: 'Heart Nebula has been at “Slew and center” for more than 30 minutes.',
+    },
+  ]);
+});
+
+it.each([
+  [
+    'the sequence waits for darkness',
+    { activity: 'Wait for Time', isWaiting: true },
+  ],
+  ['a scheduler plugin runs no instruction', { activity: null }],
+])('stays quiet while %s', async (_situation, fields) => {
+  await reportCapture(run, 'running', fields);
 
   await advanceClock(run, 3 * HOUR_MS);
   await passGracePeriod();

@@ -1,12 +1,21 @@
 /** Files are deleted by jobs, so that a deletion never overlaps processing and survives a restart. */
+import { listDeletedCalibrationFrames } from '../calibration/calibration.repository.ts';
 import type { DatabaseContext } from '../context.ts';
+import { deleteFrameRow } from '../frames/frame-rows.repository.ts';
 import { deleteOtherVersions } from '../images/image-files.ts';
 import { defineJob, enqueueJob } from '../jobs/job.ts';
 import { deletePath } from '../storage/file-system.ts';
-import { getFramePath, getImageDirectory } from '../storage/storage-paths.ts';
+import { updateMasterBytes } from '../storage/storage.repository.ts';
+import {
+  getFramePath,
+  getImageDirectory,
+  getMasterDirectory,
+} from '../storage/storage-paths.ts';
+import { publishMessage } from '../stream/message-bus.ts';
 import { addMilliseconds, HOUR_MS } from '../time.ts';
 import { listDeletedOriginals } from '../uploads/uploads.repository.ts';
 import {
+  DELETE_CALIBRATION_FILES_JOB,
   DELETE_OLD_IMAGE_FILES_JOB,
   DELETE_ORIGINALS_JOB,
   DELETE_STACK_FILES_JOB,
@@ -20,13 +29,34 @@ export const STACK_RETENTION_MS = 48 * HOUR_MS;
 
 export const deleteOriginalsJob = defineJob({
   ...DELETE_ORIGINALS_JOB,
-  execute: async (context, _accountId, { runId }) => {
-    for (const frame of await listDeletedOriginals(context.database, runId)) {
+  execute: async (context, accountId, { runId }) => {
+    for (const frame of await listDeletedOriginals(context.database, {
+      accountId,
+      runId,
+    })) {
       await deletePath(getFramePath(context.settings, frame, 'original'));
       await deletePath(getFramePath(context.settings, frame, 'full'));
     }
+    if (!runId) return;
     for (const stack of await listRunStacks(context.database, runId))
       await deleteStackFiles(context, stack);
+  },
+});
+
+/** A row goes after its file, and from then on the frame can be imported again. Masters are rebuilt on demand. */
+export const deleteCalibrationFilesJob = defineJob({
+  ...DELETE_CALIBRATION_FILES_JOB,
+  execute: async ({ database, settings }, accountId) => {
+    for (const frame of await listDeletedCalibrationFrames(
+      database,
+      accountId,
+    )) {
+      await deletePath(getFramePath(settings, frame, 'original'));
+      await deleteFrameRow(database, frame.id);
+    }
+    await deletePath(getMasterDirectory(settings, accountId));
+    await updateMasterBytes(database, accountId, 0);
+    await publishMessage(database, { accountId, topic: 'storage' });
   },
 });
 

@@ -33,7 +33,11 @@ export const DELETE_OLD_IMAGE_FILES_JOB = {
 };
 export const DELETE_ORIGINALS_JOB = {
   name: 'deleteOriginals',
-  payloadSchema: z.object({ runId: z.uuid() }),
+  payloadSchema: z.object({ runId: z.uuid().nullable() }),
+};
+export const DELETE_CALIBRATION_FILES_JOB = {
+  name: 'deleteCalibrationFiles',
+  payloadSchema: z.object({}),
 };
 
 export async function enqueueRunStacks(

@@ -48,6 +48,11 @@ export const captureReportSchema = z.object({
   exposureSec: readingSchema.describe(
     'Of the running exposure instruction; null during any other',
   ),
+  isWaiting: z
+    .boolean()
+    .describe(
+      'True while the activity waits for a time, an altitude or safe conditions, and so may last for hours',
+    ),
   progress: fractionSchema.nullable(),
   plannedFrameCount: z.int32().min(0).nullable(),
   remainingExposureSec: readingSchema,

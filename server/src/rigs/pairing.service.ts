@@ -5,10 +5,12 @@ import {
   hashToken,
 } from '../auth/secrets.ts';
 import type { DatabaseContext, ServerContext } from '../context.ts';
+import { runWithAccountLock } from '../database/account-lock.ts';
 import { runInTransaction } from '../database/transaction.ts';
 import { listDevices } from '../devices/devices.repository.ts';
 import { ApiError } from '../http/api-error.ts';
 import { releaseRigRuns } from '../runs/unpaired-rig.ts';
+import { syncSavedSequences } from '../sequences/sequences.service.ts';
 import { publishMessage } from '../stream/message-bus.ts';
 import {
   deleteRig,
@@ -34,19 +36,25 @@ export async function createPairingCode(
   return { code, expiresAt: expiresAt.toISOString() };
 }
 
-/** Revokes the rig's token, deletes its devices and closes its socket in every process. */
-export async function unpairRig(
+/** Revokes the rig's token, forgets its devices and saved sequences, and closes its socket in every process. */
+export function unpairRig(
   context: ServerContext,
   accountId: string,
 ): Promise<void> {
-  const { database } = context;
-  await releaseRigRuns(context, accountId);
-  const devices = await listDevices(database, accountId);
-  await deleteRig(database, accountId);
-  await publishMessage(database, { accountId, topic: 'rigConnectionChanged' });
-  await publishMessage(database, { accountId, topic: 'rig' });
-  for (const { kind } of devices)
-    await publishMessage(database, { accountId, topic: 'device', id: kind });
+  return runWithAccountLock(context, accountId, async (locked) => {
+    const { database } = locked;
+    await releaseRigRuns(locked, accountId);
+    await syncSavedSequences(locked, accountId, []);
+    const devices = await listDevices(database, accountId);
+    await deleteRig(database, accountId);
+    await publishMessage(database, {
+      accountId,
+      topic: 'rigConnectionChanged',
+    });
+    await publishMessage(database, { accountId, topic: 'rig' });
+    for (const { kind } of devices)
+      await publishMessage(database, { accountId, topic: 'device', id: kind });
+  });
 }
 
 export function pairRig(

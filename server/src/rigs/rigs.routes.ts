@@ -1,13 +1,8 @@
-import { fileURLToPath } from 'node:url';
-
 import { defineRoutes } from '../http/route.ts';
+import { sendConnectorBundle } from './connector-bundle.ts';
 import { createPairingCode, pairRig, unpairRig } from './pairing.service.ts';
 import { rigOperations } from './rigs.schemas.ts';
 import { getPolarAlignment, getRig } from './rigs.service.ts';
-
-const CONNECTOR_BUNDLE_PATH = fileURLToPath(
-  new URL('../../dist/culmina-connector.mjs', import.meta.url),
-);
 
 export const rigRoutes = defineRoutes(rigOperations, {
   getRig: (context, { accountId }) => getRig(context, accountId),
@@ -17,8 +12,5 @@ export const rigRoutes = defineRoutes(rigOperations, {
   getPolarAlignment: (context, { accountId }) =>
     getPolarAlignment(context, accountId),
   pairRig: (context, { body }) => pairRig(context, body.code),
-  downloadConnector: (_context, { response }) =>
-    response.download(CONNECTOR_BUNDLE_PATH, 'culmina-connector.mjs', {
-      dotfiles: 'allow',
-    }),
+  downloadConnector: (_context, { response }) => sendConnectorBundle(response),
 });

@@ -6,7 +6,7 @@ import {
   type CaptureChange,
 } from '../nights/night-outcomes.ts';
 import { findActiveNight, getRunNight } from '../nights/nights.repository.ts';
-import { getNightAt } from '../nights/nights.service.ts';
+import { findPlannedEnd, getNightAt } from '../nights/nights.service.ts';
 import type { CaptureReport } from '../rig-protocol/reports.schemas.ts';
 import {
   insertSequence,
@@ -48,7 +48,7 @@ async function createRigRun(
       name: UNNAMED_RUN,
       developLevel: 'standard',
       targets: [],
-      plannedEndAt: null,
+      plannedEndAt: await findPlannedEnd(locked, accountId, startedAt, null),
       startedAt: startedAt.toISOString(),
     }),
     'run',

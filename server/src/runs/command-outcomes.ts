@@ -5,7 +5,10 @@ import {
   type CaptureChange,
 } from '../nights/night-outcomes.ts';
 import { findActiveNight } from '../nights/nights.repository.ts';
-import { transitionNight } from '../nights/nights.service.ts';
+import {
+  clearUnparkedNotice,
+  transitionNight,
+} from '../nights/nights.service.ts';
 import type {
   CommandRequest,
   CommandStatus,
@@ -60,7 +63,7 @@ async function applyEndOutcome(
     });
 }
 
-/** Applies the status of a command that starts a sequence or ends the night. */
+/** Applies the status of a command that starts a sequence, ends the night or parks. */
 export async function applyCommandStatus(
   context: ServerContext,
   accountId: string,
@@ -76,5 +79,9 @@ export async function applyCommandStatus(
   if (request.type === 'endNight')
     await runWithAccountLock(context, accountId, (locked) =>
       applyEndOutcome(locked, accountId, outcome),
+    );
+  if (request.type === 'park' && state === 'succeeded')
+    await runWithAccountLock(context, accountId, (locked) =>
+      clearUnparkedNotice(locked, accountId),
     );
 }

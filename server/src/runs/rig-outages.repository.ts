@@ -5,7 +5,12 @@ export type OutageCause = 'offline' | 'ninaUnreachable' | 'stalled';
 
 export interface OutageChange extends Pick<
   RunRow,
-  'id' | 'accountId' | 'name' | 'outageStartedAt' | 'isOutageNotified'
+  | 'id'
+  | 'accountId'
+  | 'name'
+  | 'latestReport'
+  | 'outageStartedAt'
+  | 'isOutageNotified'
 > {
   /** Null when the outage is over. */
   cause: OutageCause | null;
@@ -13,7 +18,9 @@ export interface OutageChange extends Pick<
 
 interface OutageCutoffs {
   /** A run is stalled when its exposure should have ended before this time. */
-  stallCutoff: Date;
+  exposureCutoff: Date;
+  /** A run is stalled when any other instruction but a wait began before this time. */
+  instructionCutoff: Date;
   /** An outage that started before this time has timed out. */
   timeoutCutoff: Date;
 }
@@ -21,16 +28,18 @@ interface OutageCutoffs {
 /** Lists the capturing runs whose outage is not yet notified, has timed out or is over. A null `accountId` means all accounts. */
 export function listOutageChanges(
   database: Database,
-  { stallCutoff, timeoutCutoff }: OutageCutoffs,
+  { exposureCutoff, instructionCutoff, timeoutCutoff }: OutageCutoffs,
   accountId: string | null,
 ): Promise<OutageChange[]> {
   return queryRows(
     database,
     `select * from (
-       select runs.id, account_id, name, outage_started_at, is_outage_notified,
+       select runs.id, account_id, name, latest_report, outage_started_at, is_outage_notified,
          case
            when rigs.state <> 'online' then rigs.state
            when extract(epoch from $1 - active_at) > (latest_report ->> 'exposureSec')::numeric then 'stalled'
+           when capture_state = 'running' and active_at < $4 and latest_report ->> 'activity' is not null
+             and latest_report @> '{"exposureSec": null, "isWaiting": false}' then 'stalled'
          end as cause
        from runs join rigs using (account_id)
        where capture_state in ('running', 'ending') and ($2::uuid is null or account_id = $2)
@@ -39,6 +48,6 @@ export function listOutageChanges(
        when cause is null then outage_started_at is not null
        else not is_outage_notified or outage_started_at < $3
      end`,
-    [stallCutoff, accountId, timeoutCutoff],
+    [exposureCutoff, accountId, timeoutCutoff, instructionCutoff],
   );
 }

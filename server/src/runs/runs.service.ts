@@ -10,12 +10,9 @@ import { queueDevelopment } from '../developments/developments.service.ts';
 import { ApiError, requireRecord } from '../http/api-error.ts';
 import type { PageQuery } from '../http/common.schemas.ts';
 import { getImageFileUrl, THUMBNAIL_FILE_NAME } from '../images/image-files.ts';
-import { enqueueJob } from '../jobs/job.ts';
-import { DELETE_ORIGINALS_JOB } from '../processing/processing-queue.ts';
 import { listRunStacks } from '../processing/stacks.repository.ts';
-import { changeFrameBytes } from '../storage/storage.service.ts';
+import { deleteOriginals } from '../storage/storage.service.ts';
 import { publishMessage } from '../stream/message-bus.ts';
-import { markRunOriginalsDeleted } from '../uploads/uploads.repository.ts';
 import { hasAllFrames } from './advance-run.ts';
 import {
   findRunDetails,
@@ -155,12 +152,7 @@ export function deleteRunOriginals(
         'This run still needs its originals. Delete them when it has finished.',
       );
 
-    await changeFrameBytes(
-      locked,
-      accountId,
-      -(await markRunOriginalsDeleted(database, runId)),
-    );
-    await enqueueJob(database, DELETE_ORIGINALS_JOB, accountId, { runId });
+    await deleteOriginals(locked, { accountId, runId });
     await publishRun(locked, await updateRunTotals(database, runId));
     for (const { imageId } of stacks)
       if (imageId)

@@ -318,9 +318,12 @@ it('fails a run whose rig is unpaired, and develops the frames that arrived', as
   });
 });
 
-it('develops the frames of a run whose rig stays silent for 12 hours', async () => {
+it('develops the frames that arrived from a rig that stays silent for 12 hours', async () => {
   const run = await startRun(observer);
   await captureFrames(run, 1);
+  await reportFrame(run.rig, await createFrameFile({ seed: 100 }), {
+    runId: run.runId,
+  });
   run.rig.socket.close();
   await expect
     .poll(async () => (await getJson(run, '/api/rig')).state)

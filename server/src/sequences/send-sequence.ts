@@ -9,6 +9,7 @@ import { ApiError, requireRecord } from '../http/api-error.ts';
 import type { DevelopLevel } from '../imaging/engine.types.ts';
 import { getNextOccurrence } from '../nights/night-date.ts';
 import {
+  findPlannedEnd,
   getCurrentNight,
   getSiteTimeZone,
   transitionNight,
@@ -114,7 +115,12 @@ export function sendSequence(
       idempotencyKey,
       request: { type: 'startSequence', runId, source, ignoreIssues },
     });
-    const plannedEndAt = source.origin === 'app' ? source.plan.endAt : null;
+    const plannedEndAt = await findPlannedEnd(
+      locked,
+      accountId,
+      locked.clock.now(),
+      source.origin === 'app' ? source.plan.endAt : null,
+    );
     if (command.state === 'pending')
       await createRun(locked, sequence, {
         id: runId,

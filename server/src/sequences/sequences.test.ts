@@ -112,6 +112,14 @@ describe('sequences saved in N.I.N.A.', () => {
     expect(sequences).toContainEqual(keptSequence);
   });
 
+  it('are forgotten when the rig is unpaired', async () => {
+    await reportSavedSequences(['M 31']);
+
+    await observer.api.delete('/api/rig').expect(204);
+
+    expect(await listSequences()).toEqual([]);
+  });
+
   it('are sent by name', async () => {
     const [sequence] = await reportSavedSequences(['M 31']);
 

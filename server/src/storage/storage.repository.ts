@@ -15,6 +15,9 @@ export function getStoredUsage(
     database,
     `select
        coalesce(frame_bytes, 0) - library.size_bytes as original_bytes,
+       (select coalesce(sum(size_bytes), 0) from frames
+        where account_id = $1 and run_id is null and night_id is not null and upload_state = 'stored'
+       ) as standalone_original_bytes,
        coalesce(master_bytes, 0) + library.size_bytes as calibration_bytes,
        (select coalesce(sum(size_bytes), 0) from images where account_id = $1)
          + (select coalesce(sum(size_bytes), 0) from stacks where account_id = $1 and size_bytes > 0) as image_bytes,

@@ -1,8 +1,13 @@
 import { defineRoutes } from '../http/route.ts';
 import { storageOperations } from './storage.schemas.ts';
-import { getStorageUsage } from './storage.service.ts';
+import {
+  deleteStandaloneOriginals,
+  getStorageUsage,
+} from './storage.service.ts';
 
 export const storageRoutes = defineRoutes(storageOperations, {
   getStorageUsage: (context, { accountId }) =>
     getStorageUsage(context, accountId),
+  deleteStandaloneOriginals: (context, { accountId }) =>
+    deleteStandaloneOriginals(context, accountId),
 });

@@ -5,6 +5,11 @@ import type { Operations } from '../http/operation.ts';
 export const storageUsageSchema = z
   .object({
     originalBytes: z.int(),
+    standaloneOriginalBytes: z
+      .int()
+      .describe(
+        'The part of originalBytes in lights and snapshots outside any run',
+      ),
     calibrationBytes: z.int(),
     imageBytes: z.int(),
     availableBytes: z
@@ -25,6 +30,13 @@ export const storageOperations = {
     method: 'get',
     path: '/api/storage',
     summary: "Get the account's storage usage",
+    response: storageUsageSchema,
+  },
+  deleteStandaloneOriginals: {
+    method: 'delete',
+    path: '/api/storage/standalone-originals',
+    summary:
+      'Delete the originals of lights and snapshots outside any run; previews stay',
     response: storageUsageSchema,
   },
 } satisfies Operations;

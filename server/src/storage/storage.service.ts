@@ -1,9 +1,14 @@
 import type { DatabaseContext, ServerContext } from '../context.ts';
 import { runWithAccountLock } from '../database/account-lock.ts';
-import { recordNotice } from '../events/events.service.ts';
 import { ApiError } from '../http/api-error.ts';
-import { sendNotification } from '../notifications/notifications.service.ts';
+import { enqueueJob } from '../jobs/job.ts';
+import { announceRigProblem } from '../notifications/notifications.service.ts';
+import { DELETE_ORIGINALS_JOB } from '../processing/processing-queue.ts';
 import { publishMessage } from '../stream/message-bus.ts';
+import {
+  markOriginalsDeleted,
+  type OriginalScope,
+} from '../uploads/uploads.repository.ts';
 import { getFreeDiskBytes } from './file-system.ts';
 import {
   addFrameBytes,
@@ -59,6 +64,27 @@ export async function changeFrameBytes(
   await publishMessage(database, { accountId, topic: 'storage' });
 }
 
+/** Previews stay. */
+export async function deleteOriginals(
+  locked: DatabaseContext,
+  scope: OriginalScope,
+): Promise<void> {
+  const { accountId, runId } = scope;
+  const sizeBytes = await markOriginalsDeleted(locked.database, scope);
+  await changeFrameBytes(locked, accountId, -sizeBytes);
+  await enqueueJob(locked.database, DELETE_ORIGINALS_JOB, accountId, { runId });
+}
+
+export function deleteStandaloneOriginals(
+  context: ServerContext,
+  accountId: string,
+): Promise<StorageUsage> {
+  return runWithAccountLock(context, accountId, async (locked) => {
+    await deleteOriginals(locked, { accountId, runId: null });
+    return getStorageUsage(locked, accountId);
+  });
+}
+
 function saveBlockedBy(
   context: ServerContext,
   accountId: string,
@@ -69,19 +95,10 @@ function saveBlockedBy(
     await publishMessage(locked.database, { accountId, topic: 'storage' });
     if (!blockedBy) return;
 
-    const title = 'Uploads are waiting';
-    const body = BLOCK_MESSAGES[blockedBy];
-    await recordNotice(locked, accountId, {
-      type: 'error',
-      summary: title,
-      detail: body,
+    await announceRigProblem(locked, accountId, {
+      title: 'Uploads are waiting',
+      body: BLOCK_MESSAGES[blockedBy],
       runId: null,
-    });
-    await sendNotification(locked, accountId, {
-      cause: 'rigProblem',
-      title,
-      body,
-      subjectId: null,
     });
   });
 }

@@ -121,6 +121,40 @@ describe("deleting a run's originals", () => {
   });
 });
 
+describe('the originals outside any run', () => {
+  let run;
+
+  beforeEach(async () => {
+    run = await completeRun(observer, 1);
+    await captureFrames(run, 1, { report: { runId: null } });
+    await captureFrames(run, 1, {
+      report: { runId: null, frameType: 'snapshot' },
+    });
+    await captureFrames(run, 1, { frameType: 'dark', report: { runId: null } });
+  });
+
+  it('are counted apart from runs and calibration frames', async () => {
+    const usage = await getJson(run, '/api/storage');
+
+    expect(usage.standaloneOriginalBytes).toBe(
+      2 * (await getRun(run)).originalBytes,
+    );
+  });
+
+  it('are deleted without those of runs and calibration frames', async () => {
+    const response = await run.api.delete('/api/storage/standalone-originals');
+    await waitForJobs(run);
+
+    expect(response.body).toMatchObject({
+      standaloneOriginalBytes: 0,
+      originalBytes: (await getRun(run)).originalBytes,
+    });
+    expect(
+      (await listFiles()).filter((name) => name.endsWith('original')),
+    ).toHaveLength(2);
+  });
+});
+
 describe('an idle stack', () => {
   it('counts as used storage until it is deleted', async () => {
     const run = await completeRun(observer, 1);

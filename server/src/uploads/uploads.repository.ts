@@ -7,6 +7,12 @@ import type { FrameRow } from '../frames/frame-rows.repository.ts';
 import type { Rejection } from '../imaging/frame.types.ts';
 import type { FrameKey } from '../storage/storage-paths.ts';
 
+/** The lights and snapshots of a run or, with a null `runId`, those outside any run. */
+export type OriginalScope = Pick<FrameRow, 'accountId' | 'runId'>;
+
+const ORIGINAL_SCOPE_SQL =
+  'account_id = $1 and night_id is not null and (run_id = $2 or ($2 is null and run_id is null))';
+
 export async function updateReceivedBytes(
   database: Database,
   frameId: string,
@@ -47,27 +53,27 @@ export function markUploadsCancelled(
   );
 }
 
-/** Leaves the run's calibration frames alone. Returns the size of the affected originals in bytes. */
-export async function markRunOriginalsDeleted(
+/** Returns the size of the affected originals in bytes. An original that awaits its inspection stays. */
+export async function markOriginalsDeleted(
   database: Database,
-  runId: string,
+  { accountId, runId }: OriginalScope,
 ): Promise<number> {
   const frames = await queryRows<{ sizeBytes: number }>(
     database,
     `update frames set upload_state = 'deleted'
-     where run_id = $1 and night_id is not null and upload_state = 'stored' returning size_bytes`,
-    [runId],
+     where ${ORIGINAL_SCOPE_SQL} and upload_state = 'stored' and is_inspected returning size_bytes`,
+    [accountId, runId],
   );
   return frames.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
 }
 
 export function listDeletedOriginals(
   database: Database,
-  runId: string,
+  { accountId, runId }: OriginalScope,
 ): Promise<FrameKey[]> {
   return queryRows(
     database,
-    `select account_id, sha256 from frames where run_id = $1 and upload_state = 'deleted'`,
-    [runId],
+    `select account_id, sha256 from frames where ${ORIGINAL_SCOPE_SQL} and upload_state = 'deleted'`,
+    [accountId, runId],
   );
 }

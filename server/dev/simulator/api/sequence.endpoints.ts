@@ -89,6 +89,7 @@ export const SEQUENCE_ENDPOINTS: Endpoints = {
 
   '/sequence/json': (rig) => {
     requireSequencer(rig);
+    if (rig.faults.failsSequenceJson) return new RawReply('text/html', '');
     return describeSequenceJson(getSequenceRoot(rig));
   },
 

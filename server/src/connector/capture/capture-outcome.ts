@@ -52,7 +52,9 @@ export function decideOutcome(
   const isEndAreaDone = hasRunEndArea(capture, tree);
   const endFailure = isEndAreaDone ? describeFailure(tree.endArea) : null;
 
-  if (isMountParked && (isEndAreaDone || report.state === 'ending')) {
+  const wasEnding =
+    isEndAreaDone || report.state === 'ending' || userRequest === 'endNight';
+  if (isMountParked && wasEnding) {
     return { state: 'ended', message: endFailure ?? report.message };
   }
   if (

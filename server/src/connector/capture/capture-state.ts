@@ -4,6 +4,7 @@ import {
   type CaptureReport,
   captureReportSchema,
 } from '../../rig-protocol/reports.schemas.ts';
+import { NO_ACTIVITY } from './sequence-activity.ts';
 
 const expectedRunSchema = z.object({
   runId: z.uuid(),
@@ -11,7 +12,7 @@ const expectedRunSchema = z.object({
   targetNames: z.array(z.string()),
 });
 
-/** A sequence from its start until N.I.N.A. finishes it.  */
+/** A sequence from its start until N.I.N.A. finishes it. */
 const captureSchema = z.object({
   /** The latest one. Its state is final when the end timed out and the sequence still runs. */
   report: captureReportSchema,
@@ -19,7 +20,7 @@ const captureSchema = z.object({
   startedAtMs: z.number(),
   /** False for the simple sequencer, which the API can neither read nor control. */
   isAdvancedSequencer: z.boolean(),
-  /** The last reading of a connected mount. */
+  /** The last reading of a connected mount, unless an unpark event followed it. */
   isMountParked: z.boolean(),
   userRequest: z.enum(['stop', 'endNight']).nullable(),
   /** A system time, like every timeout. */
@@ -49,8 +50,7 @@ export function createCapture(runId: string | null, at: string): Capture {
       state: runId ? 'running' : 'ending',
       message: null,
       targetName: null,
-      activity: null,
-      exposureSec: null,
+      ...NO_ACTIVITY,
       progress: null,
       plannedFrameCount: null,
       remainingExposureSec: null,

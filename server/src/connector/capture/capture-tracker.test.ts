@@ -106,6 +106,24 @@ describe('CaptureTracker', () => {
     });
   });
 
+  it('does not take a park from before the run for its end', async () => {
+    const rig = await startTestConnector({ equipment: { startsParked: true } });
+    rig.nina.holdMotion();
+    await rig.startPlan();
+    await rig.stopProcess();
+    rig.nina.setFaults({ rejectsPark: true });
+    rig.nina.releaseMotion();
+    await rig.nina.waitForSequenceEnd();
+    rig.nina.dropDevice('mount');
+
+    await rig.startProcess();
+
+    expect(await rig.waitForOutcome()).toMatchObject({
+      state: 'failed',
+      message: expect.stringContaining('cannot confirm that it is parked'),
+    });
+  });
+
   it('continues the same run after a connector restart', async () => {
     const rig = await startCapturingConnector();
     await rig.stopProcess();

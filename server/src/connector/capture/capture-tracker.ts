@@ -10,7 +10,6 @@ import type { SequenceTree } from '../nina/sequence.schemas.ts';
 import { generateEndSequence } from '../nina/sequence-file/generate-sequence.ts';
 import { getSequenceProgress } from '../nina/sequence-progress.ts';
 import {
-  findActiveNode,
   findRunningTargetName,
   isEndAreaRunning,
   isGeneratedSequence,
@@ -20,7 +19,7 @@ import {
 import { loadSequenceFile, startLoadedSequence } from '../nina/sequencer.ts';
 import type { StateFile } from '../state/state-file.ts';
 import { getErrorMessage } from '../support/errors.ts';
-import { toMessage, toName } from '../support/text.ts';
+import { toMessage } from '../support/text.ts';
 import { waitForDelay } from '../support/trigger.ts';
 import {
   type CaptureOutcome,
@@ -35,6 +34,7 @@ import {
   type CaptureState,
   createCapture,
 } from './capture-state.ts';
+import { getSequenceActivity, NO_ACTIVITY } from './sequence-activity.ts';
 
 interface Dependencies {
   runtime: Runtime;
@@ -48,6 +48,7 @@ interface Dependencies {
 export class CaptureTracker {
   /** How the latest End night request turned out; null while it is under way. */
   endNightOutcome: CaptureOutcome | null = null;
+  private equipment: Equipment | null = null;
 
   constructor(private readonly dependencies: Dependencies) {}
 
@@ -65,10 +66,11 @@ export class CaptureTracker {
     });
   }
 
-  async observeEquipment({ mount }: Equipment): Promise<void> {
-    if (mount)
+  async observeEquipment(equipment: Equipment): Promise<void> {
+    this.equipment = equipment;
+    if (equipment.mount)
       await this.dependencies.reporter.updateCapture({
-        isMountParked: isMountParked(mount),
+        isMountParked: isMountParked(equipment.mount),
       });
   }
 
@@ -127,6 +129,13 @@ export class CaptureTracker {
     });
   }
 
+  withdrawUserRequest(): Promise<void> {
+    return this.dependencies.reporter.updateCapture({
+      userRequest: null,
+      endDeadlineMs: null,
+    });
+  }
+
   /** Completes an End night request: without a sequence to follow, it sends an end-only one. */
   async ensureEnding(): Promise<void> {
     const { runtime, reporter, captureState } = this.dependencies;
@@ -143,11 +152,7 @@ export class CaptureTracker {
 
   private async sendEndSequence(): Promise<void> {
     const { runtime, nina, reporter } = this.dependencies;
-    await reporter.updateReport({
-      state: 'ending',
-      activity: null,
-      exposureSec: null,
-    });
+    await reporter.updateReport({ state: 'ending', ...NO_ACTIVITY });
     try {
       await loadSequenceFile(
         nina,
@@ -214,7 +219,6 @@ export class CaptureTracker {
     { report, isEndSequenceSent }: Capture,
     tree: SequenceTree,
   ) {
-    const activeNode = findActiveNode(tree);
     // The containers of a user's own sequence need not be named after their targets.
     const frameTargetName = isGeneratedSequence(tree)
       ? null
@@ -223,8 +227,7 @@ export class CaptureTracker {
       ...(!isEndSequenceSent && getSequenceProgress(tree)),
       targetName:
         frameTargetName ?? findRunningTargetName(tree) ?? report.targetName,
-      activity: toName(activeNode?.Name ?? ''),
-      exposureSec: activeNode?.ExposureTime ?? null,
+      ...getSequenceActivity(tree, this.equipment),
       endSteps: report.state === 'ending' ? listEndSteps(tree) : [],
     };
   }
@@ -235,10 +238,7 @@ export class CaptureTracker {
   ): Promise<void> {
     const { reporter } = this.dependencies;
     const isEndNight = reporter.getOpenCapture()?.userRequest === 'endNight';
-    await reporter.updateReport(
-      { ...outcome, activity: null, exposureSec: null },
-      at,
-    );
+    await reporter.updateReport({ ...outcome, ...NO_ACTIVITY }, at);
     if (isEndNight) this.endNightOutcome = outcome;
   }
 

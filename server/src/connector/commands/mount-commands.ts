@@ -126,8 +126,12 @@ export async function setTracking(
 }
 
 export async function parkTelescope(context: CommandContext) {
-  if (isSequenceRunning(await fetchSequenceTree(context.rig.nina)))
-    await stopCapture(context);
+  const { nina, captureState } = context.rig;
+  const tree = await fetchSequenceTree(nina);
+  const isStopNeeded = tree
+    ? isSequenceRunning(tree)
+    : captureState.value.capture !== null;
+  if (isStopNeeded) await stopCapture(context);
   await cancelManualOperations(context);
   await context.sendAction('mount/park');
   await context.confirmDevice('mount', {

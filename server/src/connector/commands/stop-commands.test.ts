@@ -163,3 +163,40 @@ describe('endNight', () => {
     expect(await endNight.waitForResult()).toEqual({ state: 'succeeded' });
   });
 });
+
+describe('with an unreadable status tree', () => {
+  it('Park stops the sequence first', async () => {
+    const rig = await startCapturingConnector();
+    rig.nina.refusePath('/sequence/json', 'Unknown error', 500);
+
+    await rig.runCommand({ type: 'park' });
+
+    expect(rig.nina.isSequenceRunning()).toBe(false);
+  });
+
+  it('End night parks the mount and is confirmed', async () => {
+    const rig = await startCapturingConnector();
+    rig.nina.setFaults({ failsSequenceJson: true });
+
+    const status = await rig.runCommand(END_NIGHT);
+
+    expect(status).toEqual({ state: 'succeeded' });
+    expect(await rig.waitForCapture('ended')).toMatchObject({
+      runId: rig.runId,
+    });
+  });
+});
+
+it('reports a failed park although N.I.N.A. refused a Stop earlier in the run', async () => {
+  const rig = await startCapturingConnector();
+  rig.nina.refusePath('/sequence/stop', 'Unknown error', 500);
+  await rig.runCommand({ type: 'stopCapture' });
+  rig.nina.setFaults({ rejectsPark: true });
+
+  rig.nina.resumeExposures();
+
+  expect(await rig.waitForOutcome()).toMatchObject({
+    state: 'failed',
+    message: 'The mount did not park. Check the telescope.',
+  });
+});

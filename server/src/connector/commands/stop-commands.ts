@@ -20,11 +20,25 @@ export async function cancelManualOperations(context: CommandContext) {
   }
 }
 
+/** A request that N.I.N.A. did not accept must not decide how the sequence's end is reported. */
+async function withdrawOnFailure(
+  { rig, signal }: CommandContext,
+  request: Promise<void>,
+): Promise<void> {
+  try {
+    await request;
+  } catch (error) {
+    // After an abort, the stored request belongs to the interrupting command or to the next process.
+    if (!signal.aborted) await rig.tracker.withdrawUserRequest();
+    throw error;
+  }
+}
+
 export async function stopCapture(context: CommandContext) {
   const { nina, activity, tracker, captureState } = context.rig;
   await Promise.all([
     tracker.markStopRequested(),
-    haltSequence(nina, context.signal),
+    withdrawOnFailure(context, haltSequence(nina, context.signal)),
   ]);
   await activity.synchronize();
   await context.confirmState({
@@ -50,7 +64,7 @@ export async function endNight(context: CommandContext) {
   const { activity, tracker, reporter } = context.rig;
   await Promise.all([
     tracker.markEndRequested(),
-    leaveTargets(context),
+    withdrawOnFailure(context, leaveTargets(context)),
     cancelManualOperations(context),
   ]);
   await activity.synchronize(() => {

@@ -112,7 +112,8 @@ export class ActivityMonitor {
       await frames.scanDirectory({ isNinaRunning: true });
       await tracker.closeCapture({
         state: 'failed',
-        message: 'N.I.N.A. was closed or restarted during the sequence.',
+        message:
+          'N.I.N.A. was closed or restarted during the sequence. The mount may still be tracking.',
       });
       await cursors.update({ applicationStart });
     }

@@ -22,7 +22,7 @@ import type { ProfileMonitor } from './profile-monitor.ts';
 
 /** The events that a report or a device reading depends on. */
 export const TRACKED_EVENT_PATTERN =
-  /^(SEQUENCE-|AUTOFOCUS-|ERROR-AF|SAFETY-CHANGED|CAMERA-DOWNLOAD-TIMEOUT)|(-FLIP|CONNECTED)$/;
+  /^(SEQUENCE-|AUTOFOCUS-|ERROR-AF|MOUNT-UNPARKED|SAFETY-CHANGED|CAMERA-DOWNLOAD-TIMEOUT)|(-FLIP|CONNECTED)$/;
 
 interface Dependencies {
   runtime: Runtime;
@@ -90,11 +90,13 @@ export class EventCollector {
   }
 
   private async handleEntry(entry: HistoryEntry): Promise<void> {
-    const { runtime, nina, outbox } = this.dependencies;
+    const { runtime, nina, outbox, reporter } = this.dependencies;
     const name = entry.event.Event;
     if (name === 'SEQUENCE-STARTING') return this.handleSequenceStart(entry);
     if (name === 'SEQUENCE-FINISHED') return this.handleSequenceFinish(entry);
     if (name.endsWith('CONNECTED')) return this.handleConnectionChange(entry);
+    if (name === 'MOUNT-UNPARKED')
+      return reporter.updateCapture({ isMountParked: false });
     if (name === 'AUTOFOCUS-STARTING') this.autofocusResult = null;
 
     const report = await buildEventReport(nina, entry, runtime.clock.now());

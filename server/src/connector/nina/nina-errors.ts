@@ -16,13 +16,21 @@ export class NinaUnreachableError extends Error {}
 export class NinaProtocolError extends Error {}
 
 /** Resolves with null when N.I.N.A. refuses the request. */
-export async function ignoreRefusal<Result>(
+export function ignoreRefusal<Result>(
   request: Promise<Result>,
 ): Promise<Result | null> {
-  try {
-    return await request;
-  } catch (error) {
+  return request.catch((error: unknown) => {
     if (error instanceof NinaRefusalError) return null;
     throw error;
-  }
+  });
+}
+
+/** Resolves with null when N.I.N.A. cannot serialize its answer, and so sends no envelope. */
+export function ignoreProtocolError<Result>(
+  request: Promise<Result>,
+): Promise<Result | null> {
+  return request.catch((error: unknown) => {
+    if (error instanceof NinaProtocolError) return null;
+    throw error;
+  });
 }

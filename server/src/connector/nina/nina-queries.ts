@@ -11,7 +11,7 @@ import {
   logLineSchema,
 } from './history.schemas.ts';
 import type { NinaClient } from './nina-client.ts';
-import { ignoreRefusal, NinaProtocolError } from './nina-errors.ts';
+import { ignoreProtocolError, ignoreRefusal } from './nina-errors.ts';
 import { ninaHorizonSchema, ninaProfileSchema } from './profile.schemas.ts';
 import { sequenceTreeSchema } from './sequence.schemas.ts';
 import { parseUtcOffset } from './timestamps.ts';
@@ -101,19 +101,18 @@ export async function fetchSavedSequenceNames(nina: NinaClient) {
   );
 }
 
-/** Null until N.I.N.A.'s sequencer is initialized. */
+/** Null until N.I.N.A.'s sequencer is initialized, and while it cannot serialize the tree. */
 export function fetchSequenceTree(nina: NinaClient) {
-  return ignoreRefusal(nina.requestJson('/sequence/json', sequenceTreeSchema));
+  return ignoreProtocolError(
+    ignoreRefusal(nina.requestJson('/sequence/json', sequenceTreeSchema)),
+  );
 }
 
-/** The larger tree, whose nodes have `Issues`. Null when N.I.N.A. cannot serialize it and sends no body. */
-export async function fetchSequenceState(nina: NinaClient) {
-  try {
-    return await nina.requestJson('/sequence/state', sequenceTreeSchema);
-  } catch (error) {
-    if (error instanceof NinaProtocolError) return null;
-    throw error;
-  }
+/** The larger tree, whose nodes have `Issues`. Null when N.I.N.A. cannot serialize it. */
+export function fetchSequenceState(nina: NinaClient) {
+  return ignoreProtocolError(
+    nina.requestJson('/sequence/state', sequenceTreeSchema),
+  );
 }
 
 /** Prefers the thumbnail, which is ready at once; a full preview takes N.I.N.A. seconds. */

@@ -19,6 +19,14 @@ export interface StatusNode {
   ExposureTime: number | null;
   Iterations: number | null;
   CompletedIterations: number | null;
+  /** Of a wait for a time. */
+  TargetTime?: unknown;
+  /** Of a wait for a time span. */
+  Delay?: unknown;
+  /** Of a wait for the altitude of a target, the sun or the moon. */
+  CurrentAltitude?: unknown;
+  /** Of the meridian flip trigger. */
+  TimeToFlip?: unknown;
 }
 
 const nodeSchema: z.ZodType<StatusNode> = z.lazy(() =>
@@ -34,6 +42,10 @@ const nodeSchema: z.ZodType<StatusNode> = z.lazy(() =>
     ExposureTime: numberSchema,
     Iterations: numberSchema,
     CompletedIterations: numberSchema,
+    TargetTime: z.unknown().optional(),
+    Delay: z.unknown().optional(),
+    CurrentAltitude: z.unknown().optional(),
+    TimeToFlip: z.unknown().optional(),
   }),
 );
 
