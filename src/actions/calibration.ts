@@ -1,6 +1,11 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import {
+  queryOptions,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
-import { getCalibrationLibrary } from '@/api/sdk.gen';
+import { deleteCalibrationSet, getCalibrationLibrary } from '@/api/sdk.gen';
 import { unwrapResponse } from '@/services/http-client.service';
 import { setRecord } from '@/services/query-cache.service';
 
@@ -20,3 +25,13 @@ export const calibrationCacheUpdates: CacheUpdates = {
 };
 
 export const useCalibrationSets = () => useQuery(calibrationQuery);
+
+export const useDeleteCalibrationSet = () => {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (id: string) =>
+      unwrapResponse(deleteCalibrationSet({ path: { id } })),
+    onSuccess: (library) =>
+      setRecord(queryClient, calibrationQuery.queryKey, library),
+  });
+};

@@ -1,6 +1,11 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import {
+  queryOptions,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
-import { getStorageUsage } from '@/api/sdk.gen';
+import { deleteStandaloneOriginals, getStorageUsage } from '@/api/sdk.gen';
 import { unwrapResponse } from '@/services/http-client.service';
 import { setRecord } from '@/services/query-cache.service';
 
@@ -19,3 +24,12 @@ export const storageCacheUpdates: CacheUpdates = {
 };
 
 export const useStorageUsage = () => useQuery(storageUsageQuery);
+
+export const useDeleteStandaloneOriginals = () => {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => unwrapResponse(deleteStandaloneOriginals()),
+    onSuccess: (usage) =>
+      setRecord(queryClient, storageUsageQuery.queryKey, usage),
+  });
+};

@@ -7,6 +7,7 @@ import {
   isKnown,
   joinDetails,
 } from './format-number';
+import { formatFullDate } from './format-time';
 import { sumBy } from './sum-by';
 
 const FRAME_TYPES = [
@@ -45,6 +46,22 @@ export const formatCalibrationTitle = (set: CalibrationSet) =>
       formatExposure(set.exposureSec),
     set.frameType === 'flat' && set.filter,
   );
+
+/** "25 Ha flats from 2 Oct 2026" or "the master dark from 2 Oct 2026". */
+export const formatCalibrationSetName = (
+  set: CalibrationSet,
+  timeZone: string,
+) => {
+  const { frameType, frameCount, isMaster } = set;
+  const words = [
+    isMaster ? 'the master' : frameCount,
+    set.filter,
+    frameCount === 1
+      ? frameType
+      : FRAME_TYPES.find((type) => type.frameType === frameType)?.plural,
+  ];
+  return `${words.filter(Boolean).join(' ')} from ${formatFullDate(set.capturedAt, timeZone)}`;
+};
 
 export const formatCalibrationSettings = ({
   gain,

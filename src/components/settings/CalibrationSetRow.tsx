@@ -4,11 +4,14 @@ import type { IconName } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import {
+  formatCalibrationSetName,
   formatCalibrationSettings,
   formatCalibrationTitle,
 } from '@/helpers/describe-calibration';
 import { joinDetails } from '@/helpers/format-number';
 import { formatFullDate } from '@/helpers/format-time';
+
+import { DeleteRowButton } from './DeleteRowButton';
 
 const ICONS: Record<CalibrationSet['frameType'], IconName> = {
   dark: 'camera-off-outline',
@@ -18,9 +21,11 @@ const ICONS: Record<CalibrationSet['frameType'], IconName> = {
 
 interface Props {
   set: CalibrationSet;
+  isDeleting: boolean;
+  onDelete: () => void;
 }
 
-export const CalibrationSetRow = ({ set }: Props) => {
+export const CalibrationSetRow = ({ set, isDeleting, onDelete }: Props) => {
   const timeZone = useTimeZone();
 
   return (
@@ -28,6 +33,13 @@ export const CalibrationSetRow = ({ set }: Props) => {
       icon={ICONS[set.frameType]}
       title={formatCalibrationTitle(set)}
       subtitle={formatCalibrationSettings(set)}
+      action={
+        <DeleteRowButton
+          accessibilityLabel={`Delete ${formatCalibrationSetName(set, timeZone)}`}
+          isDeleting={isDeleting}
+          onPress={onDelete}
+        />
+      }
     >
       <Text variant="caption" color="textMuted">
         {joinDetails(set.cameraName, formatFullDate(set.capturedAt, timeZone))}

@@ -1,10 +1,10 @@
 import type { Run } from '@/api/types.gen';
-import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
 import { Thumbnail } from '@/components/Thumbnail';
 import { formatBytes, joinDetails } from '@/helpers/format-number';
 import { formatNightDate } from '@/helpers/format-time';
-import { useIsOffline } from '@/stores/connection.store';
+
+import { DeleteRowButton } from './DeleteRowButton';
 
 interface Props {
   run: Run;
@@ -13,7 +13,6 @@ interface Props {
 }
 
 export const RunOriginalsRow = ({ run, isDeleting, onDelete }: Props) => {
-  const isOffline = useIsOffline();
   const hasOriginals = run.originalBytes > 0;
   const isInUse = run.state === 'running';
 
@@ -29,13 +28,10 @@ export const RunOriginalsRow = ({ run, isDeleting, onDelete }: Props) => {
       action={
         hasOriginals &&
         !isInUse && (
-          <IconButton
-            icon="trash-can-outline"
+          <DeleteRowButton
             accessibilityLabel={`Delete the originals of ${run.name}`}
-            isBusy={isDeleting}
-            isDisabled={isOffline}
+            isDeleting={isDeleting}
             onPress={onDelete}
-            className="-mr-2"
           />
         )
       }

@@ -10,6 +10,8 @@ import { Text } from '@/components/Text';
 import { getUsedBytes } from '@/helpers/describe-storage';
 import { formatBytes } from '@/helpers/format-number';
 
+import { StandaloneOriginals } from './StandaloneOriginals';
+
 const BLOCKED_TITLES = {
   disk: 'The server’s disk is full',
   quota: 'Your storage is full',
@@ -70,6 +72,7 @@ export const StorageSummary = ({ usage }: Props) => {
           </View>
         ))}
       </Card>
+      <StandaloneOriginals sizeBytes={usage.standaloneOriginalBytes} />
     </>
   );
 };

@@ -1,10 +1,16 @@
 import { buildCalibrationSet } from '@dev/fixtures/storage';
 import { renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 import { screen } from '@testing-library/react-native';
+
+const DELETE_ROUTE = 'DELETE /api/calibration/{id}';
 
 const renderLibrary = (...sets) =>
   renderApp('/calibration', {
-    responses: { 'GET /api/calibration': { sets } },
+    responses: {
+      'GET /api/calibration': { sets },
+      [DELETE_ROUTE]: { sets: [] },
+    },
   });
 
 describe('Calibration library', () => {
@@ -24,6 +30,24 @@ describe('Calibration library', () => {
     );
 
     expect(screen.getByText('Gain 0 · 0 °C')).toBeOnTheScreen();
+  });
+
+  it('deletes a set after a confirmation', async () => {
+    await renderLibrary(buildCalibrationSet());
+    await pressButton(/^Delete 30 darks from/);
+
+    await pressButton('Delete');
+
+    expect(screen.getByText('No calibration frames yet')).toBeOnTheScreen();
+  });
+
+  it('keeps a set when the confirmation is cancelled', async () => {
+    const { api } = await renderLibrary(buildCalibrationSet());
+    await pressButton(/^Delete 30 darks from/);
+
+    await pressButton('Cancel');
+
+    expect(api.listRequests(DELETE_ROUTE)).toEqual([]);
   });
 
   it('explains how to fill an empty library', async () => {

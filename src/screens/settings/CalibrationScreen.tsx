@@ -1,8 +1,15 @@
-import { Fragment } from 'react';
+import { Fragment, useState } from 'react';
 
-import { useCalibrationSets } from '@/actions/calibration';
+import {
+  useCalibrationSets,
+  useDeleteCalibrationSet,
+} from '@/actions/calibration';
+import { useTimeZone } from '@/actions/site';
+import type { CalibrationSet } from '@/api/types.gen';
 import { Card } from '@/components/Card';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { EmptyState } from '@/components/EmptyState';
+import { MutationErrorCard } from '@/components/MutationErrorCard';
 import { QueryState } from '@/components/QueryState';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -11,17 +18,41 @@ import { TerminalCommand } from '@/components/settings/TerminalCommand';
 import { StackScreen } from '@/components/StackScreen';
 import { Text } from '@/components/Text';
 import { IMPORT_CALIBRATION_COMMAND } from '@/helpers/connector-commands';
-import { groupCalibrationSets } from '@/helpers/describe-calibration';
+import {
+  formatCalibrationSetName,
+  groupCalibrationSets,
+} from '@/helpers/describe-calibration';
 import { formatBytes } from '@/helpers/format-number';
 import { sumBy } from '@/helpers/sum-by';
 import { useRefresh } from '@/hooks/use-refresh';
+import { showToast } from '@/stores/toast.store';
 
 export const CalibrationScreen = () => {
   const setsQuery = useCalibrationSets();
+  const deletion = useDeleteCalibrationSet();
+  const timeZone = useTimeZone();
   const refreshData = useRefresh();
+  const [selectedSet, setSelectedSet] = useState<CalibrationSet | null>(null);
+  const deletingSetId = deletion.isPending ? deletion.variables : null;
+
+  const deleteSet = (set: CalibrationSet) =>
+    deletion.mutate(set.id, {
+      onSuccess: () => showToast(`${formatBytes(set.sizeBytes)} freed`),
+    });
 
   return (
-    <StackScreen title="Calibration library" onRefresh={refreshData}>
+    <StackScreen
+      title="Calibration library"
+      onRefresh={refreshData}
+      footer={
+        deletion.isError && (
+          <MutationErrorCard
+            title="Couldn’t delete the frames"
+            mutation={deletion}
+          />
+        )
+      }
+    >
       <QueryState query={setsQuery} subject="the library">
         {(sets) =>
           sets.length === 0 ? (
@@ -42,7 +73,12 @@ export const CalibrationScreen = () => {
                 />
                 <RowGroup>
                   {group.sets.map((set) => (
-                    <CalibrationSetRow key={set.id} set={set} />
+                    <CalibrationSetRow
+                      key={set.id}
+                      set={set}
+                      isDeleting={set.id === deletingSetId}
+                      onDelete={() => setSelectedSet(set)}
+                    />
                   ))}
                 </RowGroup>
               </Fragment>
@@ -61,6 +97,17 @@ export const CalibrationScreen = () => {
           name="import command"
         />
       </Card>
+      {selectedSet && (
+        <ConfirmDialog
+          isOpen
+          title={`Delete ${formatCalibrationSetName(selectedSet, timeZone)}?`}
+          message="Images of the last 24 hours that used this set are developed again without it. The files on your rig stay, and you can import them again."
+          confirmLabel="Delete"
+          isDestructive
+          onConfirm={() => deleteSet(selectedSet)}
+          onClose={() => setSelectedSet(null)}
+        />
+      )}
     </StackScreen>
   );
 };

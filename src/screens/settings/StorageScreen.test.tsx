@@ -1,7 +1,7 @@
 import { buildRun } from '@dev/fixtures/runs';
 import { buildStorageUsage } from '@dev/fixtures/storage';
-import { pressButton } from '@dev/testing/user-actions';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 import { screen } from '@testing-library/react-native';
 
 const DELETE_ROUTE = 'DELETE /api/runs/{id}/originals';
@@ -62,6 +62,23 @@ describe('Storage', () => {
     await pressButton('Delete');
 
     expect(screen.getByText('This run is being developed.')).toBeOnTheScreen();
+  });
+
+  it('deletes the originals outside a run after a confirmation', async () => {
+    await renderApp('/storage', {
+      responses: {
+        'GET /api/storage': buildStorageUsage({
+          standaloneOriginalBytes: 1_500_000_000,
+        }),
+        'DELETE /api/storage/standalone-originals': buildStorageUsage(),
+      },
+    });
+    await pressButton('Delete the originals outside a run');
+
+    await pressButton('Delete');
+
+    expect(screen.getByText('1.5 GB freed')).toBeOnTheScreen();
+    expect(screen.queryByText('Frames outside a run')).toBeNull();
   });
 
   it('protects the originals of a running run', async () => {
