@@ -4,7 +4,7 @@ import {
   queryOptionalRow,
   queryRows,
 } from '../database/queries.ts';
-import type { DeviceReading } from '../rig-protocol/devices.schemas.ts';
+import { buildPublishSql, encodeMessage } from '../stream/message-bus.ts';
 import type { Device } from './devices.schemas.ts';
 
 const SELECT_DEVICES =
@@ -28,22 +28,25 @@ export function findDevice(
   ]);
 }
 
-/** Of several readings of one kind, the last is stored. */
-export async function upsertDevices(
+/** Stores and publishes `devices`, which must differ in kind, in one statement: this is the server's most frequent write. */
+export async function upsertAndPublishDevices(
   database: Database,
   accountId: string,
-  readings: DeviceReading[],
-  updatedAt: Date,
+  devices: Device[],
 ): Promise<void> {
-  const readingsByKind = new Map(
-    readings.map((reading) => [reading.kind, reading]),
+  const messages = devices.map((record) =>
+    encodeMessage({ accountId, topic: 'device', id: record.kind, record }),
   );
   await executeStatement(
     database,
-    `insert into devices (account_id, kind, name, connected, status, updated_at)
-     select $1, kind, name, connected, status, $3 from json_populate_recordset(null::devices, $2)
-     on conflict (account_id, kind) do update
-     set name = excluded.name, connected = excluded.connected, status = excluded.status, updated_at = $3`,
-    [accountId, JSON.stringify([...readingsByKind.values()]), updatedAt],
+    `with stored as (
+       insert into devices (account_id, kind, name, connected, status, updated_at)
+       select $1, * from json_to_recordset($2)
+         as device (kind text, name text, connected boolean, status json, "updatedAt" timestamptz)
+       on conflict (account_id, kind) do update
+       set name = excluded.name, connected = excluded.connected, status = excluded.status, updated_at = excluded.updated_at
+     )
+     ${buildPublishSql('$3')}`,
+    [accountId, JSON.stringify(devices), messages],
   );
 }

@@ -136,6 +136,27 @@ describe('socket', () => {
       .toMatchObject([SAFETY_MONITOR]);
   });
 
+  it('streams a reading that is too large for a bus message', async () => {
+    const rig = await connectTestRig(account);
+    const stream = await openTestStream(account);
+    const filters = Array.from({ length: 64 }, (_filter, id) => ({
+      id,
+      name: 'α'.repeat(80),
+    }));
+    const filterWheel = {
+      kind: 'filterwheel',
+      name: 'Wheel',
+      connected: true,
+      status: { filterId: 0, filters, moving: false },
+    };
+
+    rig.sendMessage({ type: 'devices', devices: [filterWheel] });
+
+    await expect
+      .poll(() => stream.getRecords('device'))
+      .toMatchObject([filterWheel]);
+  });
+
   it('stores the last of several readings of one device in a message', async () => {
     const rig = await connectTestRig(account);
     const earlierReading = { ...SAFETY_MONITOR, name: 'Earlier name' };

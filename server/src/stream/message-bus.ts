@@ -6,11 +6,14 @@ import type { Logger } from 'pino';
 
 import { CONNECTION_TIMEOUT_MS } from '../database/pool.ts';
 import { type Database, executeStatement } from '../database/queries.ts';
-import type { RecordType } from './stream.schemas.ts';
+import type { RecordEvent, RecordType } from './stream.schemas.ts';
 
 const CHANNEL = 'culmina';
 const RECONNECT_DELAY_MS = 500;
 const INTERRUPTION = Symbol('interruption');
+
+/** PostgreSQL's limit for the payload of NOTIFY. */
+const MAX_PAYLOAD_BYTES = 7999;
 
 export interface BusMessage {
   accountId: string;
@@ -18,6 +21,8 @@ export interface BusMessage {
   topic: RecordType | 'sessionEnded' | 'commandIssued' | 'rigConnectionChanged';
   /** Omitted for a record of which the account has only one. */
   id?: string;
+  /** Saves each subscriber a query. Dropped from a message that would exceed MAX_PAYLOAD_BYTES. */
+  record?: RecordEvent['record'];
 }
 
 interface BusSubscriber {
@@ -32,14 +37,25 @@ export interface MessageBus {
   close: () => Promise<void>;
 }
 
-/** Publishes in order, with one statement. Inside a transaction, `messages` are delivered at commit. */
+export function encodeMessage(message: BusMessage): string {
+  const payload = JSON.stringify(message);
+  return Buffer.byteLength(payload) > MAX_PAYLOAD_BYTES
+    ? JSON.stringify({ ...message, record: undefined })
+    : payload;
+}
+
+/** Builds the select that publishes `placeholder`, an array of encoded messages, in order. */
+export function buildPublishSql(placeholder: string): string {
+  return `select pg_notify('${CHANNEL}', unnest(${placeholder}::text[]))`;
+}
+
+/** Inside a transaction, `messages` are delivered at commit. */
 export async function publishMessages(
   database: Database,
   messages: BusMessage[],
 ): Promise<void> {
-  await executeStatement(database, 'select pg_notify($1, unnest($2::text[]))', [
-    CHANNEL,
-    messages.map((message) => JSON.stringify(message)),
+  await executeStatement(database, buildPublishSql('$1'), [
+    messages.map(encodeMessage),
   ]);
 }
 

@@ -17,11 +17,12 @@ const MAX_BUFFERED_BYTES = 4 * 1024 ** 2;
 
 async function loadStreamEvent(
   context: ServerContext,
-  { accountId, topic, id = '' }: BusMessage,
+  { accountId, topic, id = '', record: publishedRecord }: BusMessage,
 ): Promise<StreamEvent | null> {
   const type = recordTypeSchema.safeParse(topic).data;
   if (!type) return null;
-  const record = await RECORD_LOADERS[type](context, accountId, id);
+  const record =
+    publishedRecord ?? (await RECORD_LOADERS[type](context, accountId, id));
   return record
     ? ({ type, record } as StreamEvent)
     : { type: 'deleted', recordType: type, id };
