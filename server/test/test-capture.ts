@@ -32,6 +32,7 @@ import {
 import { connectTestRig, type TestRig } from './test-rig.ts';
 import type { TestServer } from './test-server.ts';
 import { waitUntil } from './wait-until.ts';
+import type { Night } from '../src/nights/nights.schemas.ts';
 
 /** An account with an online scripted rig. */
 export interface TestObserver extends TestAccount {
@@ -79,6 +80,10 @@ export async function getJson<Body>(
 
 export function getRun(run: TestRun): Promise<Run> {
   return getJson(run, `/api/runs/${run.runId}`);
+}
+
+export function getNight(account: TestAccount): Promise<Night> {
+  return getJson(account, '/api/night');
 }
 
 export async function createTestObserver(
@@ -138,11 +143,10 @@ export async function advanceClock(
 export async function postCommand(
   { api }: TestAccount,
   path: string,
-  body: object = {},
-): Promise<Command> {
+  body: object = {}, idempotencyKey: string = randomUUID()): Promise<Command> {
   const response = await api
     .post(path)
-    .set('idempotency-key', randomUUID())
+    .set('idempotency-key', idempotencyKey)
     .send(body)
     .expect(200);
   return response.body as Command;
