@@ -12,7 +12,7 @@ import {
 
 const TEMPLATE_NAME = 'culmina_test_template';
 
-export interface TestDatabase {
+interface TestDatabase {
   url: string;
   drop: () => Promise<void>;
 }
@@ -59,7 +59,7 @@ export async function createTestDatabase(): Promise<TestDatabase> {
     url: getDatabaseUrl(databaseName),
     drop: async () => {
       await runWithAdminConnection((client) =>
-        client.query(`drop database ${databaseName} with (force)`),
+        client.query(`drop database if exists ${databaseName} with (force)`),
       );
     },
   };

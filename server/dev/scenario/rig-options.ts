@@ -1,5 +1,5 @@
+import { DEFAULT_TIMINGS } from '../../src/connector/timings.ts';
 import type { DevSettings } from '../dev-settings.ts';
-import { FAST_TIMINGS } from '../fast-connector-timings.ts';
 import type { RigOptions } from '../simulated-rig.ts';
 import { DEFAULT_DEVICES } from '../simulator/default-settings.ts';
 import { buildSequenceFile } from '../simulator/sequence-file/build-sequence-file.ts';
@@ -16,9 +16,9 @@ const SAVED_FRAMES_PER_FILTER = 3;
 /** An APS-C field of 2.5° × 1.7°, with few pixels so that the seeding is quick. */
 const EQUIPMENT: RigOptions['equipment'] = {
   devices: [...DEFAULT_DEVICES, 'weather', 'safetymonitor'],
-  sensorWidthPx: 1248,
-  sensorHeightPx: 832,
-  pixelSizeUm: 18.8,
+  sensorWidthPx: 1170,
+  sensorHeightPx: 780,
+  pixelSizeUm: 20,
   focalLengthMm: 530,
 };
 
@@ -39,7 +39,6 @@ function createSeedingOptions(spareTargets: Showpiece[]): RigOptions {
       spareTargets.slice(-SAVED_SEQUENCE_COUNT).map(buildSavedSequence),
     ),
     timeScale: Infinity,
-    timings: FAST_TIMINGS,
   };
 }
 
@@ -61,6 +60,6 @@ export function createRigOptions(
     ignoresSkyConditions: true,
     ...(settings.scenario === 'full'
       ? createSeedingOptions(spareTargets)
-      : { timeScale: IDLE_TIME_SCALE }),
+      : { timeScale: IDLE_TIME_SCALE, timings: DEFAULT_TIMINGS }),
   };
 }

@@ -29,14 +29,30 @@ interface ImageRecipe {
   palette: Palette;
   framesPerFilter: number;
   developLevel: DevelopLevel;
+  minAgeDays: number;
 }
 
 const IMAGE_RECIPES: ImageRecipe[] = [
-  { palette: 'LRGB', framesPerFilter: 4, developLevel: 'full' },
-  { palette: 'SHO', framesPerFilter: 5, developLevel: 'full' },
-  { palette: 'HOO', framesPerFilter: 5, developLevel: 'full' },
-  { palette: 'RGB', framesPerFilter: 4, developLevel: 'standard' },
-  { palette: 'Ha', framesPerFilter: 7, developLevel: 'standard' },
+  { palette: 'LRGB', framesPerFilter: 4, developLevel: 'full', minAgeDays: 2 },
+  { palette: 'SHO', framesPerFilter: 4, developLevel: 'full', minAgeDays: 4 },
+  {
+    palette: 'HOO',
+    framesPerFilter: 5,
+    developLevel: 'standard',
+    minAgeDays: 7,
+  },
+  {
+    palette: 'RGB',
+    framesPerFilter: 3,
+    developLevel: 'standard',
+    minAgeDays: 12,
+  },
+  {
+    palette: 'Ha',
+    framesPerFilter: 6,
+    developLevel: 'standard',
+    minAgeDays: 70,
+  },
 ];
 
 interface Observation {
@@ -102,14 +118,14 @@ function scheduleTonight(
   return { target, startTime };
 }
 
-/** Finds the latest night before last in which `target` was up at the hour of `now` and no other run took place. */
+/** Finds the latest night, at least `minAgeDays` ago, in which `target` was up at the hour of `now` and no other run took place. */
 function findEarlierStartTime(
   site: DarkSite,
-  target: Showpiece,
+  { target, minAgeDays }: Omit<FinishedRun, 'startTime'>,
   now: Date,
   otherRuns: Observation[],
 ): Date | undefined {
-  for (let ageDays = 2; ageDays < MAX_AGE_DAYS; ageDays += 3) {
+  for (let ageDays = minAgeDays; ageDays < MAX_AGE_DAYS; ageDays++) {
     const startTime = addMilliseconds(now, -ageDays * DAY_MS);
     if (
       otherRuns.every(
@@ -133,7 +149,12 @@ function scheduleFinishedRuns(
     for (const target of targets.filter(
       ({ palette }) => palette === recipe.palette,
     )) {
-      const startTime = findEarlierStartTime(site, target, now, runs);
+      const startTime = findEarlierStartTime(
+        site,
+        { ...recipe, target },
+        now,
+        runs,
+      );
       if (!startTime) continue;
       runs.push({ ...recipe, target, startTime });
       break;

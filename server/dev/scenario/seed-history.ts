@@ -25,7 +25,6 @@ import {
 import { ensureTonightSequence } from './start-tonight.ts';
 
 const CALIBRATION_SET_SIZE = 3;
-const FAILED_RUN_FRAME_COUNT = 4;
 
 const CALIBRATION_SETS: FrameRequest[] = [
   { imageType: 'BIAS' },
@@ -79,14 +78,14 @@ async function seedFinishedRun(
   await deleteSequence(context, accountId, sequence.id);
 }
 
-/** Last night's attempt at tonight's sequence, during which N.I.N.A. restarts. */
+/** Last night's attempt at tonight's sequence, whose centring failed under an overcast sky. */
 async function seedFailedRun(scenario: Scenario): Promise<void> {
-  scenario.clock.setTime(scenario.schedule.failedRunTime);
+  const { clock, schedule, rig } = scenario;
+  clock.setTime(schedule.failedRunTime);
+  rig.simulator.setSky({ transparency: 0 });
   await startRun(scenario, await ensureTonightSequence(scenario), 'standard');
-  for (let index = 0; index < FAILED_RUN_FRAME_COUNT; index++)
-    await captureFrame(scenario);
-  await scenario.rig.simulator.restart();
   await waitForRunEnd(scenario);
+  rig.simulator.setSky({ transparency: 1 });
 }
 
 /** Captures and develops the nights before tonight. */

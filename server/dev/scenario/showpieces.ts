@@ -44,6 +44,8 @@ const PALETTES_BY_OBJECT_ID: Record<string, Palette> = {
   IC4604: 'LRGB',
   NGC253: 'LRGB',
   NGC7293: 'HOO',
+  NGC104: 'RGB',
+  NGC55: 'LRGB',
   M101: 'LRGB',
   M81: 'LRGB',
   M66: 'LRGB',
