@@ -77,7 +77,7 @@ const getSampleIndex = (sampleNumber: number, step: number): number => {
 
 /** A deterministic, evenly spread sample of `plane`. */
 export const samplePlane = (
-  plane: Float32Array,
+  plane: Float32Array | Uint16Array,
   maxSampleCount = DEFAULT_SAMPLE_COUNT,
 ): Float32Array => {
   const samples = new Float32Array(Math.min(plane.length, maxSampleCount));

@@ -1,7 +1,7 @@
 import { mkdir, utimes, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { computeMedian } from '../../../src/imaging/statistics.ts';
+import { computeMedian, samplePlane } from '../../../src/imaging/statistics.ts';
 import { TELESCOPE_NAME } from '../default-settings.ts';
 import { sampleGuidingRmsPx } from '../devices/guider.ts';
 import { formatRmsText } from '../devices/guider-info.ts';
@@ -11,6 +11,7 @@ import type { SavedFrame } from '../simulator.types.ts';
 import { formatTimestamp } from '../time/rig-time.ts';
 import type { CapturedFrame } from './exposure.types.ts';
 
+const STATISTICS_SAMPLE_COUNT = 10_000;
 const RELATIVE_HFR_SPREAD = 0.11;
 const NO_STAR_DETECTION = { Stars: -1, HFR: 0, HFRStDev: NaN };
 
@@ -19,28 +20,23 @@ export interface HistoryImage {
   entry: { ImageType: string; Filter: string; HFR: number };
 }
 
-function describePixels(pixelsAdu: Uint16Array) {
-  let sum = 0;
-  let squareSum = 0;
-  let minimum = Infinity;
-  let maximum = 0;
-  for (const value of pixelsAdu) {
-    sum += value;
-    squareSum += value * value;
-    minimum = Math.min(minimum, value);
-    maximum = Math.max(maximum, value);
-  }
-  const mean = sum / pixelsAdu.length;
+/** Estimates from a sample, because a pass over every pixel would slow each simulated frame. */
+function computePixelStatistics(pixelsAdu: Uint16Array) {
+  const samples = samplePlane(pixelsAdu, STATISTICS_SAMPLE_COUNT);
+  const mean = samples.reduce((sum, value) => sum + value, 0) / samples.length;
+  const variance =
+    samples.reduce((sum, value) => sum + (value - mean) ** 2, 0) /
+    samples.length;
   return {
-    StDev: Math.sqrt(squareSum / pixelsAdu.length - mean * mean),
+    StDev: Math.sqrt(variance),
     Mean: mean,
-    Median: computeMedian(pixelsAdu),
-    Min: minimum,
-    Max: maximum,
+    Median: computeMedian(samples),
+    Min: Math.min(...samples),
+    Max: Math.max(...samples),
   };
 }
 
-function describeStars({ exposure, starCount, hfrPx }: CapturedFrame) {
+function getStarStatistics({ exposure, starCount, hfrPx }: CapturedFrame) {
   if (exposure.imageType !== 'LIGHT' && exposure.imageType !== 'SNAPSHOT')
     return NO_STAR_DETECTION;
   return {
@@ -66,8 +62,8 @@ function createHistoryEntry(rig: Rig, frame: CapturedFrame, filePath: string) {
     Date: formatTimestamp(exposure.endedAt),
     TelescopeName: TELESCOPE_NAME,
     FocalLength: equipment.focalLengthMm,
-    ...describePixels(frame.pixelsAdu),
-    ...describeStars(frame),
+    ...computePixelStatistics(frame.pixelsAdu),
+    ...getStarStatistics(frame),
     IsBayered: equipment.bayerPattern !== null,
     Filename: path.basename(filePath),
   };
