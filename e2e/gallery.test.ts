@@ -66,7 +66,7 @@ test.describe('a short sequence', () => {
       timeout: PROCESSING_TIMEOUT_MS,
     });
     await expect(
-      page.getByRole('img', { name: `Picture of ${sequence.name}` }).last(),
+      page.getByAltText(`Picture of ${sequence.name}`).last(),
     ).not.toHaveJSProperty('naturalWidth', 0);
   });
 });

@@ -24,11 +24,12 @@ const describeProgress = (
 /** "IC 1805 · 300 s · ends 04:30", and "IC 1805 · 20:20 – 04:30" afterwards. */
 export const summarizeCapture = (
   night: Night,
-  estimatedEndMs: number | null,
+
   timeZone: string,
 ) =>
   joinDetails(
     findDesignation(night.targetId),
     describeProgress(night, timeZone),
-    estimatedEndMs !== null && `ends ${formatTime(estimatedEndMs, timeZone)}`,
+    night.estimatedEndAt &&
+      `ends ${formatTime(night.estimatedEndAt, timeZone)}`,
   );

@@ -25,7 +25,7 @@ export const EVENT_TYPES: Record<EventType, EventTypeAppearance> = {
   },
   meridianflip: {
     filterLabel: 'Flips',
-    icon: 'swap-horizontal',
+    icon: 'rotate-360',
     emptyTitle: 'No meridian flips yet',
   },
   approval: {

@@ -9,6 +9,7 @@ import { Card } from '@/components/Card';
 import { InlineMessage } from '@/components/InlineMessage';
 import { openImage, openRun } from '@/helpers/gallery-routes';
 
+import { useIsCaptureUnconfirmed } from './night-hooks';
 import { NightHero } from './NightHero';
 import { SessionBar } from './SessionBar';
 
@@ -19,6 +20,7 @@ interface Props {
 
 export const NightCard = ({ night, runId }: Props) => {
   const isSequenceRunning = useIsSequenceRunning();
+  const isUnconfirmed = useIsCaptureUnconfirmed();
   const runImages = useRunImages(runId);
   const [firstImage, secondImage] = runImages;
 
@@ -27,7 +29,7 @@ export const NightCard = ({ night, runId }: Props) => {
       <NightHero night={night} runImages={runImages} />
       <View className="gap-3 px-4 pb-4 pt-3">
         <SessionBar night={night} />
-        {night.state === 'paused' && (
+        {night.state === 'paused' && !isUnconfirmed && (
           <InlineMessage
             icon="camera-iris"
             message="Capture continues. Only processing waits for your answer."

@@ -11,7 +11,6 @@ import { Touchable } from '@/components/Touchable';
 import { summarizeCapture } from '@/helpers/describe-capture';
 
 import { FrameCounter } from './FrameCounter';
-import { useEstimatedEndMs } from './night-hooks';
 import { selectNightPicture } from './night-picture';
 import { NightStateChip } from './NightStateChip';
 import { TargetSkyImage } from './TargetSkyImage';
@@ -34,7 +33,6 @@ interface Props {
 export const NightHero = ({ night, runImages }: Props) => {
   const timeZone = useTimeZone();
   const minHeight = useHeroHeight();
-  const estimatedEndMs = useEstimatedEndMs(night);
   const { data: latestFrame } = useLatestFrame();
   const picture = selectNightPicture(night, runImages, latestFrame);
 
@@ -77,7 +75,7 @@ export const NightHero = ({ night, runImages }: Props) => {
               numberOfLines={2}
               className="flex-1 pb-0.5 pt-1"
             >
-              {summarizeCapture(night, estimatedEndMs, timeZone)}
+              {summarizeCapture(night, timeZone)}
             </Text>
             {night.state !== 'planned' && <FrameCounter night={night} />}
           </View>

@@ -1,9 +1,9 @@
 import type { ComponentProps } from 'react';
 
-import { useIsSequenceRunning } from '@/actions/nights';
-import { useRig } from '@/actions/rig';
 import type { NightState } from '@/api/types.gen';
 import { DotChip } from '@/components/DotChip';
+
+import { useIsCaptureUnconfirmed } from './night-hooks';
 
 const STATE_CHIPS: Record<NightState, ComponentProps<typeof DotChip>> = {
   idle: { label: 'Stopped', dot: 'off' },
@@ -20,8 +20,7 @@ interface Props {
 }
 
 export const NightStateChip = ({ state }: Props) => {
-  const rigState = useRig().data?.state ?? 'online';
-  const isUnconfirmed = useIsSequenceRunning() && rigState !== 'online';
+  const isUnconfirmed = useIsCaptureUnconfirmed();
 
   return isUnconfirmed ? (
     <DotChip label="No contact" dot="off" />

@@ -4,7 +4,7 @@ import { NightBar } from '@/components/night/NightBar';
 import { isKnown } from '@/helpers/format-number';
 import { SECOND_MS } from '@/helpers/time-units';
 
-import { useEstimatedEndMs, useSessionNight } from './night-hooks';
+import { useSessionNight } from './night-hooks';
 
 const getFlipMs = ({ status, updatedAt }: DeviceOfKind<'mount'>) =>
   status?.tracking && isKnown(status.timeToFlipSec)
@@ -12,14 +12,14 @@ const getFlipMs = ({ status, updatedAt }: DeviceOfKind<'mount'>) =>
     : null;
 
 const listCaptureSpans = (
-  { startedAt, endedAt }: Night,
-  expectedEndMs: number,
+  { startedAt, endedAt, estimatedEndAt }: Night,
+  nowMs: number,
 ) =>
   startedAt
     ? [
         {
           startMs: Date.parse(startedAt),
-          endMs: endedAt ? Date.parse(endedAt) : expectedEndMs,
+          endMs: new Date(endedAt ?? estimatedEndAt ?? nowMs).getTime(),
         },
       ]
     : [];
@@ -32,7 +32,6 @@ interface Props {
 export const SessionBar = ({ night }: Props) => {
   const mount = useDevice('mount');
   const sessionNight = useSessionNight(night);
-  const estimatedEndMs = useEstimatedEndMs(night);
   if (!sessionNight) return null;
 
   const { nowMs } = sessionNight;
@@ -42,7 +41,7 @@ export const SessionBar = ({ night }: Props) => {
     <NightBar
       night={sessionNight.night}
       nowMs={nowMs}
-      spans={listCaptureSpans(night, estimatedEndMs ?? nowMs)}
+      spans={listCaptureSpans(night, nowMs)}
       progressMs={nowMs}
       flipMs={isCapturing && mount ? getFlipMs(mount) : null}
     />

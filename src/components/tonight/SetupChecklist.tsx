@@ -16,7 +16,7 @@ const listSetupSteps = (site: Site | null, rig: Rig, hasRun: boolean) => [
     title: 'Set your observing site',
     subtitle: site
       ? joinDetails(site.name, formatLatLon(site))
-      : 'For darkness, moon and altitudes',
+      : 'For darkness and altitudes',
     isDone: site !== null,
     onPress: () => router.push('/site'),
   },

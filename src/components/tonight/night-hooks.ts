@@ -1,3 +1,5 @@
+import { useIsSequenceRunning } from '@/actions/nights';
+import { useRig } from '@/actions/rig';
 import { useSequences } from '@/actions/sequences';
 import type { Night } from '@/api/types.gen';
 import { DAY_MS } from '@/helpers/time-units';
@@ -15,13 +17,8 @@ export const useSessionNight = ({ date, endedAt }: Night) => {
   );
 };
 
-/** The server adds up the remaining exposures; a sequence made in the app also ends at dawn. */
-export const useEstimatedEndMs = (night: Night) => {
-  const planning = usePlanningNight();
-  const endsAtDawn = useNightSequence(night)?.origin === 'app';
-  const limitMs =
-    planning && endsAtDawn ? planning.night.darkestSpan.endMs : Infinity;
-  return night.estimatedEndAt
-    ? Math.min(Date.parse(night.estimatedEndAt), limitMs)
-    : null;
+/** Whether a sequence is under way on a rig that the server cannot reach. */
+export const useIsCaptureUnconfirmed = () => {
+  const { data: rig } = useRig();
+  return useIsSequenceRunning() && rig !== undefined && rig.state !== 'online';
 };
