@@ -4,8 +4,7 @@ import path from 'node:path';
 import { z } from 'zod';
 
 import { StartupError } from './startup-error.ts';
-
-const BYTES_PER_GB = 1e9;
+import { BYTES_PER_GB } from './text/format-text.ts';
 
 const settingsSchema = z
   .object({

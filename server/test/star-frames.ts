@@ -44,7 +44,7 @@ const MARGIN_PX = 11;
 const STAR_EXTENT_SIGMA = 5;
 
 /** Stars that touch neither each other nor the border, brightest first. */
-export const createStars = (seed = 1): TestStar[] => {
+export function createStars(seed = 1): TestStar[] {
   const getRandom = createRandomGenerator(seed);
   const stars: TestStar[] = [];
   while (stars.length < STAR_COUNT) {
@@ -59,13 +59,13 @@ export const createStars = (seed = 1): TestStar[] => {
     }
   }
   return stars.sort((first, second) => second.peak - first.peak);
-};
+}
 
 /** Rotates about the frame's center, then shifts. */
-export const moveStars = (
+export function moveStars(
   stars: TestStar[],
   { rotationDeg = 0, shiftX = 0, shiftY = 0 },
-): TestStar[] => {
+): TestStar[] {
   const cosine = Math.cos((rotationDeg * Math.PI) / 180);
   const sine = Math.sin((rotationDeg * Math.PI) / 180);
   return stars.map(({ x, y, peak }) => ({
@@ -73,16 +73,16 @@ export const moveStars = (
     y: HEIGHT / 2 + shiftY + sine * (x - WIDTH / 2) + cosine * (y - HEIGHT / 2),
     peak,
   }));
-};
+}
 
-export const renderFrame = ({
+export function renderFrame({
   stars = createStars(),
   sigmaX = STAR_SIGMA_PX,
   sigmaY = sigmaX,
   noise = NOISE,
   seed = 1,
   mapPixel = (value) => value,
-}: FrameOptions = {}): LinearImage & Plane => {
+}: FrameOptions = {}): LinearImage & Plane {
   const getRandom = createRandomGenerator(seed, WIDTH);
   const pixels = new Float32Array(WIDTH * HEIGHT);
   for (let y = 0; y < HEIGHT; y++) {
@@ -104,44 +104,49 @@ export const renderFrame = ({
     }
   }
   return { width: WIDTH, height: HEIGHT, pixels, planes: [pixels] };
-};
+}
 
 /** A `mapPixel` for a color sensor whose sites have the given responses. */
-export const createBayerResponse =
-  (pattern: BayerPattern, responses: Record<string, number>) =>
-  (value: number, x: number, y: number): number =>
+export function createBayerResponse(
+  pattern: BayerPattern,
+  responses: Record<string, number>,
+) {
+  return (value: number, x: number, y: number): number =>
     value * (responses[pattern.charAt(2 * (y % 2) + (x % 2))] ?? 0);
+}
 
-export const writeFrame = async (
+export async function writeFrame(
   path: string,
   image: LinearImage,
   keywords: Record<string, string | number> = {},
-): Promise<void> => {
+): Promise<void> {
   await mkdir(dirname(path), { recursive: true });
   await writeFile(path, encodeFits({ ...image, keywords }));
-};
+}
 
-export const createHeader = (
+export function createHeader(
   overrides: Partial<FrameHeader> = {},
-): FrameHeader => ({
-  width: WIDTH,
-  height: HEIGHT,
-  channelCount: 1,
-  bayerPattern: null,
-  isBottomUp: false,
-  frameType: 'light',
-  isMaster: false,
-  targetName: null,
-  filter: null,
-  exposureSec: 60,
-  observedAt: null,
-  cameraName: null,
-  binning: null,
-  gain: null,
-  offset: null,
-  readoutMode: null,
-  sensorTempC: null,
-  focusPos: null,
-  rotatorDeg: null,
-  ...overrides,
-});
+): FrameHeader {
+  return {
+    width: WIDTH,
+    height: HEIGHT,
+    channelCount: 1,
+    bayerPattern: null,
+    isBottomUp: false,
+    frameType: 'light',
+    isMaster: false,
+    targetName: null,
+    filter: null,
+    exposureSec: 60,
+    observedAt: null,
+    cameraName: null,
+    binning: null,
+    gain: null,
+    offset: null,
+    readoutMode: null,
+    sensorTempC: null,
+    focusPos: null,
+    rotatorDeg: null,
+    ...overrides,
+  };
+}

@@ -5,6 +5,7 @@ import type { SessionTokens } from '../src/auth/auth.schemas.ts';
 import type { Command } from '../src/commands/commands.schemas.ts';
 import { queryRows } from '../src/database/queries.ts';
 import { runMaintenance } from '../src/jobs/maintenance.ts';
+import type { Night } from '../src/nights/nights.schemas.ts';
 import type { AccountNotification } from '../src/notifications/notifications.schemas.ts';
 import type { CommandStatus } from '../src/rig-protocol/commands.schemas.ts';
 import type {
@@ -32,7 +33,6 @@ import {
 import { connectTestRig, type TestRig } from './test-rig.ts';
 import type { TestServer } from './test-server.ts';
 import { waitUntil } from './wait-until.ts';
-import type { Night } from '../src/nights/nights.schemas.ts';
 
 /** An account with an online scripted rig. */
 export interface TestObserver extends TestAccount {
@@ -143,7 +143,9 @@ export async function advanceClock(
 export async function postCommand(
   { api }: TestAccount,
   path: string,
-  body: object = {}, idempotencyKey: string = randomUUID()): Promise<Command> {
+  body: object = {},
+  idempotencyKey: string = randomUUID(),
+): Promise<Command> {
   const response = await api
     .post(path)
     .set('idempotency-key', idempotencyKey)

@@ -15,7 +15,7 @@ import { createHeader, writeFrame } from './star-frames.ts';
 import { createTemporaryDirectory } from './temporary-directory.ts';
 
 /** A stack in a directory that is removed when the calling test ends. */
-export const createTestStack = async (engine: ImagingEngine) => {
+export async function createTestStack(engine: ImagingEngine) {
   const directory = await createTemporaryDirectory();
   const stackDirectory = join(directory, 'stack');
   const masterDirectory = join(directory, 'masters');
@@ -55,4 +55,4 @@ export const createTestStack = async (engine: ImagingEngine) => {
     readImages: async () =>
       (await readMasters(stackDirectory)).masters.map(({ image }) => image),
   };
-};
+}

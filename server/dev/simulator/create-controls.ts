@@ -1,6 +1,6 @@
 import { Refusal } from './api/envelope.ts';
 import { connectDevice, disconnectDevice } from './devices/connection.ts';
-import { describeDevice } from './devices/device-info.ts';
+import { buildDeviceInfo } from './devices/device-info.ts';
 import { setSafety } from './devices/observatory.ts';
 import { takeManualExposure } from './images/take-exposure.ts';
 import { startTask } from './nina-process.ts';
@@ -81,7 +81,7 @@ function createInspectors(rig: Rig) {
       ),
     getLoadedSequenceText: () => rig.nina.sequence?.text ?? null,
     getLastSlewTarget: () => rig.mount.lastSlewTarget,
-    getDeviceInfo: (kind) => describeDevice(rig, kind),
+    getDeviceInfo: (kind) => buildDeviceInfo(rig, kind),
     getSavedFrames: () => [...rig.savedFrames],
     isSequenceRunning: () => isSequenceRunning(rig),
     isValidationDialogOpen: () => rig.nina.validationDialog.isHeld,

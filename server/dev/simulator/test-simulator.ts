@@ -1,11 +1,9 @@
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 
 import { onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
 
+import { createTemporaryDirectory } from '../../test/temporary-directory.ts';
 import { createAdjustableClock } from '../adjustable-clock.ts';
 import type { SocketPath } from './rig.ts';
 import { serializeSequence } from './sequence-file/file-nodes.ts';
@@ -64,13 +62,13 @@ export async function startTestSimulator(
   options: Partial<SimulatorOptions> = {},
 ) {
   const clock = createAdjustableClock(START_TIME);
-  const imageDirectory = await mkdtemp(path.join(tmpdir(), 'nina-images-'));
+  const imageDirectory = await createTemporaryDirectory();
   const equipment = {
     sensorWidthPx: 160,
     sensorHeightPx: 120,
     ...options.equipment,
   };
-  onTestFinished(() => rm(imageDirectory, { recursive: true }));
+
   const simulator = await startSimulator({
     clock,
     imageDirectory,

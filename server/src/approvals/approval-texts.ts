@@ -40,7 +40,7 @@ function formatFrameNumbers(numbers: number[]): string {
 }
 
 /** "Frames 31 and 32 of Heart Nebula show far fewer stars than the rest." */
-export function describeRejectedLights(
+export function formatRejectedLights(
   lights: RejectedLight[],
   targetName: string,
 ): string {

@@ -1,11 +1,13 @@
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
+import { waitForRigState } from '../../test/simulated-night.ts';
 import {
   advanceClock,
   captureFrames,
   createTestObserver,
   finishRun,
   getJson,
+  getNight,
   startRun,
   waitForJobs,
 } from '../../test/test-capture.ts';
@@ -31,10 +33,13 @@ beforeEach(async () => {
   await captureFrames(run, 1);
 });
 
-const listApprovals = () => getJson(run, '/api/approvals');
-const getNight = () => getJson(run, '/api/night');
-const postAnswer = (decision) =>
-  run.api.post(`/api/approvals/${approval.id}`).send({ decision });
+function listApprovals() {
+  return getJson(run, '/api/approvals');
+}
+
+function postAnswer(decision) {
+  return run.api.post(`/api/approvals/${approval.id}`).send({ decision });
+}
 
 it('asks nothing after four rejected frames', async () => {
   await captureFrames(run, 4, CLOUD);
@@ -63,7 +68,7 @@ describe('"Keep capturing?"', () => {
       kind: 'keepCapturing',
       isBlocking: true,
     });
-    expect((await getNight()).state).toBe('paused');
+    expect((await getNight(run)).state).toBe('paused');
     expect(await getJson(run, '/api/notifications')).toMatchObject([
       {
         cause: 'approval',
@@ -75,13 +80,13 @@ describe('"Keep capturing?"', () => {
 
   it('holds stacking until it is approved', async () => {
     await captureFrames(run, 1);
-    const pausedNight = await getNight();
+    const pausedNight = await getNight(run);
 
     await postAnswer('approve');
     await waitForJobs(run);
 
     expect(pausedNight.liveStack.frameCount).toBe(1);
-    expect(await getNight()).toMatchObject({
+    expect(await getNight(run)).toMatchObject({
       state: 'running',
       liveStack: { frameCount: 2 },
     });
@@ -107,14 +112,12 @@ describe('"Keep capturing?"', () => {
     expect(await getJson(run, '/api/commands')).toMatchObject([
       { type: 'endNight' },
     ]);
-    expect((await getNight()).state).toBe('ending');
+    expect((await getNight(run)).state).toBe('ending');
   });
 
   it('stays open when the night cannot be ended', async () => {
     run.rig.socket.close();
-    await expect
-      .poll(async () => (await getJson(run, '/api/rig')).state)
-      .toBe('offline');
+    await waitForRigState(run, 'offline');
 
     const response = await postAnswer('reject');
 
@@ -130,7 +133,7 @@ describe('"Keep capturing?"', () => {
     expect((await getJson(run, `/api/approvals/${approval.id}`)).state).toBe(
       'expired',
     );
-    expect((await getNight()).state).toBe('running');
+    expect((await getNight(run)).state).toBe('running');
   });
 
   it('refuses an answer past its deadline, also before maintenance has run', async () => {
@@ -145,7 +148,7 @@ describe('"Keep capturing?"', () => {
       status: 409,
       message: 'Already decided',
     });
-    expect((await getNight()).state).toBe('running');
+    expect((await getNight(run)).state).toBe('running');
   });
 
   it('expires when capture ends, so that the run is developed', async () => {
@@ -176,7 +179,7 @@ describe('"Leave these frames out?"', () => {
         },
       },
     ]);
-    expect((await getNight()).state).toBe('running');
+    expect((await getNight(run)).state).toBe('running');
   });
 
   it.each([
@@ -186,6 +189,6 @@ describe('"Leave these frames out?"', () => {
     await postAnswer(decision).expect(200);
     await waitForJobs(run);
 
-    expect((await getNight()).liveStack.frameCount).toBe(expectedCount);
+    expect((await getNight(run)).liveStack.frameCount).toBe(expectedCount);
   });
 });

@@ -6,8 +6,8 @@ import { getRunNight } from '../nights/nights.repository.ts';
 import type { RunRow } from '../runs/runs.repository.ts';
 import { getElapsedMs, MINUTE_MS, SECOND_MS } from '../time.ts';
 import {
-  describeRejectedLights,
   formatLeaveOutQuestion,
+  formatRejectedLights,
 } from './approval-texts.ts';
 import { listRunApprovals } from './approvals.repository.ts';
 import type { Approval } from './approvals.schemas.ts';
@@ -64,7 +64,7 @@ async function loadContextFrame(
   return { id, number, thumbUrl, hfr, stars, guidingRmsArcsec };
 }
 
-async function askAboutLights(
+async function raiseLightsApproval(
   locked: ServerContext,
   { run, targetName, lights }: AssessedTarget,
   kind: QualityQuestionKind,
@@ -82,7 +82,7 @@ async function askAboutLights(
     frameIds: rejectedLights.map(({ id }) => id),
     context: {
       targetName,
-      detail: describeRejectedLights(rejectedLights, targetName),
+      detail: formatRejectedLights(rejectedLights, targetName),
       frame: await loadContextFrame(locked, run.accountId, latestLight),
       typicalFrame: typicalLight
         ? await loadContextFrame(locked, run.accountId, typicalLight)
@@ -118,7 +118,7 @@ async function askToKeepCapturing(
   const night = await getRunNight(locked.database, run);
   const askedIds = await listAskedFrameIds(locked, run.id, 'keepCapturing');
   if (night.state === 'running' && !series.some(({ id }) => askedIds.has(id)))
-    await askAboutLights(locked, target, 'keepCapturing', series);
+    await raiseLightsApproval(locked, target, 'keepCapturing', series);
 }
 
 async function askToLeaveFramesOut(
@@ -134,7 +134,7 @@ async function askToLeaveFramesOut(
     ({ id, rejection, overrideStatus }) =>
       rejection && !overrideStatus && !askedIds.has(id),
   );
-  await askAboutLights(locked, target, 'leaveFramesOut', undecidedLights);
+  await raiseLightsApproval(locked, target, 'leaveFramesOut', undecidedLights);
 }
 
 /** Raises the question, if any, that follows from the target's latest light. */

@@ -7,6 +7,7 @@ import { runInTransaction } from '../database/transaction.ts';
 import { ApiError } from '../http/api-error.ts';
 import { redeemInvitation } from '../invitations/invitations.service.ts';
 import { publishMessage } from '../stream/message-bus.ts';
+import { addMilliseconds, DAY_MS, HOUR_MS } from '../time.ts';
 import type {
   Credentials,
   Registration,
@@ -25,8 +26,8 @@ import {
   type StoredTokens,
 } from './sessions.repository.ts';
 
-export const ACCESS_TOKEN_LIFETIME_MS = 60 * 60_000;
-export const REFRESH_TOKEN_LIFETIME_MS = 180 * 24 * 60 * 60_000;
+export const ACCESS_TOKEN_LIFETIME_MS = HOUR_MS;
+export const REFRESH_TOKEN_LIFETIME_MS = 180 * DAY_MS;
 
 const SESSION_EXPIRED_MESSAGE = 'Your session has expired. Sign in again.';
 
@@ -41,7 +42,7 @@ function generateSessionTokens(now: Date): {
 } {
   const accessToken = generateToken();
   const refreshToken = generateToken();
-  const accessExpiresAt = new Date(now.getTime() + ACCESS_TOKEN_LIFETIME_MS);
+  const accessExpiresAt = addMilliseconds(now, ACCESS_TOKEN_LIFETIME_MS);
   return {
     issuedTokens: {
       accessToken,
@@ -52,7 +53,7 @@ function generateSessionTokens(now: Date): {
       accessTokenHash: hashToken(accessToken),
       accessExpiresAt,
       refreshTokenHash: hashToken(refreshToken),
-      refreshExpiresAt: new Date(now.getTime() + REFRESH_TOKEN_LIFETIME_MS),
+      refreshExpiresAt: addMilliseconds(now, REFRESH_TOKEN_LIFETIME_MS),
     },
   };
 }

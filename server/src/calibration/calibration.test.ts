@@ -30,10 +30,15 @@ beforeEach(async () => {
   observer = await createTestObserver(server);
 });
 
-const getStackMessage = async (run) => (await getRun(run)).steps[3].message;
-const countPublications = async (run) =>
-  (await listNotificationCauses(run)).filter((cause) => cause === 'imageDone')
-    .length;
+async function getStackMessage(run) {
+  return (await getRun(run)).steps[3].message;
+}
+
+async function countPublications(run) {
+  return (await listNotificationCauses(run)).filter(
+    (cause) => cause === 'imageDone',
+  ).length;
+}
 
 async function takeMorningFlats(run, filter) {
   await captureFrames(run, 3, {

@@ -15,7 +15,7 @@ const { series } = JSON.parse(
 const engine = createImagingEngine({ threadCount: 2 });
 afterAll(() => engine.close());
 
-const developSeries = async (name) => {
+async function developSeries(name) {
   const directory = await createTemporaryDirectory();
   const result = await developDirectory(engine, {
     inputDirectory: join(FRAMES_DIRECTORY, name),
@@ -24,7 +24,7 @@ const developSeries = async (name) => {
     level: 'quick',
   });
   return { ...result, directory };
-};
+}
 
 describe('developDirectory on real series', () => {
   it.each([

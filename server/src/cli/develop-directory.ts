@@ -39,19 +39,19 @@ const STAGE_FRACTIONS = {
   develop: { start: 0.8, end: 1 },
 };
 
-const scaleProgress =
-  (
-    { start, end }: { start: number; end: number },
-    onProgress?: ProgressListener,
-  ): ProgressListener =>
-  ({ label, fraction }) =>
+function scaleProgress(
+  { start, end }: { start: number; end: number },
+  onProgress?: ProgressListener,
+): ProgressListener {
+  return ({ label, fraction }) =>
     onProgress?.({ label, fraction: start + (end - start) * fraction });
+}
 
-const checkQuality = async (
+async function checkQuality(
   engine: ImagingEngine,
   lights: FrameFile[],
   onProgress: ProgressListener,
-) => {
+) {
   const rejectionReasons = new Map<string, string>();
   let inspectedCount = 0;
   const measureLight = async (light: FrameFile): Promise<MeasuredFrame[]> => {
@@ -78,19 +78,21 @@ const checkQuality = async (
     ),
     rejectionReasons,
   };
-};
+}
 
-const toFrameReport = (
+function buildFrameReport(
   file: string,
   rejectionReason: string | null = null,
-): FrameReport => ({
-  file,
-  qualityStatus: rejectionReason === null ? 'accepted' : 'rejected',
-  rejectionReason,
-});
+): FrameReport {
+  return {
+    file,
+    qualityStatus: rejectionReason === null ? 'accepted' : 'rejected',
+    rejectionReason,
+  };
+}
 
 /** Turns the frames below a directory into one finished image, with a report on every light. */
-export const developDirectory = async (
+export async function developDirectory(
   engine: ImagingEngine,
   {
     inputDirectory,
@@ -99,7 +101,7 @@ export const developDirectory = async (
     level,
     onProgress,
   }: DirectoryRequest,
-): Promise<DirectoryResult> => {
+): Promise<DirectoryResult> {
   const { frames, unreadableFiles } = await findFrames(inputDirectory);
   const lights = frames.filter(({ header }) => header.frameType === 'light');
   const lightFiles = [
@@ -133,7 +135,7 @@ export const developDirectory = async (
     .map(({ id, reason }) => `Left out ${id}: ${reason}`);
   const report = {
     frames: lightFiles.map(({ id }) =>
-      toFrameReport(id, rejectionReasons.get(id)),
+      buildFrameReport(id, rejectionReasons.get(id)),
     ),
     calibrationNotes: [...stack.calibrationNotes, ...unreadableNotes],
   };
@@ -152,4 +154,4 @@ export const developDirectory = async (
     onProgress: scaleProgress(STAGE_FRACTIONS.develop, onProgress),
   });
   return { ...developed, ...report };
-};
+}

@@ -18,7 +18,7 @@ interface DevelopOptions {
 const LEVELS: DevelopLevel[] = ['quick', 'standard', 'full'];
 
 /** The directory holds hundreds of megabytes, so it is removed after Ctrl+C too. */
-const createWorkDirectory = (): string => {
+function createWorkDirectory(): string {
   const directory = mkdtempSync(join(tmpdir(), 'culmina-'));
   process.once('exit', () =>
     rmSync(directory, { recursive: true, force: true }),
@@ -27,12 +27,12 @@ const createWorkDirectory = (): string => {
     process.once(signal, () => process.exit(128 + constants.signals[signal]));
   }
   return directory;
-};
+}
 
-const printSummary = (
+function printSummary(
   { frames, calibrationNotes, width, height, palette }: DirectoryResult,
   outputDirectory: string,
-): void => {
+): void {
   const rejections = frames.flatMap(({ file, rejectionReason }) =>
     rejectionReason === null ? [] : `Rejected ${file}: ${rejectionReason}`,
   );
@@ -43,12 +43,12 @@ const printSummary = (
     `Wrote ${join(outputDirectory, 'image.jpg')} (${width} × ${height}, ${palette})`,
   ];
   console.log(lines.join('\n'));
-};
+}
 
-const runDevelop = async (
+async function runDevelop(
   inputDirectory: string,
   { level, output }: DevelopOptions,
-): Promise<void> => {
+): Promise<void> {
   const engine = createImagingEngine({ threadCount: availableParallelism() });
   const progressBar = new SingleBar({
     format: '[{bar}] {percentage} % {label}',
@@ -72,10 +72,10 @@ const runDevelop = async (
     progressBar.stop();
     await engine.close();
   }
-};
+}
 
-export const createDevelopCommand = (): Command =>
-  new Command('develop')
+export function createDevelopCommand(): Command {
+  return new Command('develop')
     .description('stack and develop the frames below a directory as one target')
     .argument(
       '<directory>',
@@ -93,3 +93,4 @@ export const createDevelopCommand = (): Command =>
       resolveUserPath,
     )
     .action(runDevelop);
+}

@@ -9,13 +9,13 @@ import { findFrames } from './find-frames.ts';
 
 const IMAGE = { width: 2, height: 2, planes: [new Float32Array(4)] };
 
-const findWrittenFrames = async (files, keywords) => {
+async function findWrittenFrames(files, keywords) {
   const directory = await createTemporaryDirectory();
   await Promise.all(
     files.map((file) => writeFrame(join(directory, file), IMAGE, keywords)),
   );
   return (await findFrames(directory)).frames;
-};
+}
 
 describe('findFrames', () => {
   it.each([

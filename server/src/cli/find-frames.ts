@@ -9,7 +9,7 @@ import { readFrameHeader } from '../imaging/formats/read-frame.ts';
 import type { FrameFile, FrameType } from '../imaging/frame.types.ts';
 import { catchUnreadable, isFailure } from '../imaging/frame-samples.ts';
 
-export interface UnreadableFile {
+interface UnreadableFile {
   id: string;
   frameType: FrameType;
   reason: string;
@@ -25,26 +25,34 @@ const OPEN_FILE_LIMIT = 16;
 const nameCollator = new Intl.Collator('en', { numeric: true });
 
 /** Innermost first. */
-const listDirectoryNames = (file: string): string[] =>
-  dirname(file) === '.' ? [] : dirname(file).split(sep).reverse();
+function listDirectoryNames(file: string): string[] {
+  return dirname(file) === '.' ? [] : dirname(file).split(sep).reverse();
+}
 
-const inferFrameType = (file: string): FrameType =>
-  listDirectoryNames(file)
-    .map(parseFrameType)
-    .find((frameType) => frameType !== null) ?? 'light';
+function inferFrameType(file: string): FrameType {
+  return (
+    listDirectoryNames(file)
+      .map(parseFrameType)
+      .find((frameType) => frameType !== null) ?? 'light'
+  );
+}
 
 /** `getFilterBand` gives L for every label that it does not know. */
-const isKnownFilter = (name: string): boolean =>
-  getFilterBand(name) !== 'L' || LUMINANCE_PATTERN.test(name);
+function isKnownFilter(name: string): boolean {
+  return getFilterBand(name) !== 'L' || LUMINANCE_PATTERN.test(name);
+}
 
 /** A single lowercase letter, as in "light_b", is more often a counter than a filter. */
-const findFilterWord = (name: string): string | null =>
-  name
-    .split(WORD_SEPARATOR)
-    .find((word) => isKnownFilter(word) && !/^[a-z]$/.test(word)) ?? null;
+function findFilterWord(name: string): string | null {
+  return (
+    name
+      .split(WORD_SEPARATOR)
+      .find((word) => isKnownFilter(word) && !/^[a-z]$/.test(word)) ?? null
+  );
+}
 
 /** Accepts "Ha/lights", "lights/Ha", "lights_Ha" and, for other filters, "lights/L-eXtreme". */
-const inferDirectoryFilter = (file: string): string | null => {
+function inferDirectoryFilter(file: string): string | null {
   const names = listDirectoryNames(file);
   for (const name of names) {
     const isTypeName = parseFrameType(name) !== null;
@@ -59,10 +67,10 @@ const inferDirectoryFilter = (file: string): string | null => {
     !parseFrameType(name) &&
     !SESSION_PATTERN.test(name);
   return isFilterName ? name : null;
-};
+}
 
 /** File names count only if they give a filter to every mono light that still lacks one. */
-const applyFileNameFilters = (frames: FrameFile[]): FrameFile[] => {
+function applyFileNameFilters(frames: FrameFile[]): FrameFile[] {
   const lacksFilter = ({ header }: FrameFile) =>
     !header.filter && !header.bayerPattern && header.channelCount === 1;
   const inferFilter = ({ id }: FrameFile) => findFilterWord(parse(id).name);
@@ -73,26 +81,33 @@ const applyFileNameFilters = (frames: FrameFile[]): FrameFile[] => {
       ? { ...frame, header: { ...frame.header, filter: inferFilter(frame) } }
       : frame,
   );
-};
+}
 
-const isVisibleFrameFile = (file: string): boolean =>
-  FRAME_FILE_PATTERN.test(file) &&
-  !file.split(sep).some((name) => name.startsWith('.'));
+function isVisibleFrameFile(file: string): boolean {
+  return (
+    FRAME_FILE_PATTERN.test(file) &&
+    !file.split(sep).some((name) => name.startsWith('.'))
+  );
+}
 
 /** The output of an earlier development may lie below the input directory. */
-const isStackedMaster = ({ id, header }: FrameFile): boolean =>
-  header.frameType === 'light' && basename(id).startsWith('master-');
+function isStackedMaster({ id, header }: FrameFile): boolean {
+  return header.frameType === 'light' && basename(id).startsWith('master-');
+}
 
-const compareCaptureOrder = (first: FrameFile, second: FrameFile): number =>
-  nameCollator.compare(
-    first.header.observedAt ?? '',
-    second.header.observedAt ?? '',
-  ) || nameCollator.compare(first.id, second.id);
+function compareCaptureOrder(first: FrameFile, second: FrameFile): number {
+  return (
+    nameCollator.compare(
+      first.header.observedAt ?? '',
+      second.header.observedAt ?? '',
+    ) || nameCollator.compare(first.id, second.id)
+  );
+}
 
-const readFrameFile = async (
+async function readFrameFile(
   directory: string,
   id: string,
-): Promise<FrameFile | UnreadableFile> => {
+): Promise<FrameFile | UnreadableFile> {
   const path = join(directory, id);
   const header = await catchUnreadable(readFrameHeader(path));
   if (isFailure(header))
@@ -108,15 +123,15 @@ const readFrameFile = async (
       filter: header.filter ?? inferDirectoryFilter(id),
     },
   };
-};
+}
 
 /**
  * The frames below `directory` in capture order, each with its relative path as `id`.
  * A type or filter that the header lacks is taken from that path.
  */
-export const findFrames = async (
+export async function findFrames(
   directory: string,
-): Promise<{ frames: FrameFile[]; unreadableFiles: UnreadableFile[] }> => {
+): Promise<{ frames: FrameFile[]; unreadableFiles: UnreadableFile[] }> {
   const stats = await stat(directory).catch(() => null);
   if (!stats?.isDirectory()) throw new Error(`${directory} is not a directory`);
 
@@ -134,4 +149,4 @@ export const findFrames = async (
     frames: applyFileNameFilters(frames).sort(compareCaptureOrder),
     unreadableFiles: results.filter((result) => 'reason' in result),
   };
-};
+}

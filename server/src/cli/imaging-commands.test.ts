@@ -14,8 +14,8 @@ import {
 import { createTemporaryDirectory } from '../../test/temporary-directory.ts';
 
 /** Runs the command line as npm does for a user in `userDirectory`. */
-const runCli = (userDirectory, commandLine) =>
-  spawnSync(
+function runCli(userDirectory, commandLine) {
+  return spawnSync(
     process.execPath,
     [
       '--import',
@@ -28,6 +28,7 @@ const runCli = (userDirectory, commandLine) =>
       encoding: 'utf8',
     },
   );
+}
 
 describe('cli develop', () => {
   it('writes the image, the masters and a report on every light', async () => {

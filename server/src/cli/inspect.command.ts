@@ -3,7 +3,7 @@ import { Command } from 'commander';
 import { createImagingEngine } from '../imaging/engine.ts';
 import { resolveUserPath } from './user-path.ts';
 
-const printInspection = async (framePath: string): Promise<void> => {
+async function printInspection(framePath: string): Promise<void> {
   const engine = createImagingEngine({ threadCount: 1 });
   try {
     const inspection = await engine.inspectFrame(framePath);
@@ -18,10 +18,11 @@ const printInspection = async (framePath: string): Promise<void> => {
   } finally {
     await engine.close();
   }
-};
+}
 
-export const createInspectCommand = (): Command =>
-  new Command('inspect')
+export function createInspectCommand(): Command {
+  return new Command('inspect')
     .description('print the size, star count and HFR of a frame as JSON')
     .argument('<file>', 'a FITS or XISF file', resolveUserPath)
     .action(printInspection);
+}

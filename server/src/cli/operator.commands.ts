@@ -29,13 +29,11 @@ function parseEmail(text: string): string {
   return email;
 }
 
-async function describeNewInvitation(
-  context: DatabaseContext,
-): Promise<string> {
+async function createInvitationText(context: DatabaseContext): Promise<string> {
   return `Invitation code: ${await createInvitation(context)} (single use, valid for ${INVITATION_LIFETIME_DAYS} days)`;
 }
 
-async function describeAccessRequests({
+async function formatAccessRequests({
   database,
 }: DatabaseContext): Promise<string> {
   const accessRequests = await listAccessRequests(database);
@@ -53,7 +51,7 @@ async function grantAccess(
 ): Promise<string> {
   const hasRequest = await deleteAccessRequest(context.database, email);
   if (!hasRequest) throw new StartupError(`No access request from ${email}.`);
-  return `${await describeNewInvitation(context)}\nSend it to ${email}.`;
+  return `${await createInvitationText(context)}\nSend it to ${email}.`;
 }
 
 async function resetPassword(
@@ -95,10 +93,10 @@ export function createOperatorCommands(): Command[] {
   return [
     new Command('invite')
       .description('create an invitation code')
-      .action(() => runOperatorCommand(describeNewInvitation)),
+      .action(() => runOperatorCommand(createInvitationText)),
     new Command('list-access-requests')
       .description('list the people who asked for access')
-      .action(() => runOperatorCommand(describeAccessRequests)),
+      .action(() => runOperatorCommand(formatAccessRequests)),
     new Command('grant-access')
       .description('turn an access request into an invitation code')
       .argument('<email>')

@@ -1,4 +1,5 @@
 import type { ServerContext } from '../context.ts';
+import { runWithAccountLock } from '../database/account-lock.ts';
 import { runInTransaction } from '../database/transaction.ts';
 import { requireRecord } from '../http/api-error.ts';
 import type { CommandStatus } from '../rig-protocol/commands.schemas.ts';
@@ -74,6 +75,21 @@ export function issueCommand(
       'command',
     );
   });
+}
+
+/** For a command that changes other records too. A repeated key returns the first command without `execute`. */
+export function runOncePerKey(
+  context: ServerContext,
+  { accountId, idempotencyKey }: Omit<NewCommand, 'request'>,
+  execute: (locked: ServerContext) => Promise<Command>,
+): Promise<Command> {
+  return runWithAccountLock(
+    context,
+    accountId,
+    async (locked) =>
+      (await findCommandByKey(locked.database, accountId, idempotencyKey)) ??
+      execute(locked),
+  );
 }
 
 export function saveCommandStatus(

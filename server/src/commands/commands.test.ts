@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import { beforeAll, beforeEach, expect, it, onTestFinished } from 'vitest';
 
+import { getLoopbackUrl } from '../../test/loopback.ts';
 import { createApiClient, createTestAccount } from '../../test/test-account.ts';
+import { getJson, postCommand } from '../../test/test-capture.ts';
 import { connectTestRig, pairTestRig } from '../../test/test-rig.ts';
 import { startTestServer } from '../../test/test-server.ts';
 import { openTestStream } from '../../test/test-stream.ts';
@@ -25,25 +25,12 @@ beforeEach(async () => {
   account = await createTestAccount(server);
 });
 
-async function postCommand(
-  path,
-  { body = {}, idempotencyKey = randomUUID() } = {},
-) {
-  return (
-    await account.api
-      .post(path)
-      .set('Idempotency-Key', idempotencyKey)
-      .send(body)
-      .expect(200)
-  ).body;
+function getCommand({ id }) {
+  return getJson(account, `/api/commands/${id}`);
 }
 
-async function getCommand({ id }) {
-  return (await account.api.get(`/api/commands/${id}`)).body;
-}
-
-async function deliverCommand(rig, path, options = {}) {
-  const command = await postCommand(path, options);
+async function deliverCommand(rig, path, { body, idempotencyKey } = {}) {
+  const command = await postCommand(account, path, body, idempotencyKey);
   await waitUntil(() =>
     rig.receivedCommands.some(({ commandId }) => commandId === command.id),
   );
@@ -110,7 +97,7 @@ it("keeps N.I.N.A.'s refusal verbatim", async () => {
 it('refuses a command at once while the rig is offline', async () => {
   await pairTestRig(account);
 
-  const command = await postCommand('/api/mount/park');
+  const command = await postCommand(account, '/api/mount/park');
 
   expect(command).toMatchObject({
     state: 'refused',
@@ -120,7 +107,7 @@ it('refuses a command at once while the rig is offline', async () => {
 });
 
 it('does not deliver a refused command when the rig returns', async () => {
-  await postCommand('/api/mount/park');
+  await postCommand(account, '/api/mount/park');
 
   const rig = await connectTestRig(account);
   await deliverCommand(rig, '/api/mount/abort');
@@ -173,7 +160,7 @@ it('replaces unknown with an outcome that arrives late', async () => {
 it('lets a phone on one server process control a rig on another', async () => {
   const otherServer = await startServer(server.context);
   onTestFinished(otherServer.close);
-  const serverUrl = `http://127.0.0.1:${otherServer.port}`;
+  const serverUrl = getLoopbackUrl(otherServer.port);
   const rig = await connectTestRig({
     ...account,
     serverUrl,

@@ -57,7 +57,7 @@ describe('startConnector', () => {
     expect(readings.filter(({ kind }) => kind === 'rotator')).toHaveLength(1);
   });
 
-  it('trap 4: gives null for "NaN"', async () => {
+  it('gives null for "NaN"', async () => {
     const rig = await startTestConnector({ equipment: { hasCooler: false } });
 
     expect(rig.getDevice('camera').status).toMatchObject({
@@ -67,7 +67,7 @@ describe('startConnector', () => {
     });
   });
 
-  it('trap 4: keeps only the name of a device that disconnects', async () => {
+  it('keeps only the name of a device that disconnects', async () => {
     const rig = await startTestConnector();
     const { name } = rig.getDevice('focuser');
 

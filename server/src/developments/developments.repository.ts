@@ -99,17 +99,6 @@ export async function updateDevelopment(
   database: Database,
   development: DevelopmentRow,
 ): Promise<void> {
-  const {
-    id,
-    state,
-    message,
-    progress,
-    etaSec,
-    stackMessage,
-    stackedAt,
-    developedAt,
-    endedAt,
-  } = development;
   await executeStatement(
     database,
     `update developments
@@ -117,15 +106,15 @@ export async function updateDevelopment(
        stacked_at = $7, developed_at = $8, ended_at = $9
      where id = $1`,
     [
-      id,
-      state,
-      message,
-      progress,
-      etaSec,
-      stackMessage,
-      stackedAt,
-      developedAt,
-      endedAt,
+      development.id,
+      development.state,
+      development.message,
+      development.progress,
+      development.etaSec,
+      development.stackMessage,
+      development.stackedAt,
+      development.developedAt,
+      development.endedAt,
     ],
   );
 }

@@ -30,8 +30,12 @@ beforeEach(async () => {
   observer = await createTestObserver(server);
 });
 
-const reportEvent = (report) =>
-  observer.rig.api.post('/api/connector/events').send(report).expect(204);
+function reportEvent(report) {
+  return observer.rig.api
+    .post('/api/connector/events')
+    .send(report)
+    .expect(204);
+}
 
 it('stores a repeated report once', async () => {
   await reportEvent(FLIP);

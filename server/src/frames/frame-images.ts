@@ -5,6 +5,7 @@ import sharp from 'sharp';
 
 import type { ServerContext } from '../context.ts';
 import { ApiError, requireRecord } from '../http/api-error.ts';
+import { isJpeg } from '../rig-protocol/file-content.ts';
 import { replaceFile } from '../storage/file-system.ts';
 import { type FrameKey, getFramePath } from '../storage/storage-paths.ts';
 import { findFrameRow, type FrameRow } from './frame-rows.repository.ts';
@@ -13,7 +14,6 @@ import type { FrameImageSize } from './frames.schemas.ts';
 const THUMBNAIL_SIZE_PX = 400;
 const PREVIEW_SIZE_PX = 1600;
 const MAX_PREVIEW_PIXEL_COUNT = 30_000_000;
-const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
 /** Requests for a frame that is being rendered wait, and then find its file. */
 const queueFullRender = pLimit(1);
@@ -40,8 +40,7 @@ export async function saveReportedPreview(
   jpegBase64: string,
 ): Promise<boolean> {
   const preview = Buffer.from(jpegBase64, 'base64');
-  if (!preview.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE))
-    return false;
+  if (!isJpeg(preview)) return false;
   try {
     await saveThumbnail(context, frame, preview);
     return true;

@@ -14,6 +14,7 @@ import {
   createTestObserver,
   finishRun,
   getJson,
+  getNight,
   getRun,
   startRun,
   waitForJobs,
@@ -47,10 +48,15 @@ beforeEach(async () => {
 
 afterEach(() => vi.restoreAllMocks());
 
-const listFrames = async (query = '') =>
-  (await getJson(observer, `/api/frames${query}`)).items;
-const overrideQuality = (frame, qualityStatus) =>
-  observer.api.put(`/api/frames/${frame.id}/quality`).send({ qualityStatus });
+async function listFrames(query = '') {
+  return (await getJson(observer, `/api/frames${query}`)).items;
+}
+
+function overrideQuality(frame, qualityStatus) {
+  return observer.api
+    .put(`/api/frames/${frame.id}/quality`)
+    .send({ qualityStatus });
+}
 
 async function createJpegBase64(width, height) {
   const jpeg = await sharp({
@@ -261,7 +267,7 @@ describe('the quality check', () => {
   });
 
   it('rejects an earlier frame once a better one arrives', async () => {
-    const { liveStack } = await getJson(run, '/api/night');
+    const { liveStack } = await getNight(run);
 
     expect(cloudyFrame).toMatchObject({
       qualityStatus: 'rejected',
@@ -281,7 +287,7 @@ describe('the quality check', () => {
       isOverridden: true,
       rejectionReason: null,
     });
-    expect((await getJson(run, '/api/night')).liveStack.frameCount).toBe(3);
+    expect((await getNight(run)).liveStack.frameCount).toBe(3);
   });
 
   it('applies again when the override is removed', async () => {

@@ -1,4 +1,4 @@
-import type { ErrorRequestHandler } from 'express';
+import type { NextFunction, Request, Response } from 'express';
 import { z } from 'zod';
 
 import { ApiError } from './api-error.ts';
@@ -24,12 +24,13 @@ function convertToApiError(error: unknown): ApiError {
   }
 }
 
-export const handleError: ErrorRequestHandler = (
+/** Express recognizes an error handler by its four parameters. */
+export function handleError(
   error: unknown,
-  request,
-  response,
-  _next,
-) => {
+  request: Request,
+  response: Response,
+  _next: NextFunction,
+): void {
   const { code, message, status } = convertToApiError(error);
   if (code === 'internal') request.log.error({ err: error }, 'Request failed');
 
@@ -40,4 +41,4 @@ export const handleError: ErrorRequestHandler = (
       .type('json')
       .set('Cache-Control', 'no-store')
       .json({ code, message });
-};
+}

@@ -24,7 +24,7 @@ const SECURITY_BY_ACCESS = {
   public: [],
 };
 
-function describeRequestBody({
+function buildRequestBodyObject({
   body,
   requestMediaType,
 }: Operation): ZodOpenApiRequestBodyObject | undefined {
@@ -37,7 +37,7 @@ function describeRequestBody({
   };
 }
 
-function describeSuccess({
+function buildSuccessResponse({
   response,
   responseMediaType,
 }: Operation): ZodOpenApiResponsesObject {
@@ -55,7 +55,7 @@ function describeSuccess({
   };
 }
 
-function describeOperation(
+function buildOperationObject(
   operationId: string,
   operation: Operation,
 ): ZodOpenApiOperationObject {
@@ -69,9 +69,9 @@ function describeOperation(
       query: operation.query ?? emptySchema,
       header: operation.headers ?? emptySchema,
     },
-    requestBody: describeRequestBody(operation),
+    requestBody: buildRequestBodyObject(operation),
     responses: {
-      ...describeSuccess(operation),
+      ...buildSuccessResponse(operation),
       default: {
         description: 'Error',
         content: { [JSON_MEDIA_TYPE]: { schema: apiErrorSchema } },
@@ -87,7 +87,7 @@ export function createOpenApiDocument(
   for (const { operationId, operation } of routes) {
     paths[operation.path] = {
       ...paths[operation.path],
-      [operation.method]: describeOperation(operationId, operation),
+      [operation.method]: buildOperationObject(operationId, operation),
     };
   }
   return createDocument({

@@ -1,6 +1,7 @@
 import type { RequestHandler } from 'express';
 import { rateLimit } from 'express-rate-limit';
 
+import { MINUTE_MS } from '../time.ts';
 import { ApiError } from './api-error.ts';
 import type { Operation } from './operation.ts';
 
@@ -12,7 +13,7 @@ export function createRateLimiter(
   mode: NonNullable<Operation['rateLimit']>,
 ): RequestHandler {
   return rateLimit({
-    windowMs: WINDOW_MINUTES * 60_000,
+    windowMs: WINDOW_MINUTES * MINUTE_MS,
     limit: MAX_ATTEMPT_COUNT,
     skipSuccessfulRequests: mode === 'failures',
     handler: (_request, _response, next) =>

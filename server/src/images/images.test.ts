@@ -15,6 +15,7 @@ import {
   createTestObserver,
   finishRun,
   getJson,
+  getNight,
   getRun,
   listNotificationCauses,
   startRun,
@@ -47,7 +48,9 @@ beforeEach(async () => {
 
 afterEach(() => vi.restoreAllMocks());
 
-const getImage = () => getJson(run, `/api/images/${image.id}`);
+function getImage() {
+  return getJson(run, `/api/images/${image.id}`);
+}
 
 async function developAgain(developLevel) {
   await run.api
@@ -199,7 +202,7 @@ describe('developing again', () => {
 
     expect((await getImage()).developLevel).toBe('full');
     expect((await getRun(run)).state).toBe('done');
-    expect((await getJson(run, '/api/night')).state).toBe('ended');
+    expect((await getNight(run)).state).toBe('ended');
     expect((await listNotificationCauses(run)).slice(-2)).toEqual([
       'runFailed',
       'imageDone',

@@ -2,6 +2,7 @@ import type { AccessRequest } from '../accounts/accounts.schemas.ts';
 import { generateCode, hashCode } from '../auth/secrets.ts';
 import type { DatabaseContext, ServerContext } from '../context.ts';
 import { ApiError } from '../http/api-error.ts';
+import { addMilliseconds, DAY_MS } from '../time.ts';
 import {
   deleteValidInvitation,
   insertAccessRequest,
@@ -11,7 +12,6 @@ import {
 export const INVITATION_LIFETIME_DAYS = 14;
 
 const INVITATION_CODE_GROUP_COUNT = 3;
-const DAY_MS = 24 * 60 * 60_000;
 
 /** Returns a single-use invitation code. Only its hash is stored. */
 export async function createInvitation({
@@ -19,8 +19,9 @@ export async function createInvitation({
   clock,
 }: DatabaseContext): Promise<string> {
   const code = generateCode(INVITATION_CODE_GROUP_COUNT);
-  const expiresAt = new Date(
-    clock.now().getTime() + INVITATION_LIFETIME_DAYS * DAY_MS,
+  const expiresAt = addMilliseconds(
+    clock.now(),
+    INVITATION_LIFETIME_DAYS * DAY_MS,
   );
   await insertInvitation(database, hashCode(code), expiresAt);
   return code;

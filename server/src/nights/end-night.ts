@@ -1,6 +1,5 @@
-import { findCommandByKey } from '../commands/commands.repository.ts';
 import type { Command } from '../commands/commands.schemas.ts';
-import { issueCommand } from '../commands/commands.service.ts';
+import { issueCommand, runOncePerKey } from '../commands/commands.service.ts';
 import type { ServerContext } from '../context.ts';
 import { runWithAccountLock } from '../database/account-lock.ts';
 import { COMMAND_COMPLETION_TIMEOUTS_MS } from '../rig-protocol/timeouts.ts';
@@ -19,17 +18,10 @@ export function requestNightEnd(
   accountId: string,
   idempotencyKey: string,
 ): Promise<Command> {
-  return runWithAccountLock(context, accountId, async (locked) => {
-    const earlierCommand = await findCommandByKey(
-      locked.database,
-      accountId,
-      idempotencyKey,
-    );
-    if (earlierCommand) return earlierCommand;
-
+  const key = { accountId, idempotencyKey };
+  return runOncePerKey(context, key, async (locked) => {
     const command = await issueCommand(locked, {
-      accountId,
-      idempotencyKey,
+      ...key,
       request: { type: 'endNight' },
     });
     const night = await getCurrentNight(locked, accountId);

@@ -1,5 +1,6 @@
 import { beforeAll, beforeEach, expect, it } from 'vitest';
 
+import { waitForRigState } from '../../test/simulated-night.ts';
 import {
   advanceClock,
   createTestObserver,
@@ -26,14 +27,16 @@ beforeEach(async () => {
   run = await startRun(await createTestObserver(server));
 });
 
-const listNotifications = (query = '') =>
-  getJson(run, `/api/notifications${query}`);
-const passGracePeriod = () => advanceClock(run, 20 * SECOND_MS);
+function listNotifications(query = '') {
+  return getJson(run, `/api/notifications${query}`);
+}
 
-async function waitForRigState(expectedState) {
-  await expect
-    .poll(async () => (await getJson(run, '/api/rig')).state)
-    .toBe(expectedState);
+function advancePastGracePeriod() {
+  return advanceClock(run, 20 * SECOND_MS);
+}
+
+async function observeRigState(expectedState) {
+  await waitForRigState(run, expectedState);
   await advanceClock(run, 0);
 }
 
@@ -42,7 +45,7 @@ function reportNinaProblem(ninaProblem) {
     type: 'status',
     status: { ...ONLINE_STATUS, ninaProblem },
   });
-  return waitForRigState(ninaProblem ? 'ninaUnreachable' : 'online');
+  return observeRigState(ninaProblem ? 'ninaUnreachable' : 'online');
 }
 
 it('notifies about a failed run, with its cause', async () => {
@@ -83,9 +86,9 @@ it('stores nothing when notifications are disabled', async () => {
 
 it('notifies once about a rig that goes silent during a run', async () => {
   run.rig.socket.close();
-  await waitForRigState('offline');
+  await observeRigState('offline');
 
-  await passGracePeriod();
+  await advancePastGracePeriod();
   await advanceClock(run, HOUR_MS);
 
   expect(await listNotifications()).toMatchObject([
@@ -97,18 +100,18 @@ it('stays quiet about a rig that returns at once', async () => {
   await reportNinaProblem('Connection refused');
   await reportNinaProblem(null);
 
-  await passGracePeriod();
+  await advancePastGracePeriod();
 
   expect(await listNotifications()).toEqual([]);
 });
 
 it('notifies again about a second outage', async () => {
   await reportNinaProblem('Connection refused');
-  await passGracePeriod();
+  await advancePastGracePeriod();
   await reportNinaProblem(null);
 
   await reportNinaProblem('Connection refused');
-  await passGracePeriod();
+  await advancePastGracePeriod();
 
   expect(await listNotificationCauses(run)).toEqual([
     'rigProblem',
@@ -120,7 +123,7 @@ it('notifies about an exposure that never ends', async () => {
   await reportCapture(run, 'running', { exposureSec: 300 });
 
   await advanceClock(run, 21 * MINUTE_MS);
-  await passGracePeriod();
+  await advancePastGracePeriod();
 
   expect(await listNotifications()).toMatchObject([
     { title: 'Capture has stalled' },
@@ -131,7 +134,7 @@ it('notifies about a centering that never ends', async () => {
   await reportCapture(run, 'running', { activity: 'Slew and center' });
 
   await advanceClock(run, 31 * MINUTE_MS);
-  await passGracePeriod();
+  await advancePastGracePeriod();
 
   expect(await listNotifications()).toMatchObject([
     {
@@ -151,7 +154,7 @@ it.each([
   await reportCapture(run, 'running', fields);
 
   await advanceClock(run, 3 * HOUR_MS);
-  await passGracePeriod();
+  await advancePastGracePeriod();
 
   expect(await listNotifications()).toEqual([]);
 });

@@ -5,13 +5,7 @@ import { deleteFrameRow } from '../frames/frame-rows.repository.ts';
 import { deleteOtherVersions } from '../images/image-files.ts';
 import { defineJob, enqueueJob } from '../jobs/job.ts';
 import { deletePath } from '../storage/file-system.ts';
-import { updateMasterBytes } from '../storage/storage.repository.ts';
-import {
-  getFramePath,
-  getImageDirectory,
-  getMasterDirectory,
-} from '../storage/storage-paths.ts';
-import { publishMessage } from '../stream/message-bus.ts';
+import { getFramePath, getImageDirectory } from '../storage/storage-paths.ts';
 import { addMilliseconds, HOUR_MS } from '../time.ts';
 import { listDeletedOriginals } from '../uploads/uploads.repository.ts';
 import {
@@ -20,9 +14,13 @@ import {
   DELETE_ORIGINALS_JOB,
   DELETE_STACK_FILES_JOB,
 } from './processing-queue.ts';
-import { deleteStackFiles } from './stack-files.ts';
+import { deleteMasters, deleteStackFiles } from './stack-files.ts';
 import { defineStackJob } from './stack-job.ts';
-import { listIdleStacks, listRunStacks } from './stacks.repository.ts';
+import {
+  hasStoredStacks,
+  listIdleStacks,
+  listRunStacks,
+} from './stacks.repository.ts';
 
 /** For this long, developing again needs no restack. */
 export const STACK_RETENTION_MS = 48 * HOUR_MS;
@@ -43,10 +41,11 @@ export const deleteOriginalsJob = defineJob({
   },
 });
 
-/** A row goes after its file, and from then on the frame can be imported again. Masters are rebuilt on demand. */
+/** A row goes after its file, and from then on the frame can be imported again. */
 export const deleteCalibrationFilesJob = defineJob({
   ...DELETE_CALIBRATION_FILES_JOB,
-  execute: async ({ database, settings }, accountId) => {
+  execute: async (context, accountId) => {
+    const { database, settings } = context;
     for (const frame of await listDeletedCalibrationFrames(
       database,
       accountId,
@@ -54,9 +53,7 @@ export const deleteCalibrationFilesJob = defineJob({
       await deletePath(getFramePath(settings, frame, 'original'));
       await deleteFrameRow(database, frame.id);
     }
-    await deletePath(getMasterDirectory(settings, accountId));
-    await updateMasterBytes(database, accountId, 0);
-    await publishMessage(database, { accountId, topic: 'storage' });
+    await deleteMasters(context, accountId);
   },
 });
 
@@ -69,7 +66,10 @@ export const deleteOldImageFilesJob = defineStackJob(
 export const deleteStackFilesJob = defineStackJob(
   DELETE_STACK_FILES_JOB,
   async (context, stack) => {
-    if (!stack.isDeveloping) await deleteStackFiles(context, stack);
+    if (stack.isDeveloping) return;
+    await deleteStackFiles(context, stack);
+    if (!(await hasStoredStacks(context.database, stack.accountId)))
+      await deleteMasters(context, stack.accountId);
   },
 );
 

@@ -12,10 +12,7 @@ import {
   type DevelopmentRow,
   findActiveDevelopment,
 } from '../developments/developments.repository.ts';
-import {
-  completeDevelopment,
-  failDevelopment,
-} from '../developments/developments.service.ts';
+import { completeDevelopment } from '../developments/developments.service.ts';
 import { recordNotice } from '../events/events.service.ts';
 import { listDevelopedFiles } from '../images/image-files.ts';
 import { type NewImage, upsertImage } from '../images/images.repository.ts';
@@ -36,8 +33,7 @@ import {
   DEVELOP_STACK_JOB,
   RENDER_LIVE_STACK_JOB,
 } from './processing-queue.ts';
-import { deleteStackFiles } from './stack-files.ts';
-import { defineStackJob } from './stack-job.ts';
+import { createFinalFailureHandler, defineStackJob } from './stack-job.ts';
 import {
   listStackLights,
   type StackRow,
@@ -157,12 +153,5 @@ async function developStack(
 export const developStackJob = defineStackJob(
   DEVELOP_STACK_JOB,
   developStack,
-  async (context, stack) => {
-    await deleteStackFiles(context, stack);
-    await failDevelopment(
-      context,
-      stack,
-      "Developing failed several times. The server's log has the details.",
-    );
-  },
+  createFinalFailureHandler('Developing'),
 );

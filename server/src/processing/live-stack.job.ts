@@ -12,7 +12,10 @@ import { RENDER_LIVE_STACK_JOB } from './processing-queue.ts';
 import { defineStackJob } from './stack-job.ts';
 import { findLatestTargetName, type StackRow } from './stacks.repository.ts';
 
-function describeLiveStack({ runId, contents }: StackRow): Night['liveStack'] {
+function buildLiveStackRecord({
+  runId,
+  contents,
+}: StackRow): Night['liveStack'] {
   if (!contents || contents.summary.stackedFrameIds.length === 0) return null;
   return {
     imageUrl: `/api/runs/${runId}/live-stack?version=${contents.inputKey}`,
@@ -30,7 +33,7 @@ async function renderLiveStack(
   const run = await getRun(database, stack.runId);
   const liveTargetName =
     (await findLatestTargetName(database, run.id)) ?? stack.targetName;
-  const liveStack = describeLiveStack(stack);
+  const liveStack = buildLiveStackRecord(stack);
   if (
     liveTargetName !== stack.targetName ||
     liveStack?.imageUrl === run.liveStack?.imageUrl

@@ -42,3 +42,13 @@ export async function deleteStackFiles(
   await deletePath(getStackDirectory(context.settings, stack));
   await saveStackContents(context, stack, null);
 }
+
+/** The next stack rebuilds the calibration masters that it needs. */
+export async function deleteMasters(
+  { database, settings }: ServerContext,
+  accountId: string,
+): Promise<void> {
+  await deletePath(getMasterDirectory(settings, accountId));
+  await updateMasterBytes(database, accountId, 0);
+  await publishMessage(database, { accountId, topic: 'storage' });
+}

@@ -12,13 +12,15 @@ const LIGHTS = Array.from(
 );
 const INPUTS = { lights: LIGHTS, calibrationFrames: [] };
 
-const describeContents = (inputs) => ({
-  inputKey: computeInputKey(inputs),
-  summary: {
-    stackedFrameIds: inputs.lights.map(({ id }) => id),
-    skippedFrames: [],
-  },
-});
+function buildContents(inputs) {
+  return {
+    inputKey: computeInputKey(inputs),
+    summary: {
+      stackedFrameIds: inputs.lights.map(({ id }) => id),
+      skippedFrames: [],
+    },
+  };
+}
 
 it('starts a long stack with a bounded batch', () => {
   const batch = selectBatch(INPUTS, null);
@@ -30,7 +32,7 @@ it('starts a long stack with a bounded batch', () => {
 });
 
 it('adds the remaining lights in the next batch', () => {
-  const contents = describeContents(selectBatch(INPUTS, null));
+  const contents = buildContents(selectBatch(INPUTS, null));
 
   expect(selectBatch(INPUTS, contents)).toMatchObject({
     lights: LIGHTS,
@@ -42,7 +44,7 @@ it('adds the remaining lights in the next batch', () => {
 it('starts again when a stacked light is removed', () => {
   const batch = selectBatch(
     { ...INPUTS, lights: LIGHTS.slice(1) },
-    describeContents(INPUTS),
+    buildContents(INPUTS),
   );
 
   expect(batch.newLightCount).toBe(MAX_BATCH_LIGHT_COUNT);
@@ -58,7 +60,7 @@ it.each([
 
   const batch = selectBatch(
     { ...INPUTS, calibrationFrames },
-    describeContents(INPUTS),
+    buildContents(INPUTS),
   );
 
   expect(batch.newLightCount).toBe(expectedCount);

@@ -1,6 +1,7 @@
 import type { ServerContext } from '../context.ts';
 import { failDevelopment } from '../developments/developments.service.ts';
 import { defineJob, type JobHandler, type JobType } from '../jobs/job.ts';
+import { deleteStackFiles } from './stack-files.ts';
 import { findStack, type StackRow } from './stacks.repository.ts';
 
 type StackOperation = (
@@ -10,6 +11,18 @@ type StackOperation = (
 
 /** A failure that no retry cures. `message` is user-facing. */
 export class StepError extends Error {}
+
+/** The stack's files may be the cause, so they are deleted. `activity` is user-facing. */
+export function createFinalFailureHandler(activity: string): StackOperation {
+  return async (context, stack) => {
+    await deleteStackFiles(context, stack);
+    await failDevelopment(
+      context,
+      stack,
+      `${activity} failed several times. The server's log has the details.`,
+    );
+  };
+}
 
 /** Defines a job on one stack. A StepError fails the stack's development at once; other errors are retried. */
 export function defineStackJob(

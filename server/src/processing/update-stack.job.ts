@@ -11,7 +11,6 @@ import {
 } from '../developments/developments.repository.ts';
 import {
   changeDevelopment,
-  failDevelopment,
   queueDevelopment,
 } from '../developments/developments.service.ts';
 import type {
@@ -33,7 +32,7 @@ import {
   RENDER_LIVE_STACK_JOB,
   UPDATE_STACK_JOB,
 } from './processing-queue.ts';
-import { deleteStackFiles, saveStackContents } from './stack-files.ts';
+import { saveStackContents } from './stack-files.ts';
 import {
   computeInputKey,
   loadStackInputs,
@@ -41,10 +40,14 @@ import {
   type StackBatch,
   type StackInputs,
 } from './stack-inputs.ts';
-import { defineStackJob, StepError } from './stack-job.ts';
+import {
+  createFinalFailureHandler,
+  defineStackJob,
+  StepError,
+} from './stack-job.ts';
 import type { StackRow } from './stacks.repository.ts';
 
-function describeSkippedFrames({ skippedFrames }: StackSummary): string[] {
+function formatSkippedFrames({ skippedFrames }: StackSummary): string[] {
   return [...groupBy(skippedFrames, ({ reason }) => reason)].map(
     ([reason, frames]) =>
       `${formatCount(frames.length, 'frame')} skipped: ${reason}`,
@@ -104,7 +107,7 @@ async function stackForDevelopment(
   if (!batch.isComplete)
     return enqueueJob(database, UPDATE_STACK_JOB, stack.accountId, payload);
 
-  const skippedFrames = describeSkippedFrames(summary);
+  const skippedFrames = formatSkippedFrames(summary);
   if (summary.stackedFrameIds.length === 0)
     throw new StepError(
       joinParts(['No frame could be stacked', ...skippedFrames]),
@@ -167,12 +170,5 @@ async function updateStack(
 export const updateStackJob = defineStackJob(
   UPDATE_STACK_JOB,
   updateStack,
-  async (context, stack) => {
-    await deleteStackFiles(context, stack);
-    await failDevelopment(
-      context,
-      stack,
-      "Stacking failed several times. The server's log has the details.",
-    );
-  },
+  createFinalFailureHandler('Stacking'),
 );

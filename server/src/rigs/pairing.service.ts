@@ -12,6 +12,7 @@ import { ApiError } from '../http/api-error.ts';
 import { releaseRigRuns } from '../runs/unpaired-rig.ts';
 import { syncSavedSequences } from '../sequences/sequences.service.ts';
 import { publishMessage } from '../stream/message-bus.ts';
+import { addMilliseconds, MINUTE_MS } from '../time.ts';
 import {
   deleteRig,
   deleteValidPairingCode,
@@ -22,7 +23,7 @@ import {
 } from './pairing.repository.ts';
 import type { PairingCode } from './rigs.schemas.ts';
 
-export const PAIRING_CODE_LIFETIME_MS = 15 * 60_000;
+export const PAIRING_CODE_LIFETIME_MS = 15 * MINUTE_MS;
 
 const PAIRING_CODE_GROUP_COUNT = 2;
 
@@ -31,7 +32,7 @@ export async function createPairingCode(
   accountId: string,
 ): Promise<PairingCode> {
   const code = generateCode(PAIRING_CODE_GROUP_COUNT);
-  const expiresAt = new Date(clock.now().getTime() + PAIRING_CODE_LIFETIME_MS);
+  const expiresAt = addMilliseconds(clock.now(), PAIRING_CODE_LIFETIME_MS);
   await upsertPairingCode(database, accountId, hashCode(code), expiresAt);
   return { code, expiresAt: expiresAt.toISOString() };
 }

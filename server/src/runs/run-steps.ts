@@ -63,7 +63,7 @@ function getCaptureStatus(run: RunRow): StepStatus {
     : { ...status, state: 'done' };
 }
 
-function describeRejections({ rejectionCounts }: RunRow): string | null {
+function formatRejections({ rejectionCounts }: RunRow): string | null {
   const totalCount = rejectionCounts.reduce((sum, { count }) => sum + count, 0);
   const causes = rejectionCounts.map(
     ({ cause, count }) => `${count} ${CAUSE_LABELS[cause]}`,
@@ -72,7 +72,7 @@ function describeRejections({ rejectionCounts }: RunRow): string | null {
 }
 
 function getQualityStatus(run: RunRow): StepStatus {
-  const rejections = describeRejections(run);
+  const rejections = formatRejections(run);
   if (isCapturing(run)) return { ...PENDING, message: rejections };
 
   const times = {

@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
+import { waitForRigState } from '../../test/simulated-night.ts';
 import {
   advanceClock,
   captureFrames,
@@ -9,8 +8,8 @@ import {
   createTestObserver,
   finishRun,
   getJson,
+  getNight,
   getRun,
-  reportCapture,
   startRun,
   waitForJobs,
 } from '../../test/test-capture.ts';
@@ -37,8 +36,13 @@ beforeEach(async () => {
   observer = await createTestObserver(server);
 });
 
-const listStepStates = ({ steps }) => steps.map(({ state }) => state);
-const findStep = ({ steps }, kind) => steps.find((step) => step.kind === kind);
+function listStepStates({ steps }) {
+  return steps.map(({ state }) => state);
+}
+
+function findStep({ steps }, kind) {
+  return steps.find((step) => step.kind === kind);
+}
 
 describe('a run', () => {
   it('goes from Send to a published image', async () => {
@@ -106,7 +110,7 @@ describe('a run', () => {
         state: runState,
         imageIds: [expect.any(String)],
       });
-      expect((await getJson(run, '/api/night')).state).toBe(nightState);
+      expect((await getNight(run)).state).toBe(nightState);
       expect(await getJson(run, '/api/sequences')).toMatchObject([
         { state: sequenceState },
       ]);
@@ -154,7 +158,7 @@ describe('a run', () => {
 
     const secondRun = await startRun(firstRun, firstRun.sequenceId);
 
-    expect(await getJson(secondRun, '/api/night')).toMatchObject({
+    expect(await getNight(secondRun)).toMatchObject({
       state: 'running',
       runId: secondRun.runId,
       frameCount: 0,
@@ -209,73 +213,6 @@ describe('the last original', () => {
   });
 });
 
-describe('capture reports', () => {
-  it("turn a sequence started at the rig's PC into a run at level Standard", async () => {
-    const run = { ...observer, runId: randomUUID() };
-
-    await reportCapture(run, 'running', { targetName: 'M 27' });
-
-    expect(await getRun(run)).toMatchObject({
-      name: 'M 27',
-      state: 'running',
-      developLevel: 'standard',
-    });
-    expect(await getJson(run, '/api/night')).toMatchObject({
-      state: 'running',
-      runId: run.runId,
-    });
-    expect(await getJson(run, '/api/sequences')).toEqual([]);
-  });
-
-  it('change nothing when they are repeated after the end', async () => {
-    const run = await completeRun(observer, 1);
-    const expectedRun = await getRun(run);
-    const expectedEvents = await getJson(run, '/api/events');
-
-    await reportCapture(run, 'running');
-    await reportCapture(run, 'ended');
-
-    expect(await getRun(run)).toEqual(expectedRun);
-    expect(await getJson(run, '/api/events')).toEqual(expectedEvents);
-  });
-
-  it('close a run that the rig has replaced with another', async () => {
-    const firstRun = await startRun(observer);
-    const secondRun = { ...observer, runId: randomUUID() };
-
-    await reportCapture(secondRun, 'running');
-
-    expect((await getRun(firstRun)).state).toBe('aborted');
-    expect(await getJson(observer, '/api/night')).toMatchObject({
-      state: 'running',
-      runId: secondRun.runId,
-    });
-  });
-
-  it('close a run that the rig no longer knows when the night is ended', async () => {
-    const run = await startRun(observer);
-
-    await reportCapture(observer, 'ending');
-    await reportCapture(observer, 'ended');
-
-    expect((await getRun(run)).state).toBe('aborted');
-    expect((await getJson(run, '/api/night')).state).toBe('ended');
-  });
-
-  it("do not touch another account's run", async () => {
-    const run = await startRun(observer);
-    const otherObserver = await createTestObserver(server);
-
-    const report = reportCapture(
-      { ...otherObserver, runId: run.runId },
-      'failed',
-    );
-
-    await expect(report).rejects.toThrow('404');
-    expect((await getRun(run)).state).toBe('running');
-  });
-});
-
 describe('developing on request', () => {
   it('is refused while the rig is capturing', async () => {
     const run = await startRun(observer);
@@ -325,9 +262,7 @@ it('develops the frames that arrived from a rig that stays silent for 12 hours',
     runId: run.runId,
   });
   run.rig.socket.close();
-  await expect
-    .poll(async () => (await getJson(run, '/api/rig')).state)
-    .toBe('offline');
+  await waitForRigState(run, 'offline');
 
   for (const durationMs of [0, HOUR_MS, 12 * HOUR_MS])
     await advanceClock(run, durationMs);

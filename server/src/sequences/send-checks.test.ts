@@ -9,14 +9,19 @@ const DEVICES = [
   { kind: 'guider' },
 ];
 
-const addDevice = (kind, status) => ({
-  connectedDevices: [...DEVICES, { kind, status }],
-});
-const addCalibration = (header) => ({
-  calibrationFrames: [
-    { header: { filter: null, exposureSec: 120, gain: 100, ...header } },
-  ],
-});
+function addDevice(kind, status) {
+  return {
+    connectedDevices: [...DEVICES, { kind, status }],
+  };
+}
+
+function addCalibration(header) {
+  return {
+    calibrationFrames: [
+      { header: { filter: null, exposureSec: 120, gain: 100, ...header } },
+    ],
+  };
+}
 
 it.each([
   ['passed', 'Camera, mount and guider are connected', {}],

@@ -32,7 +32,7 @@ function listExposures({ sequence }: SendConditions) {
   return sequence.targets.flatMap(({ exposures }) => exposures);
 }
 
-function describeDevices(kinds: string[], predicate: string): string {
+function formatDeviceSentence(kinds: string[], predicate: string): string {
   return `${capitalizeText(formatList(kinds))} ${kinds.length === 1 ? 'is' : 'are'} ${predicate}`;
 }
 
@@ -47,7 +47,7 @@ function checkDevices(conditions: SendConditions): SendCheck[] {
       {
         subject: 'devices',
         status,
-        message: describeDevices(missingKinds, 'not connected'),
+        message: formatDeviceSentence(missingKinds, 'not connected'),
       },
     ];
   }
@@ -59,7 +59,7 @@ function checkDevices(conditions: SendConditions): SendCheck[] {
     {
       subject: 'devices',
       status: 'passed',
-      message: describeDevices(kinds, 'connected'),
+      message: formatDeviceSentence(kinds, 'connected'),
     },
   ];
 }

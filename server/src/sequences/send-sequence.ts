@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { findCommandByKey } from '../commands/commands.repository.ts';
 import type { Command } from '../commands/commands.schemas.ts';
-import { issueCommand } from '../commands/commands.service.ts';
+import { issueCommand, runOncePerKey } from '../commands/commands.service.ts';
 import type { DatabaseContext, ServerContext } from '../context.ts';
-import { runWithAccountLock } from '../database/account-lock.ts';
 import { ApiError, requireRecord } from '../http/api-error.ts';
 import type { DevelopLevel } from '../imaging/engine.types.ts';
 import { getNextOccurrence } from '../nights/night-date.ts';
@@ -95,14 +93,8 @@ export function sendSequence(
   accountId: string,
   { sequenceId, idempotencyKey, developLevel, ignoreIssues }: SendRequest,
 ): Promise<Command> {
-  return runWithAccountLock(context, accountId, async (locked) => {
-    const earlierCommand = await findCommandByKey(
-      locked.database,
-      accountId,
-      idempotencyKey,
-    );
-    if (earlierCommand) return earlierCommand;
-
+  const key = { accountId, idempotencyKey };
+  return runOncePerKey(context, key, async (locked) => {
     const sequence = await requireSendableSequence(
       locked,
       accountId,
@@ -111,8 +103,7 @@ export function sendSequence(
     const source = await buildSequenceSource(locked, accountId, sequence);
     const runId = randomUUID();
     const command = await issueCommand(locked, {
-      accountId,
-      idempotencyKey,
+      ...key,
       request: { type: 'startSequence', runId, source, ignoreIssues },
     });
     const plannedEndAt = await findPlannedEnd(

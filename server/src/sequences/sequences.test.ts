@@ -5,6 +5,7 @@ import {
   createSequence,
   createTestObserver,
   getJson,
+  getNight,
   getRun,
   postCommand,
   READY_SEQUENCE,
@@ -34,8 +35,9 @@ beforeEach(async () => {
   observer = await createTestObserver(server);
 });
 
-const listSequences = () => getJson(observer, '/api/sequences');
-const getNight = () => getJson(observer, '/api/night');
+function listSequences() {
+  return getJson(observer, '/api/sequences');
+}
 
 async function reportSavedSequences(names) {
   observer.rig.sendMessage({ type: 'savedSequences', names });
@@ -139,7 +141,7 @@ describe('Send', () => {
     expect(await listSequences()).toMatchObject([
       { state: 'sent', developLevel: 'quick' },
     ]);
-    expect(await getNight()).toMatchObject({ state: 'planned', runId });
+    expect(await getNight(observer)).toMatchObject({ state: 'planned', runId });
   });
 
   it('makes sequence and night running once N.I.N.A. has started', async () => {
@@ -148,7 +150,7 @@ describe('Send', () => {
     await settleCommand(run, run.commandId, { state: 'succeeded' });
 
     expect(await listSequences()).toMatchObject([{ state: 'running' }]);
-    expect((await getNight()).state).toBe('running');
+    expect((await getNight(observer)).state).toBe('running');
   });
 
   it("converts the end time from the site's time zone", async () => {
@@ -214,7 +216,7 @@ describe('Send', () => {
 
     await settleCommand(refusedRun, refusedRun.commandId, REFUSAL);
 
-    expect(await getNight()).toMatchObject({
+    expect(await getNight(observer)).toMatchObject({
       state: 'running',
       runId: capturingRun.runId,
       notice: null,
@@ -228,7 +230,7 @@ describe('Send', () => {
     const secondRun = await startRun(observer, firstRun.sequenceId);
 
     expect((await getRun(firstRun)).state).toBe('failed');
-    expect(await getNight()).toMatchObject({
+    expect(await getNight(observer)).toMatchObject({
       state: 'running',
       runId: secondRun.runId,
     });
@@ -241,7 +243,7 @@ describe('Send', () => {
     await reportCapture(run, 'running');
 
     expect((await getRun(run)).state).toBe('running');
-    expect((await getNight()).state).toBe('running');
+    expect((await getNight(observer)).state).toBe('running');
     expect(await listSequences()).toMatchObject([{ state: 'running' }]);
   });
 });

@@ -30,16 +30,19 @@ beforeAll(async () => {
   return server.close;
 });
 
-const setLimits = (limits) =>
-  Object.assign(server.context.settings, {
+function setLimits(limits) {
+  return Object.assign(server.context.settings, {
     accountQuotaBytes: null,
     diskReserveBytes: 0,
     ...limits,
   });
-const listFiles = () =>
-  readdir(getAccountDirectory(server.context.settings, observer.id), {
+}
+
+function listFiles() {
+  return readdir(getAccountDirectory(server.context.settings, observer.id), {
     recursive: true,
   });
+}
 
 beforeEach(async () => {
   setLimits({});
@@ -168,6 +171,19 @@ describe('an idle stack', () => {
     expect(await listFiles()).not.toContainEqual(
       expect.stringMatching(/^stacks./),
     );
+  });
+
+  it('takes the calibration masters with it when it is the last one', async () => {
+    await captureFrames(observer, 2, { frameType: 'flat' });
+    const { calibrationBytes } = await getJson(observer, '/api/storage');
+    const run = await completeRun(observer, 1);
+
+    await advanceClock(run, STACK_RETENTION_MS + 1);
+
+    expect(await getJson(run, '/api/storage')).toMatchObject({
+      calibrationBytes,
+    });
+    expect(await listFiles()).not.toContain('masters');
   });
 
   it('is rebuilt for the next development', async () => {

@@ -1,6 +1,6 @@
 const LOCALE = 'en-GB';
 const BYTES_PER_MB = 1e6;
-const BYTES_PER_GB = 1e9;
+export const BYTES_PER_GB = 1e9;
 
 const listFormat = new Intl.ListFormat(LOCALE);
 const numberFormat = new Intl.NumberFormat(LOCALE);

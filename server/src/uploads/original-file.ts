@@ -1,10 +1,5 @@
-import { createHash } from 'node:crypto';
-import { createReadStream } from 'node:fs';
 import { appendFile, mkdir, open, truncate, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
-
-const READ_BUFFER_BYTES = 1024 ** 2;
 
 /** Makes a new directory entry durable. Windows has no such call and needs none. */
 async function syncDirectory(directory: string): Promise<void> {
@@ -28,13 +23,4 @@ export async function writeChunk(
   await mkdir(directory, { recursive: true });
   await writeFile(filePath, chunk, { flush: true });
   await syncDirectory(directory);
-}
-
-export async function computeFileSha256(filePath: string): Promise<string> {
-  const hash = createHash('sha256');
-  await pipeline(
-    createReadStream(filePath, { highWaterMark: READ_BUFFER_BYTES }),
-    hash,
-  );
-  return hash.digest('hex');
 }

@@ -10,6 +10,7 @@ import {
 import { ApiError, requireRecord } from '../http/api-error.ts';
 import { enqueueJob } from '../jobs/job.ts';
 import { INSPECT_FRAME_JOB } from '../processing/processing-queue.ts';
+import { computeFileSha256 } from '../rig-protocol/file-content.ts';
 import type { UploadStatus } from '../rig-protocol/reports.schemas.ts';
 import { deletePath } from '../storage/file-system.ts';
 import {
@@ -18,7 +19,7 @@ import {
 } from '../storage/storage.service.ts';
 import { type FrameKey, getFramePath } from '../storage/storage-paths.ts';
 import { cancelUploads } from './cancel-uploads.ts';
-import { computeFileSha256, writeChunk } from './original-file.ts';
+import { writeChunk } from './original-file.ts';
 import {
   updateReceivedBytes,
   updateUploadState,

@@ -39,7 +39,9 @@ beforeEach(async () => {
   await reportFrame(rig, FILE);
 });
 
-const getStatus = async () => (await rig.api.get(getUploadPath(FILE))).body;
+async function getStatus() {
+  return (await rig.api.get(getUploadPath(FILE))).body;
+}
 
 it('resumes at the stored offset', async () => {
   await uploadChunk(rig, FILE, 0, FIRST_CHUNK);

@@ -22,16 +22,17 @@ beforeEach(async () => {
   await pairTestRig(account);
 });
 
-const putForecast = (...entries) =>
-  account.api.put('/api/weather').send({
+function putForecast(...entries) {
+  return account.api.put('/api/weather').send({
     hours: entries.map(([at, cloudCoverPercent]) => ({
       at,
       cloudCoverPercent,
     })),
   });
+}
 
-const reportCloudCover = (cloudCoverPercent) =>
-  saveDeviceReadings(server.context, account.id, [
+function reportCloudCover(cloudCoverPercent) {
+  return saveDeviceReadings(server.context, account.id, [
     {
       kind: 'weather',
       name: 'Cloud sensor',
@@ -39,9 +40,11 @@ const reportCloudCover = (cloudCoverPercent) =>
       status: { cloudCoverPercent },
     },
   ]);
+}
 
-const getHours = async ({ api } = account) =>
-  (await api.get('/api/weather').expect(200)).body.hours;
+async function getHours({ api } = account) {
+  return (await api.get('/api/weather').expect(200)).body.hours;
+}
 
 it('has no hours without a forecast or a weather device', async () => {
   expect(await getHours()).toEqual([]);

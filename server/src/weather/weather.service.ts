@@ -3,6 +3,7 @@ import { runInTransaction } from '../database/transaction.ts';
 import type { Clock } from '../rig-protocol/clock.ts';
 import type { DeviceReading } from '../rig-protocol/devices.schemas.ts';
 import { publishMessage } from '../stream/message-bus.ts';
+import { addMilliseconds, HOUR_MS } from '../time.ts';
 import {
   addCloudSample,
   deleteCloudHoursBefore,
@@ -16,7 +17,7 @@ import {
 } from './weather.schemas.ts';
 
 /** Covers a whole night, which runs from noon to noon. */
-const HISTORY_MS = 25 * 60 * 60 * 1000;
+const HISTORY_MS = 25 * HOUR_MS;
 
 export async function getWeather(
   { database, clock }: DatabaseContext,
@@ -63,5 +64,5 @@ export async function recordCloudCover(
 }
 
 function getHistoryStart(clock: Clock): Date {
-  return new Date(clock.now().getTime() - HISTORY_MS);
+  return addMilliseconds(clock.now(), -HISTORY_MS);
 }

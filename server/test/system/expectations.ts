@@ -6,7 +6,7 @@ import { expect } from 'vitest';
 
 import type { Frame } from '../../src/frames/frames.schemas.ts';
 import type { FinishedImage } from '../../src/images/images.schemas.ts';
-import { computeFileSha256 } from '../../src/uploads/original-file.ts';
+import { computeFileSha256 } from '../../src/rig-protocol/file-content.ts';
 import { waitForRecord } from '../simulated-night.ts';
 import { getJson } from '../test-capture.ts';
 import type { TestSystem } from './test-system.ts';

@@ -23,7 +23,7 @@ const PROFILE_IDENTITY = {
   Id: '00000000-0000-4000-8000-000000001888',
 };
 
-function describeProfile(rig: Rig) {
+function buildProfile(rig: Rig) {
   const { site, equipment, imageDirectory } = rig.settings;
   const getSelectedId = (kind: DeviceKind, noneId = 'No_Device') =>
     equipment.devices.includes(kind) ? getDeviceId(kind) : noneId;
@@ -105,7 +105,7 @@ export const APPLICATION_ENDPOINTS: Endpoints = {
       active: booleanParameter,
     });
     return active
-      ? describeProfile(rig)
+      ? buildProfile(rig)
       : [{ ...PROFILE_IDENTITY, IsActive: true }];
   },
 

@@ -1,4 +1,4 @@
-import { describeAutofocusRun, runAutofocus } from '../devices/autofocus.ts';
+import { buildAutofocusReport, runAutofocus } from '../devices/autofocus.ts';
 import { coolSensor, warmSensor } from '../devices/camera.ts';
 import { listConnectionIssues } from '../devices/connection.ts';
 import { listFilters, moveFilterWheel } from '../devices/filter-wheel.ts';
@@ -9,7 +9,7 @@ import {
 } from '../devices/flat-panel.ts';
 import { moveFocuserTo } from '../devices/focuser.ts';
 import { beginGuiding, endGuiding } from '../devices/guider.ts';
-import { describeGuideGraph } from '../devices/guider-info.ts';
+import { buildGuideGraph } from '../devices/guider-info.ts';
 import { moveRotatorTo } from '../devices/rotator.ts';
 import { cancelOperation, startOperation, startTask } from '../nina-process.ts';
 import type { Rig } from '../rig.ts';
@@ -75,7 +75,7 @@ export const DEVICE_ACTION_ENDPOINTS: Endpoints = {
 
   '/equipment/focuser/last-af': ({ focuser }) => {
     if (!focuser.lastAutofocus) throw new Refusal(500, 'No AF available');
-    return describeAutofocusRun(focuser.lastAutofocus);
+    return buildAutofocusReport(focuser.lastAutofocus);
   },
 
   '/equipment/focuser/move': (rig, parameters) => {
@@ -113,7 +113,7 @@ export const DEVICE_ACTION_ENDPOINTS: Endpoints = {
     return 'Guiding stopped';
   },
 
-  '/equipment/guider/graph': describeGuideGraph,
+  '/equipment/guider/graph': buildGuideGraph,
 
   '/equipment/rotator/move': (rig, parameters) => {
     const { position } = parseParameters(parameters, {

@@ -6,7 +6,7 @@ import {
   isConnected,
 } from '../devices/connection.ts';
 import {
-  describeDevice,
+  buildDeviceInfo,
   type DeviceInfo,
   getDeviceId,
 } from '../devices/device-info.ts';
@@ -31,7 +31,7 @@ function readCachedInfo(rig: Rig, kind: DeviceKind): DeviceInfo {
   )
     return cached.info;
 
-  const info = describeDevice(rig, kind);
+  const info = buildDeviceInfo(rig, kind);
   rig.nina.deviceCache.set(kind, {
     info,
     expiresAtMs: performance.now() + rig.settings.devicePollingIntervalMs,

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { HOUR_MS } from '../../../src/time.ts';
 import { startTestSimulator } from '../test-simulator.ts';
 
 const SLEW_TO_M31 = '/equipment/mount/slew?ra=10.6848&dec=41.2691';
@@ -48,7 +49,7 @@ test('says "Slew finished" and only logs the error when the driver rejects a sle
   ).toHaveLength(1);
 });
 
-test('says "Slew failed" after a centring that succeeded', async () => {
+test('says "Slew failed" after a centering that succeeded', async () => {
   const nina = await startTestSimulator();
 
   const envelope = await nina.getEnvelope(
@@ -168,7 +169,7 @@ test('only switches tracking on when no flip is required', async () => {
 test('flips past the meridian without any event', async () => {
   const nina = await startTestSimulator();
   await nina.getResponse(`${SLEW_TO_M31}&waitForResult=true`);
-  nina.clock.advanceTime(3 * 3_600_000);
+  nina.clock.advanceTime(3 * HOUR_MS);
 
   await nina.getResponse('/equipment/mount/flip');
 

@@ -48,7 +48,7 @@ async function requestSlew(
   throw createSoftFailure('Slew failed');
 }
 
-/** The plugin answers `Slew failed` to a centring that succeeded, and 500 to one that failed. */
+/** The plugin answers `Slew failed` to a centering that succeeded, and 500 to one that failed. */
 async function requestCentering(
   rig: Rig,
   target: SlewTarget,

@@ -12,15 +12,15 @@ import {
   startSequence,
 } from '../sequencer/sequencer.ts';
 import {
-  describeSequenceJson,
-  describeSequenceState,
+  buildSequenceJson,
+  buildSequenceState,
 } from '../sequencer/status-trees.ts';
 import {
   booleanParameter,
-  type Endpoint,
   type Endpoints,
   parseParameters,
   RawReply,
+  type RequestParameters,
 } from './endpoint.ts';
 import { Refusal } from './envelope.ts';
 
@@ -38,11 +38,15 @@ function requireIdleSequencer(rig: Rig, statusCode = 409): void {
     throw new Refusal(statusCode, 'Sequence is already running');
 }
 
-export const loadPostedSequence: Endpoint = (rig, _parameters, body) => {
+export function loadPostedSequence(
+  rig: Rig,
+  _parameters: RequestParameters,
+  body: string,
+): string {
   requireIdleSequencer(rig, LOAD_REFUSAL_CODE);
   loadSequenceText(rig, body);
   return 'Sequence updated';
-};
+}
 
 export const SEQUENCE_ENDPOINTS: Endpoints = {
   '/sequence/list-available': (rig) => Object.keys(rig.settings.savedSequences),
@@ -90,13 +94,13 @@ export const SEQUENCE_ENDPOINTS: Endpoints = {
   '/sequence/json': (rig) => {
     requireSequencer(rig);
     if (rig.faults.failsSequenceJson) return new RawReply('text/html', '');
-    return describeSequenceJson(getSequenceRoot(rig));
+    return buildSequenceJson(getSequenceRoot(rig));
   },
 
   '/sequence/state': (rig) => {
     requireSequencer(rig);
     if (rig.faults.failsSequenceState)
       return new RawReply('application/json', '');
-    return describeSequenceState(rig, getSequenceRoot(rig));
+    return buildSequenceState(rig, getSequenceRoot(rig));
   },
 };

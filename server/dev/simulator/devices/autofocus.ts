@@ -105,7 +105,7 @@ export async function runAutofocus(
   emitEvent(rig, 'AUTOFOCUS-FINISHED');
 }
 
-export function describeAutofocusRun(run: AutofocusRun) {
+export function buildAutofocusReport(run: AutofocusRun) {
   return {
     Version: 2,
     Filter: run.filter ?? '',

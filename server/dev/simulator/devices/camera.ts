@@ -73,7 +73,7 @@ export async function warmSensor(
   rig.camera.isCoolerOn = false;
 }
 
-export function describeCooler({ camera, settings }: Rig) {
+export function buildCoolerInfo({ camera, settings }: Rig) {
   if (!settings.equipment.hasCooler) {
     return {
       CanSetTemperature: false,
@@ -95,15 +95,15 @@ export function describeCooler({ camera, settings }: Rig) {
   };
 }
 
-export function describeBinning(binning: number) {
+export function buildBinningMode(binning: number) {
   return { Name: `${binning}x${binning}`, X: binning, Y: binning };
 }
 
-export function describeCamera(rig: Rig) {
+export function buildCameraInfo(rig: Rig) {
   const { camera } = rig;
   const { equipment } = rig.settings;
   return {
-    ...describeCooler(rig),
+    ...buildCoolerInfo(rig),
     Name: equipment.cameraName,
     // N.I.N.A. reports 0 here whatever the set point is.
     TargetTemp: 0,
@@ -120,7 +120,7 @@ export function describeCamera(rig: Rig) {
     BitDepth: 16,
     BinX: 1,
     BinY: 1,
-    BinningModes: [1, 2].map(describeBinning),
+    BinningModes: [1, 2].map(buildBinningMode),
     CanGetGain: true,
     CanSetGain: true,
     Gain: DEFAULT_GAIN,

@@ -1,30 +1,30 @@
 import type { Rig } from '../rig.ts';
 import type { DeviceKind } from '../simulator.types.ts';
 import { UNSET_TIMESTAMP } from '../time/rig-time.ts';
-import { describeCamera } from './camera.ts';
+import { buildCameraInfo } from './camera.ts';
 import { isConnected } from './connection.ts';
-import { describeFilterWheel, listFilters } from './filter-wheel.ts';
-import { describeFlatPanel } from './flat-panel.ts';
-import { describeFocuser } from './focuser.ts';
-import { describeGuider } from './guider-info.ts';
-import { describeMount } from './mount-info.ts';
-import { describeDome, describeWeather } from './observatory.ts';
-import { describeRotator } from './rotator.ts';
+import { buildFilterWheelInfo, listFilters } from './filter-wheel.ts';
+import { buildFlatPanelInfo } from './flat-panel.ts';
+import { buildFocuserInfo } from './focuser.ts';
+import { buildGuiderInfo } from './guider-info.ts';
+import { buildMountInfo } from './mount-info.ts';
+import { buildDomeInfo, buildWeatherInfo } from './observatory.ts';
+import { buildRotatorInfo } from './rotator.ts';
 
 export type DeviceInfo = Record<string, unknown>;
 
-const DESCRIBERS: Record<
+const INFO_BUILDERS: Record<
   DeviceKind,
   (rig: Rig) => DeviceInfo & { Name: string }
 > = {
-  camera: describeCamera,
-  dome: describeDome,
-  filterwheel: describeFilterWheel,
-  flatdevice: describeFlatPanel,
-  focuser: describeFocuser,
-  guider: describeGuider,
-  mount: describeMount,
-  rotator: describeRotator,
+  camera: buildCameraInfo,
+  dome: buildDomeInfo,
+  filterwheel: buildFilterWheelInfo,
+  flatdevice: buildFlatPanelInfo,
+  focuser: buildFocuserInfo,
+  guider: buildGuiderInfo,
+  mount: buildMountInfo,
+  rotator: buildRotatorInfo,
   safetymonitor: (rig) => ({
     Name: 'Simulated safety monitor',
     IsSafe: rig.isSafe,
@@ -34,11 +34,11 @@ const DESCRIBERS: Record<
     WritableSwitches: [],
     ReadonlySwitches: [],
   }),
-  weather: describeWeather,
+  weather: buildWeatherInfo,
 };
 
 /** Fields that a disconnected device reports as something other than 0 or false. */
-const DISCONNECTED_DESCRIBERS: Partial<
+const DISCONNECTED_INFO_BUILDERS: Partial<
   Record<DeviceKind, (rig: Rig) => DeviceInfo>
 > = {
   camera: () => ({
@@ -75,8 +75,8 @@ export function getDeviceId(kind: DeviceKind): string {
   return `Simulator.${kind}`;
 }
 
-export function describeDevice(rig: Rig, kind: DeviceKind): DeviceInfo {
-  const info = DESCRIBERS[kind](rig);
+export function buildDeviceInfo(rig: Rig, kind: DeviceKind): DeviceInfo {
+  const info = INFO_BUILDERS[kind](rig);
   if (isConnected(rig, kind)) {
     return {
       ...info,
@@ -88,7 +88,7 @@ export function describeDevice(rig: Rig, kind: DeviceKind): DeviceInfo {
   }
   return {
     ...clearReadings(info, kind === 'weather' ? NaN : 0),
-    ...DISCONNECTED_DESCRIBERS[kind]?.(rig),
+    ...DISCONNECTED_INFO_BUILDERS[kind]?.(rig),
     Connected: false,
   };
 }

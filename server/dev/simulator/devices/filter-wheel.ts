@@ -52,7 +52,7 @@ export async function moveFilterWheel(
   });
 }
 
-export function describeFilterWheel(rig: Rig) {
+export function buildFilterWheelInfo(rig: Rig) {
   const filters = listFilters(rig);
   return {
     Name: 'Simulated filter wheel',

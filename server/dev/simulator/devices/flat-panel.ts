@@ -46,7 +46,7 @@ export function setPanelBrightness(rig: Rig, brightness: number): void {
   });
 }
 
-export function describeFlatPanel({ flatPanel, settings }: Rig) {
+export function buildFlatPanelInfo({ flatPanel, settings }: Rig) {
   return {
     Name: 'Simulated flat panel',
     CoverState: flatPanel.coverState,

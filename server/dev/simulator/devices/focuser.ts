@@ -64,7 +64,7 @@ export async function moveFocuserTo(
   }
 }
 
-export function describeFocuser(rig: Rig) {
+export function buildFocuserInfo(rig: Rig) {
   return {
     Name: 'Simulated focuser',
     Position: rig.focuser.position,

@@ -31,7 +31,7 @@ function measureErrorsPx(steps: GuideStep[]) {
   };
 }
 
-function describeGuideStep({ raPx, decPx }: GuideStep) {
+function serializeGuideStep({ raPx, decPx }: GuideStep) {
   return {
     RADistanceRaw: raPx,
     DECDistanceRaw: decPx,
@@ -40,7 +40,7 @@ function describeGuideStep({ raPx, decPx }: GuideStep) {
   };
 }
 
-export function describeGuider(rig: Rig) {
+export function buildGuiderInfo(rig: Rig) {
   const steps = collectGuideSteps(rig);
   const lastStep = steps.at(-1);
   const errors = Object.entries(measureErrorsPx(steps)).map(
@@ -56,11 +56,11 @@ export function describeGuider(rig: Rig) {
     State: isGuiding(rig) && !hasGuideStar(rig) ? 'LostLock' : rig.guider.phase,
     PixelScale: ARCSEC_PER_GUIDE_PX,
     RMSError: Object.fromEntries(errors),
-    LastGuideStep: lastStep && describeGuideStep(lastStep),
+    LastGuideStep: lastStep && serializeGuideStep(lastStep),
   };
 }
 
-export function describeGuideGraph(rig: Rig) {
+export function buildGuideGraph(rig: Rig) {
   const steps = collectGuideSteps(rig);
   const errorsPx = measureErrorsPx(steps);
   return {
@@ -74,7 +74,7 @@ export function describeGuideGraph(rig: Rig) {
     },
     GuideSteps: steps.map((step) => ({
       Id: step.id,
-      ...describeGuideStep(step),
+      ...serializeGuideStep(step),
       Dither: step.isDither ? DITHER_MARK : NaN,
     })),
     HistorySize: GUIDE_HISTORY_SIZE,

@@ -52,7 +52,7 @@ export function isFlipDue(rig: Rig): boolean {
   );
 }
 
-/** The mechanical flip alone: no events, no guiding pause and no recentring. */
+/** The mechanical flip alone: no events, no guiding pause and no recentering. */
 export async function changePierSide(
   rig: Rig,
   signal: AbortSignal,

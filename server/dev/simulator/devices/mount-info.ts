@@ -11,7 +11,7 @@ import { getRigTime } from '../time/rig-time.ts';
 import { getHoursToFlip } from './meridian-flip.ts';
 import { getJnowPosition, isTracking } from './mount-state.ts';
 
-export function describeCoordinates(
+export function buildCoordinatesInfo(
   { raHours, decDeg }: EquatorialCoordinates,
   epoch: 'JNOW' | 'J2000',
 ) {
@@ -25,17 +25,17 @@ export function describeCoordinates(
   };
 }
 
-function describeInMountEpoch({ settings }: Rig, jnow: EquatorialCoordinates) {
+function buildMountCoordinates({ settings }: Rig, jnow: EquatorialCoordinates) {
   const epoch = settings.equipment.mountEpoch;
-  return describeCoordinates(
+  return buildCoordinatesInfo(
     epoch === 'JNOW' ? jnow : convertToJ2000(settings, jnow),
     epoch,
   );
 }
 
-function describePointing(rig: Rig) {
+function buildPointingInfo(rig: Rig) {
   const position = getJnowPosition(rig);
-  const coordinates = describeInMountEpoch(rig, position);
+  const coordinates = buildMountCoordinates(rig, position);
   const { altitudeDeg, azimuthDeg } = convertToHorizontal(
     rig.settings,
     position,
@@ -54,13 +54,13 @@ function describePointing(rig: Rig) {
   };
 }
 
-export function describeMount(rig: Rig) {
+export function buildMountInfo(rig: Rig) {
   const { mount, settings, faults } = rig;
   return {
-    ...describePointing(rig),
+    ...buildPointingInfo(rig),
     Name: 'Simulated mount',
     TargetCoordinates: mount.slew
-      ? describeInMountEpoch(rig, mount.slew.destination)
+      ? buildMountCoordinates(rig, mount.slew.destination)
       : undefined,
     Slewing:
       mount.slew !== null ||

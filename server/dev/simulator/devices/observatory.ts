@@ -41,7 +41,7 @@ export function setSafety(rig: Rig, isSafe: boolean): void {
     emitEvent(rig, 'SAFETY-CHANGED', { IsSafe: isSafe });
 }
 
-export function describeWeather(rig: Rig) {
+export function buildWeatherInfo(rig: Rig) {
   const temperatureC = getAirTemperatureC(getRigTime(rig));
   return {
     Name: 'Simulated weather station',
@@ -64,7 +64,7 @@ export function describeWeather(rig: Rig) {
   };
 }
 
-export function describeDome({ dome }: Rig) {
+export function buildDomeInfo({ dome }: Rig) {
   return {
     Name: 'Simulated dome',
     ShutterStatus: dome.isShutterOpen ? 'ShutterOpen' : 'ShutterClosed',

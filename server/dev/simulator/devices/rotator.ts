@@ -60,7 +60,7 @@ export async function moveRotatorTo(
   });
 }
 
-export function describeRotator(rig: Rig) {
+export function buildRotatorInfo(rig: Rig) {
   return {
     Name: 'Simulated rotator',
     CanReverse: true,

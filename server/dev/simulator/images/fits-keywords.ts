@@ -1,23 +1,24 @@
 import type { DateTime } from 'luxon';
 
 import { DEGREES_PER_HOUR } from '../../../src/sky-image/render/vector.ts';
+import { DAY_MS } from '../../../src/time.ts';
 import {
   FOCAL_RATIO,
   NINA_VERSION,
   TELESCOPE_NAME,
 } from '../default-settings.ts';
 import {
-  describeCooler,
+  buildCoolerInfo,
   ELECTRONS_PER_ADU,
   READOUT_MODE,
 } from '../devices/camera.ts';
 import { isConnected } from '../devices/connection.ts';
-import { describeFilterWheel } from '../devices/filter-wheel.ts';
-import { describeFocuser } from '../devices/focuser.ts';
-import { describeMount } from '../devices/mount-info.ts';
+import { buildFilterWheelInfo } from '../devices/filter-wheel.ts';
+import { buildFocuserInfo } from '../devices/focuser.ts';
+import { buildMountInfo } from '../devices/mount-info.ts';
 import { getJ2000Position } from '../devices/mount-state.ts';
-import { describeWeather } from '../devices/observatory.ts';
-import { describeRotator } from '../devices/rotator.ts';
+import { buildWeatherInfo } from '../devices/observatory.ts';
+import { buildRotatorInfo } from '../devices/rotator.ts';
 import type { Rig } from '../rig.ts';
 import type { DeviceKind } from '../simulator.types.ts';
 import { formatFitsDegrees, formatHours } from '../sky/angles.ts';
@@ -25,7 +26,6 @@ import { formatTimestampWithoutOffset } from '../time/rig-time.ts';
 import type { FinishedExposure } from './exposure.types.ts';
 
 const UNIX_EPOCH_MJD = 40_587;
-const DAY_MS = 86_400_000;
 
 type Keywords = Record<string, string | number | boolean | null>;
 
@@ -70,7 +70,7 @@ function buildCameraKeywords(rig: Rig, exposure: FinishedExposure): Keywords {
     EGAIN: ELECTRONS_PER_ADU,
     XPIXSZ: pixelSizeUm * exposure.binning,
     YPIXSZ: pixelSizeUm * exposure.binning,
-    'SET-TEMP': describeCooler(rig).TemperatureSetPoint,
+    'SET-TEMP': buildCoolerInfo(rig).TemperatureSetPoint,
     'CCD-TEMP': exposure.sensorTempC,
     READOUTM: READOUT_MODE,
     ...(bayerPattern && { BAYERPAT: bayerPattern, XBAYROFF: 0, YBAYROFF: 0 }),
@@ -79,7 +79,7 @@ function buildCameraKeywords(rig: Rig, exposure: FinishedExposure): Keywords {
 
 function buildMountKeywords(rig: Rig): Keywords {
   const { raHours, decDeg } = getJ2000Position(rig);
-  const { Altitude, Azimuth, SideOfPier } = describeMount(rig);
+  const { Altitude, Azimuth, SideOfPier } = buildMountInfo(rig);
   return {
     RA: raHours * DEGREES_PER_HOUR,
     DEC: decDeg,
@@ -92,13 +92,13 @@ function buildMountKeywords(rig: Rig): Keywords {
 function buildDeviceKeywords(rig: Rig, exposure: FinishedExposure): Keywords {
   const keepIfConnected = (kind: DeviceKind, keywords: Keywords) =>
     isConnected(rig, kind) ? keywords : {};
-  const focuser = describeFocuser(rig);
-  const rotator = describeRotator(rig);
-  const weather = describeWeather(rig);
+  const focuser = buildFocuserInfo(rig);
+  const rotator = buildRotatorInfo(rig);
+  const weather = buildWeatherInfo(rig);
   return {
     ...keepIfConnected('mount', buildMountKeywords(rig)),
     ...keepIfConnected('filterwheel', {
-      FWHEEL: describeFilterWheel(rig).Name,
+      FWHEEL: buildFilterWheelInfo(rig).Name,
       FILTER: exposure.filter,
     }),
     ...keepIfConnected('focuser', {

@@ -17,8 +17,9 @@ async function createFramesDirectory(requests) {
   };
 }
 
-const readFiles = (frames) =>
-  Promise.all(frames.map((frame) => readFile(frame.path, 'base64')));
+function readFiles(frames) {
+  return Promise.all(frames.map((frame) => readFile(frame.path, 'base64')));
+}
 
 test('takes the plan and the equipment from the files', async () => {
   const { framesDirectory } = await createFramesDirectory([

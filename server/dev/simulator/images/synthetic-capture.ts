@@ -33,7 +33,7 @@ const FRAME_TYPES: Record<ImageType, FrameType> = {
   BIAS: 'bias',
 };
 
-function describeSensor(
+function buildSensor(
   equipment: EquipmentSettings,
   binning: number,
 ): SyntheticSensor {
@@ -85,7 +85,7 @@ export async function captureSyntheticFrame(
   rig: Rig,
   exposure: FinishedExposure,
 ): Promise<CapturedFrame> {
-  const sensor = describeSensor(rig.settings.equipment, exposure.binning);
+  const sensor = buildSensor(rig.settings.equipment, exposure.binning);
   const conditions = sampleConditions(rig);
   const keywords = buildFitsKeywords(rig, exposure);
   const { pixels, starCount } = await synthesizeFrame({

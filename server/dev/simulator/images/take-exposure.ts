@@ -1,7 +1,7 @@
 import {
+  buildCoolerInfo,
   DEFAULT_GAIN,
   DEFAULT_OFFSET,
-  describeCooler,
 } from '../devices/camera.ts';
 import { isConnected } from '../devices/connection.ts';
 import { getFilterName, moveFilterWheel } from '../devices/filter-wheel.ts';
@@ -83,7 +83,7 @@ async function downloadFrame(
     ...settings,
     endedAt: getRigTime(rig),
     filter: getFilterName(rig),
-    sensorTempC: describeCooler(rig).Temperature,
+    sensorTempC: buildCoolerInfo(rig).Temperature,
   };
   return rig.camera.queueSave(() => saveExposure(rig, exposure));
 }

@@ -3,11 +3,11 @@ import type {
   ExposurePlan,
 } from '../simulator.types.ts';
 import {
-  draftContainer,
-  type DraftNode,
-  draftNode,
-  draftTrigger,
+  buildContainer,
+  buildNode,
+  buildTrigger,
   serializeSequence,
+  type UnlinkedNode,
 } from './file-nodes.ts';
 import { writeCoordinates } from './input-coordinates.ts';
 
@@ -21,39 +21,39 @@ interface SequenceFileOptions extends NamedTarget {
   parksAtEnd?: boolean;
 }
 
-export function draftSmartExposure({
+export function buildSmartExposure({
   filter,
   exposureSec,
   count,
   imageType = 'LIGHT',
-}: ExposurePlan): DraftNode {
-  return draftContainer('SequenceItem.Imaging.SmartExposure', {
+}: ExposurePlan): UnlinkedNode {
+  return buildContainer('SequenceItem.Imaging.SmartExposure', {
     Name: 'Smart Exposure',
-    Conditions: [draftNode('Conditions.LoopCondition', { Iterations: count })],
+    Conditions: [buildNode('Conditions.LoopCondition', { Iterations: count })],
     Items: [
-      draftNode('SequenceItem.FilterWheel.SwitchFilter', {
+      buildNode('SequenceItem.FilterWheel.SwitchFilter', {
         Filter: filter === null ? null : { _name: filter, _position: -1 },
       }),
-      draftNode('SequenceItem.Imaging.TakeExposure', {
+      buildNode('SequenceItem.Imaging.TakeExposure', {
         ExposureTime: exposureSec,
         ImageType: imageType,
       }),
     ],
     Triggers: [
-      draftTrigger(
-        draftNode('Trigger.Guider.DitherAfterExposures', { AfterExposures: 1 }),
-        [draftNode('SequenceItem.Guider.Dither')],
+      buildTrigger(
+        buildNode('Trigger.Guider.DitherAfterExposures', { AfterExposures: 1 }),
+        [buildNode('SequenceItem.Guider.Dither')],
       ),
     ],
   });
 }
 
-export function draftTarget(
+export function buildTargetContainer(
   target: NamedTarget,
-  items: DraftNode[],
-  conditions: DraftNode[] = [],
-): DraftNode {
-  return draftContainer('Container.DeepSkyObjectContainer', {
+  items: UnlinkedNode[],
+  conditions: UnlinkedNode[] = [],
+): UnlinkedNode {
+  return buildContainer('Container.DeepSkyObjectContainer', {
     Name: target.targetName,
     Target: {
       TargetName: target.targetName,
@@ -73,17 +73,17 @@ export function buildSequenceFile({
 }: SequenceFileOptions): string {
   return serializeSequence({
     triggers: [
-      draftTrigger(draftNode('Trigger.MeridianFlip.MeridianFlipTrigger')),
+      buildTrigger(buildNode('Trigger.MeridianFlip.MeridianFlipTrigger')),
     ],
-    start: [draftNode('SequenceItem.Telescope.UnparkScope')],
+    start: [buildNode('SequenceItem.Telescope.UnparkScope')],
     targets: [
-      draftTarget(target, [
-        draftNode('SequenceItem.Platesolving.Center', { Inherited: true }),
-        draftNode('SequenceItem.Autofocus.RunAutofocus'),
-        draftNode('SequenceItem.Guider.StartGuiding'),
-        ...exposures.map(draftSmartExposure),
+      buildTargetContainer(target, [
+        buildNode('SequenceItem.Platesolving.Center', { Inherited: true }),
+        buildNode('SequenceItem.Autofocus.RunAutofocus'),
+        buildNode('SequenceItem.Guider.StartGuiding'),
+        ...exposures.map(buildSmartExposure),
       ]),
     ],
-    end: parksAtEnd ? [draftNode('SequenceItem.Telescope.ParkScope')] : [],
+    end: parksAtEnd ? [buildNode('SequenceItem.Telescope.ParkScope')] : [],
   });
 }

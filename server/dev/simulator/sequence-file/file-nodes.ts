@@ -5,24 +5,24 @@ import {
 } from './type-names.ts';
 
 /** A node of a sequence file before it has its `$id` and `Parent`. */
-export interface DraftNode {
+export interface UnlinkedNode {
   $type: string;
   properties?: Record<string, unknown>;
-  lists?: Record<ListName, DraftNode[]>;
-  runner?: DraftNode;
+  lists?: Record<ListName, UnlinkedNode[]>;
+  runner?: UnlinkedNode;
 }
 
-type ContainerContent = Partial<Record<ListName, DraftNode[]>> &
+type ContainerContent = Partial<Record<ListName, UnlinkedNode[]>> &
   Record<string, unknown>;
 
-export function draftNode(
+export function buildNode(
   typeName: string,
   properties: Record<string, unknown> = {},
-): DraftNode {
+): UnlinkedNode {
   return { $type: formatSequencerType(typeName), properties };
 }
 
-export function draftContainer(
+export function buildContainer(
   typeName: string,
   {
     Items = [],
@@ -30,32 +30,32 @@ export function draftContainer(
     Triggers = [],
     ...properties
   }: ContainerContent,
-): DraftNode {
+): UnlinkedNode {
   const Strategy = {
     $type: formatSequencerType(
       'Container.ExecutionStrategy.SequentialStrategy',
     ),
   };
   return {
-    ...draftNode(typeName, { Strategy, ...properties }),
+    ...buildNode(typeName, { Strategy, ...properties }),
     lists: { Conditions, Items, Triggers },
   };
 }
 
-export function draftTrigger(
-  node: DraftNode,
-  runnerItems: DraftNode[] = [],
-): DraftNode {
+export function buildTrigger(
+  node: UnlinkedNode,
+  runnerItems: UnlinkedNode[] = [],
+): UnlinkedNode {
   return {
     ...node,
-    runner: draftContainer('Container.SequentialContainer', {
+    runner: buildContainer('Container.SequentialContainer', {
       Items: runnerItems,
     }),
   };
 }
 
 function linkNode(
-  node: DraftNode,
+  node: UnlinkedNode,
   id: string,
   parentId: string | null,
 ): object {
@@ -79,27 +79,29 @@ function linkNode(
   };
 }
 
-export function serializeNode(node: DraftNode): string {
+export function serializeNode(node: UnlinkedNode): string {
   return JSON.stringify(linkNode(node, 'root', null));
 }
 
 export function serializeSequence(
-  areas: Partial<Record<'start' | 'targets' | 'end' | 'triggers', DraftNode[]>>,
+  areas: Partial<
+    Record<'start' | 'targets' | 'end' | 'triggers', UnlinkedNode[]>
+  >,
 ): string {
   return serializeNode(
-    draftContainer('Container.SequenceRootContainer', {
+    buildContainer('Container.SequenceRootContainer', {
       Name: 'Sequence',
       Triggers: areas.triggers,
       Items: [
-        draftContainer('Container.StartAreaContainer', {
+        buildContainer('Container.StartAreaContainer', {
           Name: 'Start',
           Items: areas.start,
         }),
-        draftContainer('Container.TargetAreaContainer', {
+        buildContainer('Container.TargetAreaContainer', {
           Name: 'Targets',
           Items: areas.targets,
         }),
-        draftContainer('Container.EndAreaContainer', {
+        buildContainer('Container.EndAreaContainer', {
           Name: 'End',
           Items: areas.end,
         }),

@@ -1,18 +1,18 @@
 import { expect, test } from 'vitest';
 
 import { M31, runTestSequence } from '../test-simulator.ts';
-import { draftTarget } from './build-sequence-file.ts';
-import { draftContainer, draftNode } from './file-nodes.ts';
+import { buildTargetContainer } from './build-sequence-file.ts';
+import { buildContainer, buildNode } from './file-nodes.ts';
 
 test.each([
-  ['an unknown type', draftNode('SequenceItem.Telescope.Park')],
+  ['an unknown type', buildNode('SequenceItem.Telescope.Park')],
   [
     'a bad value',
-    draftNode('SequenceItem.Imaging.TakeExposure', { Gain: 1.5 }),
+    buildNode('SequenceItem.Imaging.TakeExposure', { Gain: 1.5 }),
   ],
   [
     'a container without Strategy',
-    draftContainer('Container.SequentialContainer', { Strategy: undefined }),
+    buildContainer('Container.SequentialContainer', { Strategy: undefined }),
   ],
 ])('loads %s as a placeholder that fails', async (_description, node) => {
   const nina = await runTestSequence({ start: [node] });
@@ -27,8 +27,8 @@ test.each([
 ])('centres on %s', async (_description, properties, expectedDecDeg) => {
   const nina = await runTestSequence({
     targets: [
-      draftTarget(M31, [
-        draftNode('SequenceItem.Platesolving.Center', properties),
+      buildTargetContainer(M31, [
+        buildNode('SequenceItem.Platesolving.Center', properties),
       ]),
     ],
   });
@@ -53,7 +53,7 @@ test.each([
   'matches the filter %o by exact name, then by position',
   async (Filter, expectedItem) => {
     const nina = await runTestSequence({
-      start: [draftNode('SequenceItem.FilterWheel.SwitchFilter', { Filter })],
+      start: [buildNode('SequenceItem.FilterWheel.SwitchFilter', { Filter })],
     });
 
     const [, startArea] = await nina.getResponse('/sequence/json');

@@ -41,7 +41,7 @@ export function readAltitudeLimit(
         altitudeDeg >= getHorizonAltitudeDeg(settings, azimuthDeg) + offsetDeg
       );
     },
-    describeProgress: () => ({
+    getProgressFields: () => ({
       Altitude: offsetDeg,
       CurrentAltitude: Number(getPosition().altitudeDeg.toFixed(2)),
       ExpectedTime: '--',

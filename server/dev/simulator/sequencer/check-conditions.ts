@@ -2,7 +2,7 @@ import type { Rig } from '../rig.ts';
 import type { Condition, Container, Item } from './sequence.types.ts';
 import {
   getExposure,
-  listAncestry,
+  listAncestors,
   listBehaviorIssues,
 } from './sequence-tree.ts';
 
@@ -33,7 +33,7 @@ export function canContinue(
   container: Container,
   nextItem?: Item,
 ): boolean {
-  return listAncestry(container).every((ancestor) => {
+  return listAncestors(container).every((ancestor) => {
     const conditions = listActiveConditions(rig, ancestor);
     if (conditions.length === 0) return ancestor.passCount === 0;
     return conditions.every((condition) =>

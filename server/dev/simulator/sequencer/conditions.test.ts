@@ -1,51 +1,54 @@
 import { expect, test } from 'vitest';
 
 import { DEFAULT_DEVICES } from '../default-settings.ts';
-import { draftTarget } from '../sequence-file/build-sequence-file.ts';
-import { draftNode, serializeSequence } from '../sequence-file/file-nodes.ts';
+import { buildTargetContainer } from '../sequence-file/build-sequence-file.ts';
+import { buildNode, serializeSequence } from '../sequence-file/file-nodes.ts';
 import { formatSequencerType } from '../sequence-file/type-names.ts';
 import { M31, runTestSequence, startTestSimulator } from '../test-simulator.ts';
 
 const HOUR_SEC = 3600;
 const AFTERNOON_CLOCK = { now: () => new Date('2026-10-10T13:00:00Z') };
 
-const draftTimeNode = (typeName, provider) =>
-  draftNode(typeName, {
+function buildTimeNode(typeName, provider) {
+  return buildNode(typeName, {
     SelectedProvider: {
       $type: formatSequencerType(
         `Utility.DateTimeProvider.${provider}Provider`,
       ),
     },
   });
-const draftHourlyExposures = (condition) =>
-  draftTarget(
+}
+
+function buildHourlyExposures(condition) {
+  return buildTargetContainer(
     M31,
     [
-      draftNode('SequenceItem.Imaging.TakeExposure', {
+      buildNode('SequenceItem.Imaging.TakeExposure', {
         ImageType: 'DARK',
         ExposureTime: HOUR_SEC,
       }),
     ],
     [condition],
   );
+}
 
-const UNTIL_DAWN = draftTimeNode('Conditions.TimeCondition', 'Dawn');
+const UNTIL_DAWN = buildTimeNode('Conditions.TimeCondition', 'Dawn');
 
 test.each([
   ['until the next exposure would outlast dawn at 05:46', UNTIL_DAWN, 7],
   [
     'until 01:30 on the next day',
-    draftNode('Conditions.TimeCondition', { Hours: 1, Minutes: 30 }),
+    buildNode('Conditions.TimeCondition', { Hours: 1, Minutes: 30 }),
     3,
   ],
   [
     'while the target rises or is above 70°',
-    draftNode('Conditions.AltitudeCondition', { Data: { Offset: 70 } }),
+    buildNode('Conditions.AltitudeCondition', { Data: { Offset: 70 } }),
     5,
   ],
   [
     'not at all for a target below the horizon limit',
-    draftNode('Conditions.AboveHorizonCondition', { Data: { Offset: 70 } }),
+    buildNode('Conditions.AboveHorizonCondition', { Data: { Offset: 70 } }),
     0,
   ],
 ])(
@@ -56,7 +59,7 @@ test.each([
     });
 
     await nina.postAndStart(
-      serializeSequence({ targets: [draftHourlyExposures(condition)] }),
+      serializeSequence({ targets: [buildHourlyExposures(condition)] }),
     );
     await nina.waitForSequenceEnd();
 
@@ -66,7 +69,7 @@ test.each([
 
 test('counts dawn as past until sunset', async () => {
   const nina = await runTestSequence(
-    { targets: [draftHourlyExposures(UNTIL_DAWN)] },
+    { targets: [buildHourlyExposures(UNTIL_DAWN)] },
     { clock: AFTERNOON_CLOCK },
   );
 
@@ -75,7 +78,7 @@ test('counts dawn as past until sunset', async () => {
 
 test('runs a container once at any hour with ignoresSkyConditions', async () => {
   const nina = await runTestSequence(
-    { targets: [draftHourlyExposures(UNTIL_DAWN)] },
+    { targets: [buildHourlyExposures(UNTIL_DAWN)] },
     { clock: AFTERNOON_CLOCK, ignoresSkyConditions: true },
   );
 
@@ -84,7 +87,7 @@ test('runs a container once at any hour with ignoresSkyConditions', async () => 
 
 test('fails a dawn condition on a night without astronomical darkness', async () => {
   const nina = await runTestSequence(
-    { targets: [draftHourlyExposures(UNTIL_DAWN)] },
+    { targets: [buildHourlyExposures(UNTIL_DAWN)] },
     {
       site: { latitudeDeg: 55, longitudeDeg: 11, elevationM: 0 },
       clock: { now: () => new Date('2026-06-21T23:00:00Z') },
@@ -106,7 +109,7 @@ test('interrupts the exposure when the safety monitor turns unsafe', async () =>
   await nina.postAndStart(
     serializeSequence({
       targets: [
-        draftHourlyExposures(draftNode('Conditions.SafetyMonitorCondition')),
+        buildHourlyExposures(buildNode('Conditions.SafetyMonitorCondition')),
       ],
     }),
   );
@@ -128,7 +131,7 @@ test('waits for dusk by the clock unless waits are skipped', async () => {
   nina.clock.setTime(AFTERNOON_CLOCK.now());
   await nina.postAndStart(
     serializeSequence({
-      start: [draftTimeNode('SequenceItem.Utility.WaitForTime', 'Dusk')],
+      start: [buildTimeNode('SequenceItem.Utility.WaitForTime', 'Dusk')],
     }),
   );
   const [, startArea] = await nina.getResponse('/sequence/json');

@@ -16,7 +16,7 @@ export const CONDITIONS: BehaviorFactories<ConditionActions> = {
       name: 'Loop For Iterations',
       loop,
       isMet: () => loop.CompletedIterations < loop.Iterations,
-      describeProgress: () => loop,
+      getProgressFields: () => loop,
     };
   },
 
@@ -34,7 +34,7 @@ export const CONDITIONS: BehaviorFactories<ConditionActions> = {
           requiredMs = nextExposureSec * 1000;
         return remainingMs > requiredMs;
       },
-      describeProgress: () => limit.describeProgress('RemainingTime'),
+      getProgressFields: () => limit.getProgressFields('RemainingTime'),
     };
   },
 
@@ -44,7 +44,7 @@ export const CONDITIONS: BehaviorFactories<ConditionActions> = {
       name: 'Loop until Altitude Below',
       subject: 'sky',
       isMet: () => limit.isRising() || limit.isAboveOffset(),
-      describeProgress: limit.describeProgress,
+      getProgressFields: limit.getProgressFields,
     };
   },
 
@@ -54,7 +54,7 @@ export const CONDITIONS: BehaviorFactories<ConditionActions> = {
       name: 'Loop while Altitude Above Horizon',
       subject: 'sky',
       isMet: limit.isAboveHorizon,
-      describeProgress: limit.describeProgress,
+      getProgressFields: limit.getProgressFields,
     };
   },
 

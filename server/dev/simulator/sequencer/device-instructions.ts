@@ -76,7 +76,7 @@ export const DEVICE_INSTRUCTIONS: BehaviorFactories<InstructionActions> = {
       devices: ['camera'],
       listIssues: () => listCoolerIssues(rig),
       execute: (signal) => coolSensor(rig, Temperature, Duration, signal),
-      describeProgress: () => ({ Temperature, MinCoolingTime: Duration }),
+      getProgressFields: () => ({ Temperature, MinCoolingTime: Duration }),
     };
   },
 
@@ -87,7 +87,7 @@ export const DEVICE_INSTRUCTIONS: BehaviorFactories<InstructionActions> = {
       devices: ['camera'],
       listIssues: () => listCoolerIssues(rig),
       execute: (signal) => warmSensor(rig, Duration, signal),
-      describeProgress: () => ({ MinWarmingTime: Duration }),
+      getProgressFields: () => ({ MinWarmingTime: Duration }),
     };
   },
 

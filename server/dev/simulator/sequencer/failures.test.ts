@@ -1,16 +1,17 @@
 import { expect, test } from 'vitest';
 
-import { draftTarget } from '../sequence-file/build-sequence-file.ts';
-import { draftNode, draftTrigger } from '../sequence-file/file-nodes.ts';
+import { buildTargetContainer } from '../sequence-file/build-sequence-file.ts';
+import { buildNode, buildTrigger } from '../sequence-file/file-nodes.ts';
 import { SEND_ERROR_TRIGGER_TYPE } from '../sequence-file/type-names.ts';
 import { M31, runTestSequence } from '../test-simulator.ts';
 
-const TAKE_BIAS = draftNode('SequenceItem.Imaging.TakeExposure', {
+const TAKE_BIAS = buildNode('SequenceItem.Imaging.TakeExposure', {
   ImageType: 'BIAS',
 });
 
-const draftFailingItem = (properties) =>
-  draftNode('SequenceItem.Dome.ParkDome', properties);
+function buildFailingItem(properties) {
+  return buildNode('SequenceItem.Dome.ParkDome', properties);
+}
 
 test.each([
   [0, 2, true],
@@ -22,10 +23,13 @@ test.each([
   async (ErrorBehavior, expectedFrameCount, expectedAtPark) => {
     const nina = await runTestSequence({
       targets: [
-        draftTarget(M31, [draftFailingItem({ ErrorBehavior }), TAKE_BIAS]),
+        buildTargetContainer(M31, [
+          buildFailingItem({ ErrorBehavior }),
+          TAKE_BIAS,
+        ]),
         TAKE_BIAS,
       ],
-      end: [draftNode('SequenceItem.Telescope.ParkScope')],
+      end: [buildNode('SequenceItem.Telescope.ParkScope')],
     });
 
     expect(nina.getSavedFrames()).toHaveLength(expectedFrameCount);
@@ -34,7 +38,7 @@ test.each([
 );
 
 test('finishes a container whose child failed, without a failure event', async () => {
-  const nina = await runTestSequence({ end: [draftFailingItem()] });
+  const nina = await runTestSequence({ end: [buildFailingItem()] });
 
   expect((await nina.getResponse('/sequence/state'))[3]).toMatchObject({
     Status: 'FINISHED',
@@ -49,8 +53,8 @@ test('finishes a container whose child failed, without a failure event', async (
 test('sends one failure event per attempt when the root has SendErrorTrigger', async () => {
   const nina = await runTestSequence(
     {
-      triggers: [draftTrigger({ $type: SEND_ERROR_TRIGGER_TYPE })],
-      targets: [draftNode('SequenceItem.Telescope.FindHome', { Attempts: 2 })],
+      triggers: [buildTrigger({ $type: SEND_ERROR_TRIGGER_TYPE })],
+      targets: [buildNode('SequenceItem.Telescope.FindHome', { Attempts: 2 })],
     },
     { equipment: { startsParked: true } },
   );

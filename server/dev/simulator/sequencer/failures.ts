@@ -14,7 +14,7 @@ export function reportFailure(rig: Rig, entity: Entity, message: string): void {
   }
 }
 
-function leaveArea(area: Item): void {
+function skipArea(area: Item): void {
   if (area.status === 'CREATED') skipItem(area);
   else if (area.kind === 'container') area.interruption?.abort();
 }
@@ -29,7 +29,7 @@ export function applyErrorBehavior(item: Item): void {
       root?.interruption?.abort();
       break;
     case SKIP_TO_END:
-      root?.items.slice(0, 2).forEach(leaveArea);
+      root?.items.slice(0, 2).forEach(skipArea);
       break;
   }
 }

@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { runAutofocus } from '../devices/autofocus.ts';
 import {
+  buildBinningMode,
   DEFAULT_GAIN,
   DEFAULT_OFFSET,
-  describeBinning,
 } from '../devices/camera.ts';
 import { listFilters, moveFilterWheel } from '../devices/filter-wheel.ts';
 import type { ExposureSettings } from '../images/exposure.types.ts';
@@ -16,7 +16,7 @@ import type {
   Container,
   InstructionActions,
 } from './sequence.types.ts';
-import { findTarget, listAncestry } from './sequence-tree.ts';
+import { findTarget, listAncestors } from './sequence-tree.ts';
 
 /** Stands for the camera's default gain or offset. */
 const CAMERA_DEFAULT = -1;
@@ -40,7 +40,7 @@ const exposureSchema = z.object({
 
 /** Ends the loop that asks for a frame that is not left, and the whole target once no light is left. */
 function endReplayLoop(rig: Rig, parent: Container | null): void {
-  const targetContainer = listAncestry(parent).find(({ target }) => target);
+  const targetContainer = listAncestors(parent).find(({ target }) => target);
   const container = hasReplayedAllLights(rig)
     ? (targetContainer ?? parent)
     : parent;
@@ -65,7 +65,7 @@ export const IMAGING_INSTRUCTIONS: BehaviorFactories<InstructionActions> = {
       devices: filter ? ['filterwheel'] : [],
       isSkipped: !filter,
       execute: (signal) => filter && moveFilterWheel(rig, filter.Id, signal),
-      describeProgress: () => ({ Filter: filter?.Name ?? 'Current' }),
+      getProgressFields: () => ({ Filter: filter?.Name ?? 'Current' }),
     };
   },
 
@@ -93,9 +93,9 @@ export const IMAGING_INSTRUCTIONS: BehaviorFactories<InstructionActions> = {
         await takeSequenceExposure(rig, exposure, signal);
         properties.ExposureCount++;
       },
-      describeProgress: () => ({
+      getProgressFields: () => ({
         ...properties,
-        Binning: describeBinning(exposure.binning),
+        Binning: buildBinningMode(exposure.binning),
         Type: ImageType,
       }),
     };

@@ -7,7 +7,7 @@ import {
   endGuiding,
   runWithoutGuiding,
 } from '../devices/guider.ts';
-import { describeCoordinates } from '../devices/mount-info.ts';
+import { buildCoordinatesInfo } from '../devices/mount-info.ts';
 import {
   leavePark,
   moveToHome,
@@ -52,8 +52,8 @@ function readSlewTarget(
   return { raHours, decDeg, rotationDeg: isRotating ? rotationDeg : null };
 }
 
-function describeTarget(target: SlewTarget) {
-  return { Coordinates: describeCoordinates(target, 'J2000') };
+function buildTargetFields(target: SlewTarget) {
+  return { Coordinates: buildCoordinatesInfo(target, 'J2000') };
 }
 
 export const MOUNT_INSTRUCTIONS: BehaviorFactories<InstructionActions> = {
@@ -96,7 +96,7 @@ export const MOUNT_INSTRUCTIONS: BehaviorFactories<InstructionActions> = {
         if (!rig.mount.isParked && !rig.faults.rejectsTracking)
           applyTrackingMode(rig, mode);
       },
-      describeProgress: () => ({ TrackingMode: mode }),
+      getProgressFields: () => ({ TrackingMode: mode }),
     };
   },
 
@@ -107,7 +107,7 @@ export const MOUNT_INSTRUCTIONS: BehaviorFactories<InstructionActions> = {
       devices: ['mount'],
       execute: (signal) =>
         runWithoutGuiding(rig, signal, () => slewToTarget(rig, target, signal)),
-      describeProgress: () => describeTarget(target),
+      getProgressFields: () => buildTargetFields(target),
     };
   },
 
@@ -120,7 +120,7 @@ export const MOUNT_INSTRUCTIONS: BehaviorFactories<InstructionActions> = {
         if (rig.settings.locale === 'en') emitLogEvent(rig, 'MOUNT-CENTER');
         await centerOnTarget(rig, target, signal);
       },
-      describeProgress: () => describeTarget(target),
+      getProgressFields: () => buildTargetFields(target),
     };
   },
 
@@ -130,7 +130,7 @@ export const MOUNT_INSTRUCTIONS: BehaviorFactories<InstructionActions> = {
       name: 'Slew, center and rotate',
       devices: ['mount', 'rotator'],
       execute: (signal) => centerOnTarget(rig, target, signal),
-      describeProgress: () => describeTarget(target),
+      getProgressFields: () => buildTargetFields(target),
     };
   },
 
@@ -143,7 +143,7 @@ export const MOUNT_INSTRUCTIONS: BehaviorFactories<InstructionActions> = {
         if (!(await beginGuiding(rig, properties.ForceCalibration, signal)))
           throw new Error('Failed to start guiding');
       },
-      describeProgress: () => properties,
+      getProgressFields: () => properties,
     };
   },
 

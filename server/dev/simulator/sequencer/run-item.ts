@@ -12,7 +12,7 @@ import type {
   Trigger,
 } from './sequence.types.ts';
 import {
-  listAncestry,
+  listAncestors,
   listBehaviorIssues,
   resetProgress,
   skipItem,
@@ -95,7 +95,7 @@ async function runPass(
   container: Container,
   signal: AbortSignal,
 ): Promise<void> {
-  const triggers = listAncestry(container).flatMap(
+  const triggers = listAncestors(container).flatMap(
     (ancestor) => ancestor.triggers,
   );
   for (

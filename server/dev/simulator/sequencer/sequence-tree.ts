@@ -8,18 +8,18 @@ import type { Rig } from '../rig.ts';
 import type { Behavior, Container, Item } from './sequence.types.ts';
 
 /** Returns `container` and the containers that its `Parent` links lead to, innermost first. */
-export function listAncestry(container: Container | null): Container[] {
-  return container ? [container, ...listAncestry(container.parent)] : [];
+export function listAncestors(container: Container | null): Container[] {
+  return container ? [container, ...listAncestors(container.parent)] : [];
 }
 
 export function findRoot(container: Container | null): Container | undefined {
-  return listAncestry(container).find(
+  return listAncestors(container).find(
     ({ type }) => type === 'Container.SequenceRootContainer',
   );
 }
 
 export function findTarget(container: Container | null): ExposureTarget | null {
-  return listAncestry(container).find(({ target }) => target)?.target ?? null;
+  return listAncestors(container).find(({ target }) => target)?.target ?? null;
 }
 
 /** Returns `item` and everything nested in it. */

@@ -17,7 +17,7 @@ export interface Behavior {
   devices?: DeviceKind[];
   listIssues?: () => string[];
   /** Returns the keys that `/sequence/json` adds to `Name` and `Status`. */
-  describeProgress?: () => Record<string, unknown>;
+  getProgressFields?: () => Record<string, unknown>;
 }
 
 export interface InstructionActions {

@@ -6,10 +6,11 @@ import { expect, test } from 'vitest';
 import { DEFAULT_DEVICES } from '../default-settings.ts';
 import { startTestSimulator } from '../test-simulator.ts';
 
-const listFailedNames = (nodes) =>
-  nodes.flatMap((node) =>
+function listFailedNames(nodes) {
+  return nodes.flatMap((node) =>
     node.Status === 'FAILED' ? [node.Name] : listFailedNames(node.Items ?? []),
   );
+}
 
 test('runs a sequence file that N.I.N.A. wrote', async () => {
   const text = await readFile(

@@ -2,8 +2,8 @@ import { expect, test } from 'vitest';
 
 import {
   buildSequenceFile,
-  draftSmartExposure,
-  draftTarget,
+  buildSmartExposure,
+  buildTargetContainer,
 } from '../sequence-file/build-sequence-file.ts';
 import { serializeNode } from '../sequence-file/file-nodes.ts';
 import { M31, startTestSimulator } from '../test-simulator.ts';
@@ -11,7 +11,7 @@ import { M31, startTestSimulator } from '../test-simulator.ts';
 const EXPOSURES = { filter: 'Ha', exposureSec: 60, count: 3 };
 const SEQUENCE_TEXT = buildSequenceFile({ ...M31, exposures: [EXPOSURES] });
 const TARGET_TEXT = serializeNode(
-  draftTarget(M31, [draftSmartExposure(EXPOSURES)]),
+  buildTargetContainer(M31, [buildSmartExposure(EXPOSURES)]),
 );
 
 async function startAndTakeFirstFrame() {
@@ -23,10 +23,11 @@ async function startAndTakeFirstFrame() {
   return nina;
 }
 
-const getAreaStatuses = async (nina) =>
-  (await nina.getResponse('/sequence/json'))
+async function getAreaStatuses(nina) {
+  return (await nina.getResponse('/sequence/json'))
     .slice(1)
     .map(({ Status }) => Status);
+}
 
 test('shows a smart exposure as a leaf with its counters', async () => {
   const nina = await startAndTakeFirstFrame();

@@ -12,10 +12,10 @@ import { listBehaviorIssues } from './sequence-tree.ts';
 type Fields = Record<string, unknown>;
 
 interface TreeFormat {
-  describeEntity: (entity: Entity & { behavior: Behavior }) => Fields;
-  describeContainer: (container: Container) => Fields;
+  getEntityFields: (entity: Entity & { behavior: Behavior }) => Fields;
+  getContainerFields: (container: Container) => Fields;
   /** Returns the fields of a container that the format shows without its children. */
-  describeAsLeaf?: (container: Container) => Fields | undefined;
+  getLeafFields?: (container: Container) => Fields | undefined;
 }
 
 /** Keys of the file that `/sequence/state` leaves out or builds itself. */
@@ -36,74 +36,74 @@ const STRUCTURE_KEYS = new Set([
   'ExposureInfoListExpanded',
 ]);
 
-function describeEntities(
+function serializeEntities(
   format: TreeFormat,
   entities: (Condition | Trigger)[],
   suffix: string,
 ): Fields[] {
   return entities.map((entity) => ({
-    ...format.describeEntity(entity),
+    ...format.getEntityFields(entity),
     Name: entity.name + suffix,
     Status: entity.status,
   }));
 }
 
-function describeItem(format: TreeFormat, item: Item): Fields {
+function serializeItem(format: TreeFormat, item: Item): Fields {
   const identity = { Name: item.name, Status: item.status };
   if (item.kind === 'instruction')
-    return { ...format.describeEntity(item), ...identity };
+    return { ...format.getEntityFields(item), ...identity };
 
-  const leafFields = format.describeAsLeaf?.(item);
+  const leafFields = format.getLeafFields?.(item);
   if (leafFields) return { ...leafFields, ...identity };
 
   return {
-    Triggers: describeEntities(format, item.triggers, '_Trigger'),
-    Conditions: describeEntities(format, item.conditions, '_Condition'),
-    Items: item.items.map((child) => describeItem(format, child)),
-    ...format.describeContainer(item),
+    Triggers: serializeEntities(format, item.triggers, '_Trigger'),
+    Conditions: serializeEntities(format, item.conditions, '_Condition'),
+    Items: item.items.map((child) => serializeItem(format, child)),
+    ...format.getContainerFields(item),
     ...identity,
     Name: `${item.name}_Container`,
   };
 }
 
-function describeRoot(format: TreeFormat, root: Container): Fields[] {
+function serializeRoot(format: TreeFormat, root: Container): Fields[] {
   return [
-    { GlobalTriggers: describeEntities(format, root.triggers, '_Trigger') },
-    ...root.items.map((area) => describeItem(format, area)),
+    { GlobalTriggers: serializeEntities(format, root.triggers, '_Trigger') },
+    ...root.items.map((area) => serializeItem(format, area)),
   ];
 }
 
-function describeProgress(
+function getProgressFields(
   entity: Item | { behavior: Behavior } | undefined,
 ): Fields {
   return entity && 'behavior' in entity
-    ? { ...entity.behavior.describeProgress?.() }
+    ? { ...entity.behavior.getProgressFields?.() }
     : {};
 }
 
 /** Reads the children by position, as N.I.N.A. does. */
-function describeExposureLoop({
+function serializeExposureLoop({
   type,
   items,
   conditions,
   triggers,
 }: Container): Fields | undefined {
-  const loop = describeProgress(conditions[0]);
+  const loop = getProgressFields(conditions[0]);
   if (type === 'SequenceItem.Imaging.TakeManyExposures')
-    return { ...describeProgress(items[0]), Iterations: loop.Iterations };
+    return { ...getProgressFields(items[0]), Iterations: loop.Iterations };
   if (type !== 'SequenceItem.Imaging.SmartExposure') return undefined;
 
-  const dither = describeProgress(triggers[0]);
+  const dither = getProgressFields(triggers[0]);
   return {
-    ...describeProgress(items[1]),
+    ...getProgressFields(items[1]),
     ...loop,
-    Filter: describeProgress(items[0]).Filter,
+    Filter: getProgressFields(items[0]).Filter,
     DitherProgressExposures: dither.Exposures,
     DitherTargetExposures: dither.TargetExposures,
   };
 }
 
-function describeProperties({ fileNode }: Entity): Fields {
+function getFileProperties({ fileNode }: Entity): Fields {
   const text = JSON.stringify({ ...fileNode }, (key, value: unknown) =>
     STRUCTURE_KEYS.has(key) ? undefined : value,
   );
@@ -111,36 +111,36 @@ function describeProperties({ fileNode }: Entity): Fields {
 }
 
 /** Returns the `Response` of `/sequence/json`. */
-export function describeSequenceJson(root: Container): Fields[] {
-  return describeRoot(
+export function buildSequenceJson(root: Container): Fields[] {
+  return serializeRoot(
     {
-      describeEntity: describeProgress,
-      describeContainer: () => ({}),
-      describeAsLeaf: describeExposureLoop,
+      getEntityFields: getProgressFields,
+      getContainerFields: () => ({}),
+      getLeafFields: serializeExposureLoop,
     },
     root,
   );
 }
 
 /** Returns the `Response` of `/sequence/state`, in which placeholders and containers have no `Issues`. */
-export function describeSequenceState(rig: Rig, root: Container): Fields[] {
+export function buildSequenceState(rig: Rig, root: Container): Fields[] {
   const format: TreeFormat = {
-    describeEntity: (entity) => {
-      const { CompletedIterations, ExposureCount } = describeProgress(entity);
+    getEntityFields: (entity) => {
+      const { CompletedIterations, ExposureCount } = getProgressFields(entity);
       const Issues = entity.fileNode
         ? listBehaviorIssues(rig, entity.behavior)
         : undefined;
       return {
-        ...describeProperties(entity),
+        ...getFileProperties(entity),
         CompletedIterations,
         ExposureCount,
         Issues,
       };
     },
-    describeContainer: (container) => ({
-      ...describeProperties(container),
+    getContainerFields: (container) => ({
+      ...getFileProperties(container),
       Iterations: container.passCount,
     }),
   };
-  return describeRoot(format, root);
+  return serializeRoot(format, root);
 }

@@ -25,7 +25,7 @@ export function readTimeLimit(
       rig.settings.ignoresSkyConditions || findTime()
         ? []
         : ['The selected time source is invalid'],
-    describeProgress: (durationKey: string) => {
+    getProgressFields: (durationKey: string) => {
       const remainingMs = getRemainingMs();
       return {
         [durationKey]: formatTimeSpan(remainingMs),

@@ -2,19 +2,21 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, test } from 'vitest';
 
+import { HOUR_MS } from '../../../src/time.ts';
 import {
   buildSequenceFile,
-  draftSmartExposure,
+  buildSmartExposure,
 } from '../sequence-file/build-sequence-file.ts';
-import { draftNode, draftTrigger } from '../sequence-file/file-nodes.ts';
+import { buildNode, buildTrigger } from '../sequence-file/file-nodes.ts';
 import { M31, runTestSequence, startTestSimulator } from '../test-simulator.ts';
 
-const listEventsMatching = async (nina, pattern) =>
-  (await nina.listEventNames()).filter((name) => pattern.test(name));
+async function listEventsMatching(nina, pattern) {
+  return (await nina.listEventNames()).filter((name) => pattern.test(name));
+}
 
 test('flips and dithers between two frames once the target has passed the meridian', async () => {
   const nina = await startTestSimulator({
-    onExposureEnd: () => nina.clock.advanceTime(3 * 3_600_000),
+    onExposureEnd: () => nina.clock.advanceTime(3 * HOUR_MS),
   });
 
   await nina.postAndStart(
@@ -45,7 +47,7 @@ test('flips and dithers between two frames once the target has passed the meridi
 test.each([
   [
     'runs its runner',
-    [draftNode('SequenceItem.Autofocus.RunAutofocus')],
+    [buildNode('SequenceItem.Autofocus.RunAutofocus')],
     ['IMAGE-SAVE', 'AUTOFOCUS-FINISHED', 'IMAGE-SAVE'],
   ],
   ['does nothing with an empty runner', [], ['IMAGE-SAVE', 'IMAGE-SAVE']],
@@ -54,13 +56,13 @@ test.each([
   async (_description, runnerItems, expectedEvents) => {
     const nina = await runTestSequence({
       triggers: [
-        draftTrigger(
-          draftNode('Trigger.Autofocus.AutofocusAfterFilterChange'),
+        buildTrigger(
+          buildNode('Trigger.Autofocus.AutofocusAfterFilterChange'),
           runnerItems,
         ),
       ],
       targets: ['R', 'G'].map((filter) =>
-        draftSmartExposure({ filter, exposureSec: 60, count: 1 }),
+        buildSmartExposure({ filter, exposureSec: 60, count: 1 }),
       ),
     });
 

@@ -93,7 +93,7 @@ export const TRIGGERS: BehaviorFactories<TriggerActions> = {
     devices: ['mount'],
     isDue: () => isConnected(rig, 'mount') && isFlipDue(rig),
     execute: (signal) => runFlipProcedure(rig, signal),
-    describeProgress: () => ({ TimeToFlip: getHoursToFlip(rig) }),
+    getProgressFields: () => ({ TimeToFlip: getHoursToFlip(rig) }),
   }),
 
   'Trigger.Guider.DitherAfterExposures': (node, rig) => {
@@ -113,7 +113,7 @@ export const TRIGGERS: BehaviorFactories<TriggerActions> = {
         if (isDue) lastLightCount = lightCount;
         return isDue;
       },
-      describeProgress: () => ({
+      getProgressFields: () => ({
         Exposures: isEnabled ? listLights(rig).length % AfterExposures : 0,
         TargetExposures: AfterExposures,
       }),

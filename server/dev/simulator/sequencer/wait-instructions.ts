@@ -27,7 +27,8 @@ export const WAIT_INSTRUCTIONS: BehaviorFactories<InstructionActions> = {
       listIssues: limit.listIssues,
       execute: (signal) =>
         waitForSky(rig, () => limit.getRemainingMs() === 0, signal),
-      describeProgress: () => limit.describeProgress('CalculatedWaitDuration'),
+      getProgressFields: () =>
+        limit.getProgressFields('CalculatedWaitDuration'),
     };
   },
 
@@ -38,7 +39,7 @@ export const WAIT_INSTRUCTIONS: BehaviorFactories<InstructionActions> = {
       name: 'Wait for Altitude',
       execute: (signal) =>
         waitForSky(rig, () => limit.isAboveOffset() === waitsForAbove, signal),
-      describeProgress: limit.describeProgress,
+      getProgressFields: limit.getProgressFields,
     };
   },
 
@@ -47,7 +48,7 @@ export const WAIT_INSTRUCTIONS: BehaviorFactories<InstructionActions> = {
     return {
       name: 'Wait until Above horizon',
       execute: (signal) => waitForSky(rig, limit.isAboveHorizon, signal),
-      describeProgress: limit.describeProgress,
+      getProgressFields: limit.getProgressFields,
     };
   },
 
@@ -56,7 +57,7 @@ export const WAIT_INSTRUCTIONS: BehaviorFactories<InstructionActions> = {
     return {
       name: 'Wait for Time Span',
       execute: (signal) => waitSimulatedTime(rig, Time, signal),
-      describeProgress: () => ({ Delay: Time }),
+      getProgressFields: () => ({ Delay: Time }),
     };
   },
 
@@ -69,6 +70,6 @@ export const WAIT_INSTRUCTIONS: BehaviorFactories<InstructionActions> = {
   'SequenceItem.Utility.Annotation': (node) => ({
     name: 'Annotation',
     execute: () => undefined,
-    describeProgress: () => ({ Text: node.Text }),
+    getProgressFields: () => ({ Text: node.Text }),
   }),
 };

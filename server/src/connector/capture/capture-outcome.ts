@@ -6,18 +6,18 @@ import {
   findFailedInstruction,
   isGeneratedSequence,
 } from '../nina/sequence-tree.ts';
-import { toMessage } from '../support/text.ts';
+import { sanitizeMessage } from '../support/text.ts';
 import type { Capture } from './capture-state.ts';
 
 export type CaptureOutcome = Pick<CaptureReport, 'state' | 'message'>;
 
-function describeFailure(area: StatusNode): string | null {
+function findFailureMessage(area: StatusNode): string | null {
   const instruction = findFailedInstruction(area);
-  return instruction ? toMessage(`${instruction.Name} failed.`) : null;
+  return instruction ? sanitizeMessage(`${instruction.Name} failed.`) : null;
 }
 
 /** Says why a sequence reached its end instructions with frames still to take. */
-export function explainEarlyEnd(
+export function findEarlyEndReason(
   capture: Capture,
   tree: SequenceTree,
   equipment: Equipment,
@@ -27,7 +27,7 @@ export function explainEarlyEnd(
   if (equipment.safetymonitor?.IsSafe === false) {
     return 'The safety monitor reported unsafe conditions.';
   }
-  const failure = describeFailure(tree.targetArea);
+  const failure = findFailureMessage(tree.targetArea);
   if (failure || !isGeneratedSequence(tree)) return failure;
   return 'Dawn, the end time or the minimum altitude came before the last frame.';
 }
@@ -50,7 +50,7 @@ export function decideOutcome(
 ): CaptureOutcome {
   const { report, userRequest, isMountParked } = capture;
   const isEndAreaDone = hasRunEndArea(capture, tree);
-  const endFailure = isEndAreaDone ? describeFailure(tree.endArea) : null;
+  const endFailure = isEndAreaDone ? findFailureMessage(tree.endArea) : null;
 
   const wasEnding =
     isEndAreaDone || report.state === 'ending' || userRequest === 'endNight';

@@ -9,7 +9,9 @@ import {
   startTestConnector,
 } from '../../../test/test-connector.ts';
 
-const listRunIds = (reports) => [...new Set(reports.map(({ runId }) => runId))];
+function listRunIds(reports) {
+  return [...new Set(reports.map(({ runId }) => runId))];
+}
 
 describe('CaptureTracker', () => {
   it('reports running, then every frame, then ending and ended', async () => {
@@ -23,7 +25,7 @@ describe('CaptureTracker', () => {
     );
   });
 
-  it('trap 20: reports target and progress from a German N.I.N.A.', async () => {
+  it('reports target and progress from a German N.I.N.A.', async () => {
     const rig = await startCapturingConnector({ locale: 'de' });
 
     await rig.nina.releaseExposure();
@@ -70,7 +72,7 @@ describe('CaptureTracker', () => {
     },
   );
 
-  it("trap 13: reports a stop at the rig's PC as stopped", async () => {
+  it("reports a stop at the rig's PC as stopped", async () => {
     const rig = await startCapturingConnector();
 
     await rig.nina.getEnvelope('/sequence/stop');
@@ -162,7 +164,7 @@ describe('CaptureTracker', () => {
     ]);
   });
 
-  it('trap 16: reports the frames on disk, then the failure, when N.I.N.A. restarted unseen', async () => {
+  it('reports the frames on disk, then the failure, when N.I.N.A. restarted unseen', async () => {
     const plan = buildPlan({
       targets: [buildTarget({ name: 'Große Galaxie' }), buildTarget()],
     });

@@ -19,13 +19,13 @@ import {
 import { loadSequenceFile, startLoadedSequence } from '../nina/sequencer.ts';
 import type { StateFile } from '../state/state-file.ts';
 import { getErrorMessage } from '../support/errors.ts';
-import { toMessage } from '../support/text.ts';
+import { sanitizeMessage } from '../support/text.ts';
 import { waitForDelay } from '../support/trigger.ts';
 import {
   type CaptureOutcome,
   decideOutcome,
   decideTimeoutOutcome,
-  explainEarlyEnd,
+  findEarlyEndReason,
   hasRunEndArea,
 } from './capture-outcome.ts';
 import type { CaptureReporter } from './capture-reporter.ts';
@@ -170,7 +170,10 @@ export class CaptureTracker {
     } catch (error) {
       runtime.signal.throwIfAborted();
       const message = `N.I.N.A. did not start the end instructions: ${getErrorMessage(error)}`;
-      await this.closeCapture({ state: 'failed', message: toMessage(message) });
+      await this.closeCapture({
+        state: 'failed',
+        message: sanitizeMessage(message),
+      });
     }
   }
 
@@ -198,7 +201,7 @@ export class CaptureTracker {
     const capture = reporter.getOpenCapture();
     if (!capture) return;
     if (!hasReachedEnd || capture.report.state === 'ending') {
-      return reporter.updateReport(this.describeTree(capture, tree), at);
+      return reporter.updateReport(this.buildProgressFields(capture, tree), at);
     }
 
     await frames.collectFrames();
@@ -207,15 +210,19 @@ export class CaptureTracker {
         endDeadlineMs: capture.endDeadlineMs ?? this.getEndDeadlineMs(),
       });
     }
-    const message = explainEarlyEnd(capture, tree, await fetchEquipment(nina));
+    const message = findEarlyEndReason(
+      capture,
+      tree,
+      await fetchEquipment(nina),
+    );
     const progress = {
-      ...this.describeTree(capture, tree),
+      ...this.buildProgressFields(capture, tree),
       endSteps: listEndSteps(tree),
     };
     await reporter.updateReport({ ...progress, state: 'ending', message }, at);
   }
 
-  private describeTree(
+  private buildProgressFields(
     { report, isEndSequenceSent }: Capture,
     tree: SequenceTree,
   ) {

@@ -2,7 +2,7 @@ import type { CaptureReport } from '../../rig-protocol/reports.schemas.ts';
 import type { Equipment } from '../nina/equipment.schemas.ts';
 import type { SequenceTree, StatusNode } from '../nina/sequence.schemas.ts';
 import { findActiveNode } from '../nina/sequence-tree.ts';
-import { toName } from '../support/text.ts';
+import { sanitizeName } from '../support/text.ts';
 
 type SequenceActivity = Pick<
   CaptureReport,
@@ -36,7 +36,7 @@ export function getSequenceActivity(
   const node = findActiveNode(tree);
   if (!node) return NO_ACTIVITY;
   return {
-    activity: toName(node.Name),
+    activity: sanitizeName(node.Name),
     exposureSec: node.ExposureTime,
     isWaiting: isWaiting(node, equipment),
   };

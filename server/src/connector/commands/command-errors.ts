@@ -1,7 +1,7 @@
 import type { CommandStatus } from '../../rig-protocol/commands.schemas.ts';
 import { NinaRefusalError, NinaUnreachableError } from '../nina/nina-errors.ts';
 import { getErrorMessage } from '../support/errors.ts';
-import { toMessage } from '../support/text.ts';
+import { sanitizeMessage } from '../support/text.ts';
 
 /** Ends a command. The message is the reason that the user sees. */
 export class CommandError extends Error {
@@ -14,8 +14,8 @@ export class CommandError extends Error {
   }
 }
 
-export function toCommandStatus(error: unknown): CommandStatus {
-  const reason = toMessage(getErrorMessage(error));
+export function buildErrorStatus(error: unknown): CommandStatus {
+  const reason = sanitizeMessage(getErrorMessage(error));
   if (error instanceof CommandError) {
     return { state: error.state, source: 'culmina', reason, ...error.details };
   }

@@ -10,7 +10,7 @@ import type { RigServices } from '../rig-services.ts';
 import type { CommandMessage, ServerSocket } from '../server/server-socket.ts';
 import { StateFile } from '../state/state-file.ts';
 import { CommandContext } from './command-context.ts';
-import { CommandError, toCommandStatus } from './command-errors.ts';
+import { buildErrorStatus, CommandError } from './command-errors.ts';
 import { INTERRUPTIONS } from './command-rules.ts';
 import { executeCommand } from './execute-command.ts';
 import { checkGuards } from './guards.ts';
@@ -73,7 +73,7 @@ export class CommandRunner {
     await log.update({
       commands: log.value.commands.map((command) =>
         command.status.state === 'running'
-          ? { ...command, status: toCommandStatus(RESTART_ERROR) }
+          ? { ...command, status: buildErrorStatus(RESTART_ERROR) }
           : command,
       ),
     });
@@ -95,7 +95,7 @@ export class CommandRunner {
     const isLate =
       performance.now() > expiresAtUptimeMs || this.rig.runtime.signal.aborted;
     const task = isLate
-      ? this.recordStatus(commandId, toCommandStatus(LATE_ERROR))
+      ? this.recordStatus(commandId, buildErrorStatus(LATE_ERROR))
       : this.runCommand(commandId, request);
     this.tasks.add(task);
     void task.finally(() => this.tasks.delete(task));
@@ -127,7 +127,7 @@ export class CommandRunner {
     );
     const interruption = new Promise<CommandStatus>((resolve) => {
       signal.addEventListener('abort', () =>
-        resolve(toCommandStatus(signal.reason)),
+        resolve(buildErrorStatus(signal.reason)),
       );
     });
 
@@ -136,7 +136,7 @@ export class CommandRunner {
       request,
       signal,
       concurrentCommands,
-    ).catch(toCommandStatus);
+    ).catch(buildErrorStatus);
     const status = await Promise.race([interruption, execution]);
     clearTimeout(timer);
     this.runningCommands.delete(command);

@@ -74,7 +74,7 @@ describe('device commands', () => {
     ]);
   });
 
-  it('trap 25: leaves a connected device alone when asked to connect it', async () => {
+  it('leaves a connected device alone when asked to connect it', async () => {
     const rig = await startTestConnector();
 
     const status = await rig.runCommand({
@@ -124,7 +124,7 @@ describe('device commands', () => {
     expect([start.state, stop.state]).toEqual(['succeeded', 'succeeded']);
   });
 
-  it('trap 7: fails when N.I.N.A. says "Guiding started" and the guider does not guide', async () => {
+  it('fails when N.I.N.A. says "Guiding started" and the guider does not guide', async () => {
     const rig = await startTestConnector({
       timings: { deviceIdleTimeoutMs: 200 },
     });

@@ -9,7 +9,7 @@ import {
 const M42 = { targetName: 'M42', raHours: 5.588, decDeg: -5.39 };
 
 describe('guards', () => {
-  it('trap 6: refuses a slew below the horizon, which N.I.N.A. would carry out', async () => {
+  it('refuses a slew below the horizon, which N.I.N.A. would carry out', async () => {
     const rig = await startTestConnector();
 
     const status = await rig.runCommand({ type: 'slew', ...M42 });
@@ -22,7 +22,7 @@ describe('guards', () => {
     expect(rig.nina.getRequests('/equipment/mount/slew')).toEqual([]);
   });
 
-  it('trap 6: refuses to move or disconnect a device during a sequence', async () => {
+  it('refuses to move or disconnect a device during a sequence', async () => {
     const rig = await startCapturingConnector();
     const requests = [
       { type: 'slew', ...M31 },
@@ -40,7 +40,7 @@ describe('guards', () => {
     expect(statuses).toEqual([refusal, refusal, refusal]);
   });
 
-  it('trap 6: refuses Park during a meridian flip', async () => {
+  it('refuses Park during a meridian flip', async () => {
     const rig = await startCapturingConnector();
     rig.nina.makeFlipDue();
     rig.nina.holdMotion();

@@ -11,12 +11,6 @@ import {
   TYPES_REFUSED_DURING_SEQUENCE,
 } from './command-rules.ts';
 
-/** Gives the reason for a refusal, or null. It reads the rig only for the commands that it covers. */
-type Guard = (
-  request: CommandRequest,
-  context: CommandContext,
-) => Promise<string | null> | string | null;
-
 /** The tracked capture tells where the status tree cannot: it is unreadable, or the simple sequencer runs. */
 async function isAnySequenceRunning({
   nina,
@@ -30,15 +24,21 @@ async function isAnySequenceRunning({
   );
 }
 
-const guardSequence: Guard = async ({ type }, { rig, concurrentTypes }) => {
+async function findSequenceRefusal(
+  { type }: CommandRequest,
+  { rig, concurrentTypes }: CommandContext,
+): Promise<string | null> {
   if (!TYPES_REFUSED_DURING_SEQUENCE.includes(type)) return null;
   const isRunning =
     concurrentTypes.includes('startSequence') ||
     (await isAnySequenceRunning(rig));
   return isRunning ? 'A sequence is running. Stop it first.' : null;
-};
+}
 
-const guardFlip: Guard = async ({ type }, { rig, concurrentTypes }) => {
+async function findFlipRefusal(
+  { type }: CommandRequest,
+  { rig, concurrentTypes }: CommandContext,
+): Promise<string | null> {
   if (type !== 'park') return null;
   const isFlipping =
     concurrentTypes.includes('flip') ||
@@ -46,9 +46,12 @@ const guardFlip: Guard = async ({ type }, { rig, concurrentTypes }) => {
   return isFlipping
     ? 'The mount is in the middle of a meridian flip. Park it when the flip is over.'
     : null;
-};
+}
 
-const guardBusyMount: Guard = ({ type }, { rig, concurrentTypes }) => {
+function findBusyMountRefusal(
+  { type }: CommandRequest,
+  { rig, concurrentTypes }: CommandContext,
+): string | null {
   const needsMount =
     type === 'startSequence' ||
     (type !== 'park' && MOUNT_MOTION_TYPES.includes(type));
@@ -61,27 +64,33 @@ const guardBusyMount: Guard = ({ type }, { rig, concurrentTypes }) => {
   return isMoving
     ? 'The mount is still moving. Wait for it, or abort the slew.'
     : null;
-};
+}
 
-const guardSky: Guard = async (request, { rig }) => {
+async function findSkyRefusal(
+  request: CommandRequest,
+  { rig }: CommandContext,
+): Promise<string | null> {
   if (request.type !== 'slew' && request.type !== 'slewAndCenter') return null;
   return findSlewProblem(
     request,
     await rig.profile.refreshProfile(),
     rig.runtime.clock.now(),
   );
-};
+}
 
-/** Refuses, in Culmina's name, what N.I.N.A.'s API would carry out without a check. */
+/**
+ * Refuses, in Culmina's name, what N.I.N.A.'s API would carry out without a check.
+ * Each guard reads the rig only for the commands that it covers.
+ */
 export async function checkGuards(
   request: CommandRequest,
   context: CommandContext,
 ): Promise<void> {
   for (const findRefusal of [
-    guardSequence,
-    guardFlip,
-    guardBusyMount,
-    guardSky,
+    findSequenceRefusal,
+    findFlipRefusal,
+    findBusyMountRefusal,
+    findSkyRefusal,
   ]) {
     const reason = await findRefusal(request, context);
     if (reason) throw new CommandError('refused', reason);

@@ -8,7 +8,7 @@ const CENTER = { type: 'slewAndCenter', ...M31, rotationDeg: 0 };
 const SLEW_PATH = '/equipment/mount/slew';
 
 describe('slew', () => {
-  it('trap 5: sends J2000 degrees, and counts a mount that reports JNOW as arrived', async () => {
+  it('sends J2000 degrees, and counts a mount that reports JNOW as arrived', async () => {
     const rig = await startTestConnector();
 
     const status = await rig.runCommand(SLEW);
@@ -39,7 +39,7 @@ describe('slew', () => {
     expect(await slew.waitForResult()).toEqual({ state: 'succeeded' });
   });
 
-  it("trap 1: passes on N.I.N.A.'s refusal verbatim, although its HTTP status is 200", async () => {
+  it("passes on N.I.N.A.'s refusal verbatim, although its HTTP status is 200", async () => {
     const rig = await startTestConnector({ equipment: { startsParked: true } });
 
     const status = await rig.runCommand(SLEW);
@@ -51,7 +51,7 @@ describe('slew', () => {
     });
   });
 
-  it('trap 3: sends an unanswered request only once, and calls the result unknown', async () => {
+  it('sends an unanswered request only once, and calls the result unknown', async () => {
     const rig = await startTestConnector({
       timings: { ninaRequestTimeoutMs: 3000 },
     });
@@ -63,7 +63,7 @@ describe('slew', () => {
     expect(rig.nina.getRequests(SLEW_PATH)).toHaveLength(1);
   });
 
-  it("trap 7: fails with the driver's reason when the mount ignores an accepted slew", async () => {
+  it("fails with the driver's reason when the mount ignores an accepted slew", async () => {
     const rig = await startTestConnector({
       timings: { deviceIdleTimeoutMs: 200 },
     });
@@ -90,7 +90,7 @@ describe('slew', () => {
 });
 
 describe('slewAndCenter', () => {
-  it('trap 8: succeeds although N.I.N.A. answers "Slew failed", and sends rotation 0 as 0', async () => {
+  it('succeeds although N.I.N.A. answers "Slew failed", and sends rotation 0 as 0', async () => {
     const rig = await startTestConnector();
 
     const status = await rig.runCommand(CENTER);
@@ -147,7 +147,7 @@ describe('abortSlew', () => {
 });
 
 describe('setTracking', () => {
-  it('trap 10: sends mode 0 for on and mode 4 for off', async () => {
+  it('sends mode 0 for on and mode 4 for off', async () => {
     const rig = await startTestConnector();
 
     await rig.runCommand({ type: 'setTracking', tracking: true });
@@ -164,7 +164,7 @@ describe('setTracking', () => {
     ).toEqual(['0', '4']);
   });
 
-  it('trap 2: fails after a soft failure, which has status 200 and no error text', async () => {
+  it('fails after a soft failure, which has status 200 and no error text', async () => {
     const rig = await startTestConnector({
       timings: { deviceIdleTimeoutMs: 200 },
     });
@@ -196,7 +196,7 @@ describe('park and unpark', () => {
     });
   });
 
-  it('trap 7: fails when MOUNT-PARKED arrives but the mount is not parked', async () => {
+  it('fails when MOUNT-PARKED arrives but the mount is not parked', async () => {
     const rig = await startTestConnector({
       timings: { deviceIdleTimeoutMs: 200 },
     });
@@ -231,7 +231,7 @@ describe('park and unpark', () => {
 });
 
 describe('flip', () => {
-  it('trap 9: succeeds by the side of the pier, without any flip event', async () => {
+  it('succeeds by the side of the pier, without any flip event', async () => {
     const rig = await startTestConnector();
     await rig.runCommand(SLEW);
     rig.nina.makeFlipDue();
@@ -242,7 +242,7 @@ describe('flip', () => {
     expect(rig.getDevice('mount').status.pierSide).toBe('east');
   });
 
-  it('trap 7: fails when N.I.N.A. says "Flipping" and nothing moves', async () => {
+  it('fails when N.I.N.A. says "Flipping" and nothing moves', async () => {
     const rig = await startTestConnector();
     await rig.runCommand(SLEW);
 

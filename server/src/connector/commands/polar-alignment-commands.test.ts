@@ -26,7 +26,7 @@ describe('polar alignment', () => {
     [-23, 0.1, 6, 'up'],
     [48, -5, 300, 'up'],
   ])(
-    'trap 24: at latitude %d, shows an altitude error of %d° as %d′ %s',
+    'at latitude %d, shows an altitude error of %d° as %d′ %s',
     async (latitudeDeg, altitudeDeg, expectedArcmin, altitudeDirection) => {
       const rig = await startAdjusting({ latitudeDeg, altitudeDeg });
 
@@ -85,7 +85,7 @@ describe('polar alignment', () => {
     ],
     [{ equipment: { startsParked: true } }, 'Unpark the mount first.'],
   ])(
-    'trap 24: does not trust "started procedure" with %o',
+    'does not trust "started procedure" with %o',
     async (options, expectedReason) => {
       const rig = await startTestConnector(options);
 

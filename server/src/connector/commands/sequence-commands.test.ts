@@ -54,7 +54,7 @@ describe('startSequence', () => {
     expect(rig.nina.getRequests('/sequence/start')).toEqual([]);
   });
 
-  it('trap 11: starts despite ignored issues without a dialog on the rig', async () => {
+  it('starts despite ignored issues without a dialog on the rig', async () => {
     const rig = await startTestConnector();
     rig.nina.dropDevice('camera');
 

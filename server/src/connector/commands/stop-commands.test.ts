@@ -58,7 +58,7 @@ describe('stopCapture', () => {
 });
 
 describe('endNight', () => {
-  it('trap 12: runs the end instructions and never stops the sequence', async () => {
+  it('runs the end instructions and never stops the sequence', async () => {
     const rig = await startCapturingConnector();
 
     const status = await rig.runCommand(END_NIGHT);
@@ -100,7 +100,7 @@ describe('endNight', () => {
     expect(rig.nina.getDeviceInfo('mount').AtPark).toBe(true);
   });
 
-  it('trap 13: fails when the sequence finishes and the mount is not parked', async () => {
+  it('fails when the sequence finishes and the mount is not parked', async () => {
     const rig = await startCapturingConnector();
     rig.nina.setFaults({ rejectsPark: true });
 

@@ -50,7 +50,7 @@ export async function stopCapture(context: CommandContext) {
 }
 
 /** Stop would skip the end instructions, so it is only for ones that have already timed out. */
-async function leaveTargets({ rig, signal }: CommandContext): Promise<void> {
+async function requestEndArea({ rig, signal }: CommandContext): Promise<void> {
   const { capture } = rig.captureState.value;
   if (capture && isFinalState(capture.report.state))
     return haltSequence(rig.nina, signal);
@@ -64,7 +64,7 @@ export async function endNight(context: CommandContext) {
   const { activity, tracker, reporter } = context.rig;
   await Promise.all([
     tracker.markEndRequested(),
-    withdrawOnFailure(context, leaveTargets(context)),
+    withdrawOnFailure(context, requestEndArea(context)),
     cancelManualOperations(context),
   ]);
   await activity.synchronize(() => {

@@ -11,10 +11,13 @@ import {
 } from '../../../test/test-connector.ts';
 import { encodeFits } from '../../imaging/formats/encode-fits.ts';
 
-const createFits = (plane = new Uint16Array(10_000)) =>
-  encodeFits({ width: 100, height: 100, planes: [plane] });
-const listFileNames = (rig) =>
-  rig.server.frames.map(({ fileName }) => fileName);
+function createFits(plane = new Uint16Array(10_000)) {
+  return encodeFits({ width: 100, height: 100, planes: [plane] });
+}
+
+function listFileNames(rig) {
+  return rig.server.frames.map(({ fileName }) => fileName);
+}
 
 async function writeImage(
   rig,
@@ -52,7 +55,7 @@ describe('FrameCollector', () => {
     ).toBe(true);
   });
 
-  it('trap 18: gives null for the metrics that N.I.N.A. did not measure', async () => {
+  it('gives null for the metrics that N.I.N.A. did not measure', async () => {
     const rig = await startTestConnector();
 
     await rig.nina.takeFrame({ imageType: 'FLAT' });
@@ -103,7 +106,7 @@ describe('FrameCollector', () => {
       .toMatch(/^\/9j\//);
   });
 
-  it('trap 15: finds the frames whose events it missed, once each', async () => {
+  it('finds the frames whose events it missed, once each', async () => {
     const rig = await startTestConnector();
     await rig.nina.takeFrame();
 
@@ -115,7 +118,7 @@ describe('FrameCollector', () => {
     expect(rig.server.frames).toHaveLength(3);
   });
 
-  it('trap 16: starts again at index 0 after a restart of N.I.N.A.', async () => {
+  it('starts again at index 0 after a restart of N.I.N.A.', async () => {
     const rig = await startTestConnector();
     await rig.nina.takeFrame({ exposureSec: 10 });
     await expect.poll(() => rig.server.frames).toHaveLength(1);
@@ -164,7 +167,7 @@ describe('FrameCollector', () => {
       .toMatchObject({ fileName: 'slow.fits', sizeBytes: content.length });
   });
 
-  it('trap 17: shows a camera RAW frame, says that it cannot be developed, and uploads nothing', async () => {
+  it('shows a camera RAW frame, says that it cannot be developed, and uploads nothing', async () => {
     const rig = await startTestConnector({ imageFileExtension: '.cr2' });
     const explanation = expect.stringMatching(
       /saves CR2 files.*Choose FITS or XISF/,
@@ -180,7 +183,7 @@ describe('FrameCollector', () => {
   });
 
   it.each(['.xisf', '.fits.fz'])(
-    'trap 17: uploads a %s file, which raw_fits cannot deliver',
+    'uploads a %s file, which raw_fits cannot deliver',
     async (imageFileExtension) => {
       const rig = await startTestConnector({ imageFileExtension });
 

@@ -10,7 +10,7 @@ import { fetchImageHistory, fetchPreviewJpeg } from '../nina/nina-queries.ts';
 import type { Outbox } from '../server/outbox.ts';
 import type { StateFile } from '../state/state-file.ts';
 import { getErrorMessage } from '../support/errors.ts';
-import { toMessage } from '../support/text.ts';
+import { sanitizeMessage } from '../support/text.ts';
 import { HOUR_MS } from '../support/time.ts';
 import { findUnreportedFiles } from './directory-scan.ts';
 import { readKeywords } from './file-header.ts';
@@ -118,7 +118,7 @@ export class FrameCollector {
     runtime.signal.throwIfAborted();
     const { imageIndex } = cursors.value;
     const [report, previewJpeg] = await Promise.all([
-      file && this.describeFile(file),
+      file && this.readFileReport(file),
       file && hasPreview ? this.fetchPreview(imageIndex) : null,
     ]);
     if (!file || !report) {
@@ -147,7 +147,7 @@ export class FrameCollector {
   }
 
   /** A locked or vanished file must not hold up the frames after it; a later scan tries again. */
-  private async describeFile(file: ImageFile): Promise<FrameReport | null> {
+  private async readFileReport(file: ImageFile): Promise<FrameReport | null> {
     const { logger } = this.dependencies.runtime;
     try {
       return await buildFileReport(file, await readKeywords(file.path));
@@ -197,7 +197,7 @@ export class FrameCollector {
       key: `${cursors.value.applicationStart}/${subject}`,
       at: runtime.clock.now().toISOString(),
       summary,
-      detail: toMessage(detail),
+      detail: sanitizeMessage(detail),
     });
   }
 }

@@ -1,16 +1,17 @@
 import { basename } from 'node:path';
 
+import { computeFileSha256 } from '../../rig-protocol/file-content.ts';
 import {
   type FrameReport,
   frameReportSchema,
   MAX_PREVIEW_BASE64_LENGTH,
 } from '../../rig-protocol/reports.schemas.ts';
 import type { ImageEntry } from '../nina/history.schemas.ts';
-import { keepPositive, parseGuidingRms } from '../nina/readings.ts';
+import { parseGuidingRms, parsePositiveReading } from '../nina/readings.ts';
 import { parseTimestamp } from '../nina/timestamps.ts';
-import { toName } from '../support/text.ts';
+import { sanitizeName } from '../support/text.ts';
 import { getNumericKeyword, type Keywords } from './file-header.ts';
-import { hashFile, type ImageFile } from './image-files.ts';
+import { type ImageFile } from './image-files.ts';
 
 const FRAME_TYPES: Record<string, FrameReport['frameType']> = {
   LIGHT: 'light',
@@ -32,15 +33,15 @@ export async function buildFileReport(
 ): Promise<FrameReport> {
   const focusPos = getNumericKeyword(keywords, 'FOCPOS');
   return {
-    sha256: await hashFile(file.path),
+    sha256: await computeFileSha256(file.path),
     sizeBytes: file.sizeBytes,
     fileName: basename(file.path),
     frameType: null,
     isCalibrationImport: false,
     runId: null,
     at: new Date(file.modifiedAtMs).toISOString(),
-    targetName: toName(keywords.get('OBJECT') ?? ''),
-    filter: toName(keywords.get('FILTER') ?? ''),
+    targetName: sanitizeName(keywords.get('OBJECT') ?? ''),
+    filter: sanitizeName(keywords.get('FILTER') ?? ''),
     exposureSec: getNumericKeyword(keywords, 'EXPTIME'),
     hfr: null,
     stars: null,
@@ -62,10 +63,10 @@ export function addHistoryEntry(
     ...report,
     frameType: FRAME_TYPES[entry.ImageType] ?? null,
     at: parseTimestamp(entry.Date)?.toISOString() ?? report.at,
-    targetName: toName(entry.TargetName),
-    filter: toName(entry.Filter),
+    targetName: sanitizeName(entry.TargetName),
+    filter: sanitizeName(entry.Filter),
     exposureSec: entry.ExposureTime,
-    hfr: keepPositive(entry.HFR),
+    hfr: parsePositiveReading(entry.HFR),
     stars: frameReportSchema.shape.stars.catch(null).parse(entry.Stars),
     guidingRmsArcsec: parseGuidingRms(entry.RmsText),
     sensorTempC: entry.Temperature,

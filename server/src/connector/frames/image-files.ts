@@ -1,12 +1,8 @@
-import { createHash } from 'node:crypto';
-import { createReadStream } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
 import { extname, join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
 
 import { getErrorCode, ignoreMissingFile } from '../support/errors.ts';
 
-const HASH_BUFFER_BYTES = 1024 ** 2;
 const SKIPPED_DIRECTORY_CODES = ['ENOENT', 'EACCES', 'EPERM'];
 
 export interface ImageFile {
@@ -30,15 +26,6 @@ export async function statImageFile(path: string): Promise<ImageFile | null> {
   const stats = await ignoreMissingFile(stat(path));
   if (!stats?.isFile()) return null;
   return { path, sizeBytes: stats.size, modifiedAtMs: stats.mtimeMs };
-}
-
-export async function hashFile(path: string): Promise<string> {
-  const hash = createHash('sha256');
-  await pipeline(
-    createReadStream(path, { highWaterMark: HASH_BUFFER_BYTES }),
-    hash,
-  );
-  return hash.digest('hex');
 }
 
 /** Lists every file below `directory`, skipping protected directories such as a drive's recycle bin. */

@@ -6,8 +6,9 @@ import {
   startTestConnector,
 } from '../../../test/test-connector.ts';
 
-const findEvent = (rig, type) =>
-  rig.server.events.findLast((event) => event.type === type);
+function findEvent(rig, type) {
+  return rig.server.events.findLast((event) => event.type === type);
+}
 
 describe('events', () => {
   it('reports an autofocus with its result and curve', async () => {
@@ -28,7 +29,7 @@ describe('events', () => {
       });
   });
 
-  it('trap 14: reports a successful plate solve, which only the log tells', async () => {
+  it('reports a successful plate solve, which only the log tells', async () => {
     const rig = await startCapturingConnector();
 
     await expect
@@ -39,7 +40,7 @@ describe('events', () => {
       });
   });
 
-  it("trap 19: reads a log time in the rig's time zone", async () => {
+  it("reads a log time in the rig's time zone", async () => {
     const rig = await startCapturingConnector();
 
     await expect
@@ -47,7 +48,7 @@ describe('events', () => {
       .toMatch(/^2026-10-10T20:0/);
   });
 
-  it('trap 14: reports a failed instruction, for which the file needs the failure trigger', async () => {
+  it('reports a failed instruction, for which the file needs the failure trigger', async () => {
     const rig = await startTestConnector();
     rig.nina.setFaults({ failsGuiding: true });
 
@@ -79,7 +80,7 @@ describe('events', () => {
       .toBe('Focuser disconnected');
   });
 
-  it('trap 25: ignores the disconnect event that precedes a connect', async () => {
+  it('ignores the disconnect event that precedes a connect', async () => {
     const rig = await startTestConnector();
     await rig.waitForRequest('/sequence/json');
     await rig.stopProcess();
@@ -93,7 +94,7 @@ describe('events', () => {
       .toMatchObject([{ type: 'info', summary: 'Rotator disconnected' }]);
   });
 
-  it('trap 15: reports the events of a gap under keys of their own', async () => {
+  it('reports the events of a gap under keys of their own', async () => {
     const rig = await startTestConnector();
     await rig.runCommand({ type: 'runAutofocus' });
     await rig.stopProcess();

@@ -5,7 +5,7 @@ import { checkVersions } from '../nina/plugin-version.ts';
 import type { RigServices } from '../rig-services.ts';
 import { getErrorMessage } from '../support/errors.ts';
 import { Schedule } from '../support/schedule.ts';
-import { toMessage, toName } from '../support/text.ts';
+import { sanitizeMessage, sanitizeName } from '../support/text.ts';
 import { Trigger, waitForDelay } from '../support/trigger.ts';
 import { TRACKED_EVENT_PATTERN } from './event-collector.ts';
 import { CATCH_UP_LINE_COUNT } from './log-monitor.ts';
@@ -58,7 +58,7 @@ export class NinaConnection {
       await devices.pollDevices();
       this.problem = null;
       publisher.publishNinaStatus({
-        ninaVersion: toName(ninaVersion),
+        ninaVersion: sanitizeName(ninaVersion),
         ninaProblem: null,
       });
       runtime.logger.info(`Connected to N.I.N.A. ${ninaVersion}.`);
@@ -159,7 +159,7 @@ export class NinaConnection {
     const problem =
       error instanceof NinaUnreachableError
         ? `N.I.N.A. does not answer at ${nina.url}. Check that it is running with the Advanced API plugin switched on.`
-        : toMessage(getErrorMessage(error));
+        : sanitizeMessage(getErrorMessage(error));
     if (problem === this.problem) return;
     this.problem = problem;
     runtime.logger.warn(problem);

@@ -2,7 +2,7 @@ import {
   type DeviceReading,
   deviceReadingSchema,
 } from '../../rig-protocol/devices.schemas.ts';
-import { toName } from '../support/text.ts';
+import { sanitizeName } from '../support/text.ts';
 import {
   type DeviceStatus,
   getCameraStatus,
@@ -71,7 +71,7 @@ function getStatuses(
       filters: filterwheel.AvailableFilters.slice(0, MAX_FILTER_COUNT).map(
         ({ Id, Name }) => ({
           id: Id,
-          name: toName(Name) ?? `Slot ${Id + 1}`,
+          name: sanitizeName(Name) ?? `Slot ${Id + 1}`,
         }),
       ),
       moving: filterwheel.IsMoving,
@@ -97,7 +97,7 @@ export function getDeviceReadings(
     if (name === undefined) return [];
     return deviceReadingSchema.parse({
       kind,
-      name: toName(name) ?? label,
+      name: sanitizeName(name) ?? label,
       connected: equipment[kind] !== null,
       status: statuses[kind],
     });

@@ -7,7 +7,7 @@ import {
   getPierSide,
   isMountSlewing,
 } from './mount-state.ts';
-import { keepPositive, roundReading } from './readings.ts';
+import { parsePositiveReading, roundReading } from './readings.ts';
 import { parseTimestamp } from './timestamps.ts';
 
 export type DeviceStatus<Kind extends DeviceReading['kind']> = NonNullable<
@@ -51,7 +51,7 @@ export function getCameraStatus(
   const endTime = camera.IsExposing
     ? parseTimestamp(camera.ExposureEndTime)
     : null;
-  const keepSupported = (value: number | null) =>
+  const parseCameraSetting = (value: number | null) =>
     value === UNSUPPORTED_CAMERA_SETTING ? null : value;
   return {
     temperatureC: roundReading(camera.Temperature, 1),
@@ -62,9 +62,9 @@ export function getCameraStatus(
     exposing: camera.IsExposing,
     exposureRemainingSec:
       endTime && Math.max(0, (endTime.getTime() - now.getTime()) / SECOND_MS),
-    gain: keepSupported(camera.Gain),
-    offset: keepSupported(camera.Offset),
-    binning: keepPositive(camera.BinX),
+    gain: parseCameraSetting(camera.Gain),
+    offset: parseCameraSetting(camera.Offset),
+    binning: parsePositiveReading(camera.BinX),
   };
 }
 
@@ -99,7 +99,7 @@ export function getMountStatus(
 }
 
 function getGuideSteps(graph: GuideGraph): DeviceStatus<'guider'>['steps'] {
-  const arcsecPerPx = keepPositive(graph.RMS?.Scale);
+  const arcsecPerPx = parsePositiveReading(graph.RMS?.Scale);
   const convertToArcsec = (distancePx: number | null) =>
     distancePx === null || arcsecPerPx === null
       ? null
@@ -116,7 +116,7 @@ export function getGuiderStatus(
   graph: GuideGraph | null,
 ): DeviceStatus<'guider'> {
   const getRms = (axis: 'Total' | 'RA' | 'Dec') =>
-    roundReading(keepPositive(RMSError?.[axis]?.Arcseconds), 2);
+    roundReading(parsePositiveReading(RMSError?.[axis]?.Arcseconds), 2);
   return {
     state: GUIDER_STATES[State] ?? null,
     rmsTotalArcsec: getRms('Total'),

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '../support/time.ts';
 import type { HistoryEvent } from './history.schemas.ts';
-import { keepPositive } from './readings.ts';
+import { parsePositiveReading } from './readings.ts';
 
 const MAX_FOCUS_POINT_COUNT = 200;
 
@@ -60,12 +60,12 @@ export function isAutofocusing(
 }
 
 /** Leaves out the positions at which no star was measured. */
-export function toFocusPoints(
+export function parseFocusPoints(
   measurements: { Position: number | null; Value: number | null }[],
 ) {
   return measurements
     .flatMap(({ Position: position, Value }) => {
-      const hfr = keepPositive(Value);
+      const hfr = parsePositiveReading(Value);
       return position === null || hfr === null ? [] : [{ position, hfr }];
     })
     .slice(-MAX_FOCUS_POINT_COUNT);
@@ -75,7 +75,7 @@ export function listLatestFocusPoints(history: HistoryEvent[]) {
   const startIndex = history.findLastIndex(
     (event) => event.Event === 'AUTOFOCUS-STARTING',
   );
-  return toFocusPoints(
+  return parseFocusPoints(
     history
       .slice(startIndex + 1)
       .filter((event) => event.Event === 'AUTOFOCUS-POINT-ADDED')

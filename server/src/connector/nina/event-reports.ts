@@ -1,17 +1,17 @@
 import type { EventReport } from '../../rig-protocol/reports.schemas.ts';
-import { toMessage, toName } from '../support/text.ts';
+import { sanitizeMessage, sanitizeName } from '../support/text.ts';
 import type { AutofocusReport } from './equipment.schemas.ts';
 import {
   findLastEvent,
   getElapsedSec,
   listLatestFocusPoints,
-  toFocusPoints,
+  parseFocusPoints,
 } from './event-history.ts';
 import type { HistoryEvent } from './history.schemas.ts';
 import { getPierSide } from './mount-state.ts';
 import type { NinaClient } from './nina-client.ts';
 import { fetchEquipment, fetchLastAutofocus } from './nina-queries.ts';
-import { keepPositive } from './readings.ts';
+import { parsePositiveReading } from './readings.ts';
 import { parseDurationSec } from './timestamps.ts';
 
 /** After this long, the side of the pier says nothing about a flip. */
@@ -55,14 +55,14 @@ async function buildAutofocusReport(
     at,
     payload: {
       position: report?.CalculatedFocusPoint?.Position ?? null,
-      hfr: keepPositive(report?.CalculatedFocusPoint?.Value),
-      filter: toName(report?.Filter ?? ''),
+      hfr: parsePositiveReading(report?.CalculatedFocusPoint?.Value),
+      filter: sanitizeName(report?.Filter ?? ''),
       temperatureC: report?.Temperature ?? null,
       durationSec: report
         ? parseDurationSec(report.Duration)
         : getElapsedSec(startTimestamp, event.Time),
       points: report
-        ? toFocusPoints(report.MeasurePoints)
+        ? parseFocusPoints(report.MeasurePoints)
         : listLatestFocusPoints(earlierEvents),
     },
   };
@@ -112,9 +112,9 @@ export async function buildEventReport(
       return buildFlipReport(nina, entry, now);
     case 'SEQUENCE-ENTITY-FAILED': {
       const entity =
-        toName(event.Entity.slice(0, MAX_ENTITY_NAME_LENGTH)) ??
+        sanitizeName(event.Entity.slice(0, MAX_ENTITY_NAME_LENGTH)) ??
         'An instruction';
-      const detail = toMessage(event.Error) || null;
+      const detail = sanitizeMessage(event.Error) || null;
       return { ...notice, type: 'error', summary: `${entity} failed`, detail };
     }
     case 'ERROR-AF':

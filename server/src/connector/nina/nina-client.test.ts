@@ -6,7 +6,7 @@ import { createNinaClient } from '../../../test/test-connector.ts';
 import { fetchProfile, fetchSequenceTree } from './nina-queries.ts';
 
 describe('NinaClient', () => {
-  it('trap 1: turns an HTML error page into a one-line error', async () => {
+  it('turns an HTML error page into a one-line error', async () => {
     const client = createNinaClient(await startTestSimulator());
 
     await expect(

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { isJpeg } from '../../rig-protocol/file-content.ts';
 import {
   autofocusReportSchema,
   equipmentSchema,
@@ -15,8 +16,6 @@ import { ignoreProtocolError, ignoreRefusal } from './nina-errors.ts';
 import { ninaHorizonSchema, ninaProfileSchema } from './profile.schemas.ts';
 import { sequenceTreeSchema } from './sequence.schemas.ts';
 import { parseUtcOffset } from './timestamps.ts';
-
-const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8]);
 
 const PREVIEW_QUERY = {
   stream: true,
@@ -119,9 +118,7 @@ export function fetchSequenceState(nina: NinaClient) {
 export async function fetchPreviewJpeg(nina: NinaClient, imageIndex: number) {
   const fetchJpeg = async (path: string, query = {}) => {
     const { body } = await nina.sendRequest(path, { query });
-    return body.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)
-      ? body
-      : null;
+    return isJpeg(body) ? body : null;
   };
   return (
     (await fetchJpeg(`/image/thumbnail/${imageIndex}`)) ??

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { PolarAlignment } from '../../rig-protocol/polar-alignment.schemas.ts';
-import { toMessage } from '../support/text.ts';
+import { sanitizeMessage } from '../support/text.ts';
 
 /** The plugin ends by itself, without a message, once the total error is within this. */
 export const ALIGNMENT_TOLERANCE_ARCMIN = 1;
@@ -40,7 +40,7 @@ function applyStatus(
   alignment: PolarAlignment,
   status: string,
 ): PolarAlignment {
-  const message = toMessage(status);
+  const message = sanitizeMessage(status);
   if (message === '' || message === alignment.message) return alignment;
   const isPointMeasured =
     alignment.state === 'measuring' && /^Moving to next point/i.test(message);

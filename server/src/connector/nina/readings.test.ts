@@ -8,7 +8,7 @@ describe('parseGuidingRms', () => {
     ['Ges: 0,84 (0,70")', 0.7],
     ['Tot: 0.00 (0.00")', null],
     ['', null],
-  ])('trap 18: reads %j as %j arcseconds', (rmsText, expectedArcsec) => {
+  ])('reads %j as %j arcseconds', (rmsText, expectedArcsec) => {
     expect(parseGuidingRms(rmsText)).toBe(expectedArcsec);
   });
 });

@@ -1,5 +1,7 @@
 /** N.I.N.A. writes 0 or -1 for many values that it has not measured. */
-export function keepPositive(value: number | null | undefined): number | null {
+export function parsePositiveReading(
+  value: number | null | undefined,
+): number | null {
   return typeof value === 'number' && value > 0 ? value : null;
 }
 
@@ -14,5 +16,7 @@ export function roundReading(
 /** Reads the arcseconds of an `RmsText` such as `Ges: 0,84 (0,70")`. Zero means unguided. */
 export function parseGuidingRms(rmsText: string): number | null {
   const arcseconds = /\(\s*(\d+(?:[.,]\d+)?)/.exec(rmsText)?.[1];
-  return arcseconds ? keepPositive(Number(arcseconds.replace(',', '.'))) : null;
+  return arcseconds
+    ? parsePositiveReading(Number(arcseconds.replace(',', '.')))
+    : null;
 }

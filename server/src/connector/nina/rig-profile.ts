@@ -8,11 +8,11 @@ import {
   type RigProfile,
   rigProfileSchema,
 } from '../../rig-protocol/profile.schemas.ts';
-import { toName } from '../support/text.ts';
+import { sanitizeName } from '../support/text.ts';
 import { MAX_FILTER_COUNT } from './device-readings.ts';
 import type { DeviceInfo, Equipment } from './equipment.schemas.ts';
 import type { NinaHorizon, NinaProfile } from './profile.schemas.ts';
-import { keepPositive } from './readings.ts';
+import { parsePositiveReading } from './readings.ts';
 
 const MAX_HORIZON_POINT_COUNT = 3601;
 const NO_DRIVER_IDS = ['No_Device', 'No_Guider'];
@@ -42,10 +42,10 @@ interface ProfileSources {
 
 export function getSensor(camera: DeviceInfo<'camera'>): Sensor {
   return {
-    cameraName: toName(camera.Name),
-    pixelSizeUm: keepPositive(camera.PixelSize),
-    sensorWidthPx: keepPositive(camera.XSize),
-    sensorHeightPx: keepPositive(camera.YSize),
+    cameraName: sanitizeName(camera.Name),
+    pixelSizeUm: parsePositiveReading(camera.PixelSize),
+    sensorWidthPx: parsePositiveReading(camera.XSize),
+    sensorHeightPx: parsePositiveReading(camera.YSize),
     isColorSensor: camera.SensorType
       ? camera.SensorType !== 'Monochrome'
       : null,
@@ -53,7 +53,7 @@ export function getSensor(camera: DeviceInfo<'camera'>): Sensor {
 }
 
 /** Latitude and longitude are both 0 until the user sets them. */
-function toSite(
+function parseSite(
   lat: number | null,
   lon: number | null,
   elevationM: number | null,
@@ -63,7 +63,7 @@ function toSite(
   return rigProfileSchema.shape.site.safeParse(site).data ?? null;
 }
 
-function toHorizon({
+function parseHorizon({
   Azimuths,
   Altitudes,
 }: NinaHorizon): RigProfile['horizon'] {
@@ -80,17 +80,23 @@ export function buildRigProfile(sources: ProfileSources): RigProfile {
   const { profile, horizon, sensor, mount, hasPolarAlignmentPlugin } = sources;
   const { Latitude, Longitude, Elevation } = profile.AstrometrySettings;
   const filterNames = profile.FilterWheelSettings.FilterWheelFilters.flatMap(
-    (filter) => toName(filter.Name) ?? [],
+    (filter) => sanitizeName(filter.Name) ?? [],
   );
   return {
     site:
-      toSite(Latitude, Longitude, Elevation) ??
+      parseSite(Latitude, Longitude, Elevation) ??
       (mount &&
-        toSite(mount.SiteLatitude, mount.SiteLongitude, mount.SiteElevation)),
-    horizon: toHorizon(horizon),
+        parseSite(
+          mount.SiteLatitude,
+          mount.SiteLongitude,
+          mount.SiteElevation,
+        )),
+    horizon: parseHorizon(horizon),
     optics: {
-      focalLengthMm: keepPositive(profile.TelescopeSettings.FocalLength),
-      focalRatio: keepPositive(profile.TelescopeSettings.FocalRatio),
+      focalLengthMm: parsePositiveReading(
+        profile.TelescopeSettings.FocalLength,
+      ),
+      focalRatio: parsePositiveReading(profile.TelescopeSettings.FocalRatio),
       ...sensor,
     },
     filters: filterNames.slice(0, MAX_FILTER_COUNT),

@@ -40,14 +40,17 @@ const SCHEMAS = {
 };
 const SEQUENCE_FILE_NAME = 'sequence-file-night.json';
 
-const readSample = (fileName) =>
-  readFileSync(join(SAMPLES_DIRECTORY, fileName));
-const parseSample = (fileName) =>
-  parseNinaResponse(
+function readSample(fileName) {
+  return readFileSync(join(SAMPLES_DIRECTORY, fileName));
+}
+
+function parseSample(fileName) {
+  return parseNinaResponse(
     fileName,
     { status: 200, body: readSample(fileName) },
     SCHEMAS[fileName],
   );
+}
 
 function getStatuses(fileName) {
   const readings = getDeviceReadings(parseSample(fileName), {

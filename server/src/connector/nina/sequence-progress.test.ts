@@ -8,13 +8,14 @@ const EXPOSURES = [
   { ExposureTime: 90, Iterations: 1, CompletedIterations: 0 },
 ];
 
-const buildTree = (Conditions) =>
-  sequenceTreeSchema.parse([
+function buildTree(Conditions) {
+  return sequenceTreeSchema.parse([
     {},
     { Items: [] },
     { Items: [{ Conditions, Items: EXPOSURES }] },
     { Items: [] },
   ]);
+}
 
 describe('getSequenceProgress', () => {
   it('weights by exposure time and counts the passes of an outer loop', () => {

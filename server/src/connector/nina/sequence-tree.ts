@@ -1,6 +1,6 @@
 import type { EndStep } from '../../rig-protocol/reports.schemas.ts';
 import type { StepState } from '../../rig-protocol/values.schemas.ts';
-import { toMessage, toName } from '../support/text.ts';
+import { sanitizeMessage, sanitizeName } from '../support/text.ts';
 import type { SequenceTree, StatusNode } from './sequence.schemas.ts';
 
 /** Names the container of the end instructions, and thereby marks a sequence as generated. */
@@ -15,9 +15,17 @@ const STEP_STATES: Record<string, StepState> = {
   SKIPPED: 'skipped',
 };
 
-const isRunning = (node: StatusNode) => node.Status === 'RUNNING';
-const isEnabled = (node: StatusNode) => node.Status !== 'DISABLED';
-const isContainer = (node: StatusNode) => node.Items !== undefined;
+function isRunning(node: StatusNode) {
+  return node.Status === 'RUNNING';
+}
+
+function isEnabled(node: StatusNode) {
+  return node.Status !== 'DISABLED';
+}
+
+function isContainer(node: StatusNode) {
+  return node.Items !== undefined;
+}
 
 function listAreas(tree: SequenceTree): StatusNode[] {
   return [tree.startArea, tree.targetArea, tree.endArea];
@@ -69,7 +77,7 @@ export function hasPlaceholders(tree: SequenceTree): boolean {
 export function listIssues(tree: SequenceTree): string[] {
   const issues = [...tree.globalTriggers, ...listAreas(tree)]
     .flatMap(listNodes)
-    .flatMap((node) => node.Issues.map(toMessage));
+    .flatMap((node) => node.Issues.map(sanitizeMessage));
   return [...new Set(issues)].filter((issue) => issue !== '');
 }
 
@@ -97,14 +105,14 @@ export function findRunningTargetName(tree: SequenceTree): string | null {
   const nodes = isGeneratedSequence(tree)
     ? topNodes.flatMap(listChildren)
     : topNodes;
-  return toName(nodes.filter(isContainer).find(isRunning)?.Name ?? '');
+  return sanitizeName(nodes.filter(isContainer).find(isRunning)?.Name ?? '');
 }
 
 export function listEndSteps(tree: SequenceTree): EndStep[] {
   return listInstructions(tree.endArea)
     .slice(0, MAX_END_STEP_COUNT)
     .map((node) => ({
-      name: toName(node.Name) ?? 'Instruction',
+      name: sanitizeName(node.Name) ?? 'Instruction',
       state: STEP_STATES[node.Status] ?? 'pending',
     }));
 }

@@ -7,7 +7,7 @@ describe('parseTimestamp', () => {
     ['2026-10-10T23:50:00.1234567+02:00', '2026-10-10T21:50:00.123Z'],
     ['2026-09-03T21:54:26.9349', '2026-09-04T01:24:26.934Z'],
   ])(
-    "trap 19: reads %s by its own offset, or else by the rig's",
+    "reads %s by its own offset, or else by the rig's",
     (timestamp, expectedTime) => {
       const rigOffsetMinutes = parseUtcOffset('2026-09-03T21:00:00-03:30');
 

@@ -9,8 +9,9 @@ import {
   startTestConnector,
 } from '../../../test/test-connector.ts';
 
-const failUploads = (status) => (request) =>
-  request.path.includes('/uploads/') ? status : null;
+function failUploads(status) {
+  return (request) => (request.path.includes('/uploads/') ? status : null);
+}
 
 describe('Outbox', () => {
   it('delivers everything in order after an outage and a restart, without stale progress', async () => {

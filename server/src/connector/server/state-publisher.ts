@@ -6,7 +6,7 @@ import type {
   ConnectorMessage,
   ConnectorStatus,
 } from '../../rig-protocol/messages.schemas.ts';
-import { toName } from '../support/text.ts';
+import { sanitizeName } from '../support/text.ts';
 import { SECOND_MS } from '../support/time.ts';
 import { CONNECTOR_VERSION } from '../version.ts';
 import { hasReadingChanged } from './reading-changes.ts';
@@ -81,7 +81,7 @@ export class StatePublisher {
     this.publishMessage({
       type: 'status',
       status: {
-        computerName: toName(hostname()) ?? 'Rig PC',
+        computerName: sanitizeName(hostname()) ?? 'Rig PC',
         connectorVersion: CONNECTOR_VERSION,
         ...this.ninaStatus,
         ...this.backlog,

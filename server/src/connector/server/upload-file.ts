@@ -4,8 +4,8 @@ import { buffer } from 'node:stream/consumers';
 
 import { z } from 'zod';
 
+import { computeFileSha256 } from '../../rig-protocol/file-content.ts';
 import { MAX_UPLOAD_CHUNK_BYTES } from '../../rig-protocol/reports.schemas.ts';
-import { hashFile } from '../frames/image-files.ts';
 import { ignoreMissingFile } from '../support/errors.ts';
 import { hasStatus, type ServerClient } from './server-client.ts';
 
@@ -75,7 +75,7 @@ export async function uploadFile(
   } catch (error) {
     const isChanged =
       hasStatus(error, 422) &&
-      (await hashFile(original.path)) !== original.sha256;
+      (await computeFileSha256(original.path)) !== original.sha256;
     throw isChanged ? new UnavailableOriginalError(CHANGED_MESSAGE) : error;
   }
 }

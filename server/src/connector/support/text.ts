@@ -1,7 +1,7 @@
 const MAX_NAME_LENGTH = 200;
 const MAX_MESSAGE_LENGTH = 2000;
 
-function cleanText(text: string, maxLength: number): string {
+function sanitizeText(text: string, maxLength: number): string {
   return text
     .slice(0, maxLength)
     .replace(/[\0\p{Surrogate}]/gu, '')
@@ -9,13 +9,13 @@ function cleanText(text: string, maxLength: number): string {
 }
 
 /** Fits text from the rig into the protocol's `nameSchema`; null when nothing is left. */
-export function toName(text: string): string | null {
-  return cleanText(text, MAX_NAME_LENGTH) || null;
+export function sanitizeName(text: string): string | null {
+  return sanitizeText(text, MAX_NAME_LENGTH) || null;
 }
 
 /** Fits text from the rig into the protocol's `messageSchema`. */
-export function toMessage(text: string): string {
-  return cleanText(text, MAX_MESSAGE_LENGTH);
+export function sanitizeMessage(text: string): string {
+  return sanitizeText(text, MAX_MESSAGE_LENGTH);
 }
 
 /** Returns undefined for text that is not JSON, which no schema of a message accepts. */

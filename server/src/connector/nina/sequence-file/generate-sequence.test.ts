@@ -20,8 +20,8 @@ import { buildCoordinates } from './sequence-nodes.ts';
 const M81 = { centerRa: 9.926, centerDec: 69.065 };
 const M42 = { centerRa: 5.588, centerDec: -5.39 };
 
-const buildHourlyPlan = (overrides) =>
-  buildPlan({
+function buildHourlyPlan(overrides) {
+  return buildPlan({
     targets: [
       buildTarget({
         centerDec: 80,
@@ -30,6 +30,7 @@ const buildHourlyPlan = (overrides) =>
     ],
     ...overrides,
   });
+}
 
 async function prepareSequence(
   plan,
@@ -73,7 +74,7 @@ async function waitForInstruction(client, name) {
 }
 
 describe('generatePlanSequence', () => {
-  it('trap 22: takes each frame once, also under a custom horizon', async () => {
+  it('takes each frame once, also under a custom horizon', async () => {
     const horizon = [0, 360].map((azimuthDeg) => ({
       azimuthDeg,
       altitudeDeg: 15,
@@ -188,7 +189,7 @@ describe('generatePlanSequence', () => {
   });
 
   it.each([-0.01328, -5.3911])(
-    'trap 23: keeps the sign of declination %d°',
+    'keeps the sign of declination %d°',
     async (centerDec) => {
       const nina = await runSequence(
         buildPlan({ targets: [buildTarget({ centerRa: 23, centerDec })] }),
@@ -233,20 +234,17 @@ describe('isPlanLoaded', () => {
     'MeridianFlipTrigger',
     'TimeCondition',
     'SmartExposure',
-  ])(
-    'trap 21: notices a lost %s behind "Sequence updated"',
-    async (typeName) => {
-      const { nina, client, text } = await prepareSequence(buildPlan());
+  ])('notices a lost %s behind "Sequence updated"', async (typeName) => {
+    const { nina, client, text } = await prepareSequence(buildPlan());
 
-      const reply = await nina.getEnvelope(
-        '/sequence/load',
-        text.replace(typeName, 'Misspelled'),
-      );
+    const reply = await nina.getEnvelope(
+      '/sequence/load',
+      text.replace(typeName, 'Misspelled'),
+    );
 
-      expect(reply.Response).toBe('Sequence updated');
-      expect(isPlanLoaded(buildPlan(), await fetchSequenceTree(client))).toBe(
-        false,
-      );
-    },
-  );
+    expect(reply.Response).toBe('Sequence updated');
+    expect(isPlanLoaded(buildPlan(), await fetchSequenceTree(client))).toBe(
+      false,
+    );
+  });
 });
