@@ -33,6 +33,12 @@ const COVER_STATE_NAMES = {
   error: 'Fault',
 };
 
+export const PIER_SIDE_NAMES = {
+  east: 'East',
+  west: 'West',
+  unknown: UNKNOWN_VALUE,
+};
+
 export const formatTemperature = (temperatureC: Reading) =>
   formatQuantity(temperatureC, '°C', 1);
 

@@ -1,20 +1,19 @@
 import type { MountStatus } from '@/api/types.gen';
 import { Metric } from '@/components/Metric';
 import { MetricRow } from '@/components/MetricRow';
+import { PIER_SIDE_NAMES } from '@/helpers/describe-device';
 import {
   formatDeclination,
   formatRightAscension,
 } from '@/helpers/format-coordinates';
 import { formatCountdown } from '@/helpers/format-duration';
-import { formatQuantity, UNKNOWN_VALUE } from '@/helpers/format-number';
+import { formatQuantity } from '@/helpers/format-number';
 import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '@/helpers/time-units';
 import { useRemainingSec } from '@/hooks/use-remaining-sec';
 
 import { SkyDial } from './dials/SkyDial';
 import { MountActions } from './MountActions';
 import { ReadingsCard } from './ReadingsCard';
-
-const PIER_SIDE_NAMES = { east: 'East', west: 'West', unknown: UNKNOWN_VALUE };
 
 interface Props {
   status: MountStatus;

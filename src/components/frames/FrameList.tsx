@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { useFrameList } from '@/actions/frames';
 import { useTimeZone } from '@/actions/site';
+import { NoticeCard } from '@/components/NoticeCard';
 import { QueryState } from '@/components/QueryState';
 import { RowGroupItem } from '@/components/RowGroupItem';
 import { ScreenList } from '@/components/ScreenList';
@@ -51,7 +52,16 @@ export const FrameList = ({ nightId, nightPicker }: Props) => {
           subject="the frames"
           skeleton={<SkeletonRows hasThumbnail />}
         >
-          {() => <NextPageButton query={framesQuery} label="Earlier frames" />}
+          {() =>
+            frames.length > 0 ? (
+              <NextPageButton query={framesQuery} label="Earlier frames" />
+            ) : (
+              <NoticeCard
+                title="No frames from this night"
+                message="Choose another night above."
+              />
+            )
+          }
         </QueryState>
       }
       pagedQuery={framesQuery}

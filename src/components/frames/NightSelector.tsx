@@ -60,7 +60,7 @@ export const NightSelector = ({ nightId, onSelect }: Props) => {
         className="-mb-2 min-h-11 flex-row items-center gap-1"
       >
         <Text variant="bodyStrong">
-          {night ? formatNightName(night.date) : 'Latest night'}
+          {night ? formatNightName(night.date) : 'Nights'}
         </Text>
         <Icon name="chevron-down" size={20} color="accent" />
         <Text

@@ -8,7 +8,7 @@ import { Text } from '@/components/Text';
 const TITLES: Partial<Record<NightState, string>> = {
   ending: 'Ending the night',
   ended: 'The night has ended',
-  failed: 'The night did not end safely',
+  failed: 'End of the night',
 };
 
 const EndStepRow = ({ name, state }: EndStep) => {

@@ -153,6 +153,19 @@ it('shows an earlier night on request', async () => {
   expect(listRowNumbers()).toEqual(['5']);
 });
 
+it('opens the night that a link names', async () => {
+  const nightId = createId();
+
+  await renderApp(`/frames?nightId=${nightId}`, {
+    responses: buildFrameResponses([
+      buildFrame({ number: 5, nightId }),
+      buildFrame(),
+    ]),
+  });
+
+  expect(listRowNumbers()).toEqual(['5']);
+});
+
 it('shows the upload backlog of a slow link', async () => {
   const connector = buildConnectorStatus({
     backlogFrameCount: 12,

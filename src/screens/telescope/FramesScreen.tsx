@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { useFrameTimeline, useLatestFrame } from '@/actions/frames';
@@ -21,7 +22,8 @@ const summarizeQuality = (points: TimelinePoint[]) => {
 
 export const FramesScreen = () => {
   const latestFrameQuery = useLatestFrame();
-  const [selectedNightId, setSelectedNightId] = useState<string>();
+  const params = useLocalSearchParams<{ nightId?: string }>();
+  const [selectedNightId, setSelectedNightId] = useState(params.nightId);
   const nightId = selectedNightId ?? latestFrameQuery.data?.nightId;
   const { data: timeline } = useFrameTimeline(nightId);
 
