@@ -63,11 +63,15 @@ const fileSharing: FileSharing = {
   deleteDownloads: () => undefined,
 };
 
+export const pushGateway = createFakePushGateway();
+
+// End-to-end tests set this key to the address of their own server, or to '' for a build without one.
+const hostedServerUrl =
+  localStorage.getItem('hosted-server-url') ??
+  getDevServerUrl(window.location.hostname);
+
 export const browserAdapters: Adapters = {
-  // End-to-end tests set this key to the address of their own server.
-  hostedServerUrl:
-    localStorage.getItem('hosted-server-url') ??
-    getDevServerUrl(window.location.hostname),
+  hostedServerUrl: hostedServerUrl || null,
   httpAdapter: 'xhr',
   fetchStream: (url, options) => fetch(url, options),
   secureStorage,
@@ -75,7 +79,7 @@ export const browserAdapters: Adapters = {
   location,
   orientation: browserOrientation,
   fileSharing,
-  createPushGateway: createFakePushGateway().connect,
+  createPushGateway: pushGateway.connect,
   openSystemSettings: () =>
     showToast('On a phone, this opens the system settings.', 'info'),
 };

@@ -1,7 +1,15 @@
 import { registerRootComponent } from 'expo';
+import { router } from 'expo-router';
 
 import { createApp } from '@/create-app';
 
-import { browserAdapters } from './browser-adapters';
+import { browserAdapters, pushGateway } from './browser-adapters';
+import type { PreviewControls } from './preview-controls.types';
 
+const previewControls: PreviewControls = {
+  openPath: (path) => router.replace(path),
+  setPushPermission: pushGateway.setPermission,
+};
+
+Object.assign(window, { previewControls });
 registerRootComponent(createApp(browserAdapters));

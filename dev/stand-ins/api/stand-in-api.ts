@@ -74,6 +74,7 @@ export const createStandInApi = (responses: StandInResponses = {}) => {
   return {
     ...streamTransport,
     ...commandRoutes,
+    handleRequest,
     httpAdapter: createHttpAdapter(handleRequest),
     setResponse,
     failRoute: (

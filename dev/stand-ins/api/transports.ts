@@ -1,7 +1,6 @@
 import { type AxiosAdapter, AxiosError, HttpStatusCode } from 'axios';
 
 import type { StreamEvent } from '@/api/types.gen';
-import type { StreamFetch } from '@/services/event-stream-reader.service';
 
 import type { StandInReply, StandInRequest } from './route';
 
@@ -10,7 +9,7 @@ type RequestHandler = (request: StandInRequest) => Promise<StandInReply | null>;
 
 const HEARTBEAT_INTERVAL_MS = 15_000;
 
-const createRequest = (
+export const createRequest = (
   method: string,
   url: URL,
   headers: object,
@@ -104,7 +103,10 @@ export const createStreamTransport = (handleRequest: RequestHandler) => {
       },
     });
 
-  const fetchStream: StreamFetch = async (url, { headers, signal }) => {
+  const fetchStream = async (
+    url: string,
+    { headers, signal }: { headers: object; signal: AbortSignal },
+  ) => {
     const reply = await handleRequest(
       createRequest('GET', new URL(url), headers),
     );

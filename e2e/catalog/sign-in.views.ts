@@ -1,0 +1,73 @@
+import { launchApp } from '../harness/fixtures.ts';
+import type { FeatureArea, Step, View } from './catalog.types.ts';
+import { confirmDialog, fillField, pressButton } from './steps.ts';
+
+const selectHostedServer = pressButton('Hosted', 'tab');
+const fillEmail = fillField('E-mail', 'observer@example.org');
+
+const restartWithoutHostedServer: Step = async ({ page }) => {
+  await page.addInitScript(() => localStorage.setItem('hosted-server-url', ''));
+  await launchApp(page, '/sign-in');
+};
+
+/** Ends the session, which the views of SIGN_IN_AREA require. */
+export const SIGNED_OUT_VIEW: View = {
+  name: 'signed-out',
+  path: '/settings',
+  steps: [pressButton('Sign out'), confirmDialog],
+  expectedText: 'From first light to finished image',
+};
+
+export const SIGN_IN_AREA: FeatureArea = {
+  contentViews: [
+    {
+      name: 'sign-in',
+      path: '/sign-in',
+      steps: [pressButton('Own server', 'tab')],
+      expectedText: 'Server address',
+      isMain: true,
+    },
+    {
+      name: 'sign-in-refused',
+      path: '/sign-in',
+      steps: [
+        selectHostedServer,
+        fillEmail,
+        fillField('Password', 'wrong-password'),
+        pressButton('Sign in'),
+        ({ page }) => page.getByRole('alert').waitFor(),
+      ],
+    },
+    {
+      name: 'create-account',
+      path: '/sign-in',
+      steps: [pressButton('Create account')],
+      expectedText: 'Invitation code',
+    },
+    {
+      name: 'request-access',
+      path: '/sign-in',
+      steps: [selectHostedServer, pressButton('Request access')],
+      expectedText: 'private beta',
+    },
+  ],
+  standInViews: [
+    {
+      name: 'request-sent',
+      path: '/sign-in',
+      steps: [
+        selectHostedServer,
+        pressButton('Request access'),
+        fillEmail,
+        pressButton('Request access'),
+      ],
+      expectedText: 'Request sent',
+    },
+    {
+      name: 'no-hosted-service',
+      path: '/sign-in',
+      steps: [restartWithoutHostedServer, selectHostedServer],
+      expectedText: 'No hosted service',
+    },
+  ],
+};
