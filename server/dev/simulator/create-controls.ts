@@ -43,6 +43,7 @@ function createFaultControls(rig: Rig) {
       }),
     hangPath: (path, options = { isExecuted: false }) =>
       rig.pathOverrides.set(path, { kind: 'hang', ...options }),
+    breakPath: (path) => rig.pathOverrides.set(path, { kind: 'break' }),
     restorePath: (path) => rig.pathOverrides.delete(path),
     sendSocketMessage: (response) => rig.sockets.emit('/v2/socket', response),
     setFaults: (faults) => Object.assign(rig.faults, faults),

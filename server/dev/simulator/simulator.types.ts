@@ -113,8 +113,6 @@ export interface Faults {
   failsAutofocus: boolean;
   failsGuiding: boolean;
   failsConnect: boolean;
-  /** `/sequence/json` answers without an envelope, as when a plugin's instruction cannot be serialized. */
-  failsSequenceJson: boolean;
   /** `/sequence/state` answers with an empty body. */
   failsSequenceState: boolean;
   /** `/sequence/*` answers `Sequence is not initialized`, as shortly after launch. */
@@ -207,6 +205,8 @@ export interface Simulator {
   refusePath: (path: string, error: string, statusCode?: number) => void;
   /** Leaves requests for `path` unanswered; with `isExecuted` the command still runs. */
   hangPath: (path: string, options?: { isExecuted: boolean }) => void;
+  /** Answers `path` with an HTML error page, as when N.I.N.A. cannot serialize the response. */
+  breakPath: (path: string) => void;
   restorePath: (path: string) => void;
   setFaults: (faults: Partial<Faults>) => void;
   setSky: (sky: Partial<SkyState>) => void;

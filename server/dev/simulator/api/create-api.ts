@@ -38,7 +38,9 @@ const GET_ENDPOINTS: Endpoints = {
 
 /** What a test makes one path do in place of its usual reply. */
 export type PathOverride =
-  { kind: 'refuse'; refusal: Refusal } | { kind: 'hang'; isExecuted: boolean };
+  | { kind: 'refuse'; refusal: Refusal }
+  | { kind: 'hang'; isExecuted: boolean }
+  | { kind: 'break' };
 
 function sendErrorPage(response: Response, status: number): void {
   response
@@ -80,6 +82,7 @@ function createHandler(rig: Rig, endpoint: Endpoint): RequestHandler {
     if (!override)
       sendResult(response, await callEndpoint(rig, endpoint, request));
     else if (override.kind === 'refuse') sendResult(response, override.refusal);
+    else if (override.kind === 'break') sendErrorPage(response, 500);
     else if (override.isExecuted) await callEndpoint(rig, endpoint, request);
   };
 }

@@ -93,7 +93,6 @@ export const SEQUENCE_ENDPOINTS: Endpoints = {
 
   '/sequence/json': (rig) => {
     requireSequencer(rig);
-    if (rig.faults.failsSequenceJson) return new RawReply('text/html', '');
     return buildSequenceJson(getSequenceRoot(rig));
   },
 

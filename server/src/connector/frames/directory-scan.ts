@@ -17,7 +17,7 @@ import { type ImageFile, statImageFile } from './image-files.ts';
 const MAX_WRITE_DURATION_MS = HOUR_MS;
 
 interface ScanResult {
-  files: { file: ImageFile; keywords: Keywords }[];
+  files: ImageFile[];
   hasIncompleteFiles: boolean;
 }
 
@@ -60,7 +60,7 @@ export async function findUnreportedFiles(
       result.hasIncompleteFiles ||=
         getAgeMs(runtime, file) < MAX_WRITE_DURATION_MS;
     } else if (!isProcessedImage(keywords)) {
-      result.files.push({ file, keywords });
+      result.files.push(file);
     }
   }
   return result;

@@ -96,17 +96,22 @@ export class FrameCollector {
     );
 
     const { capture } = captureState.value;
-    for (const { file, keywords } of files) {
+    let isComplete = !hasIncompleteFiles;
+    for (const file of files) {
       runtime.signal.throwIfAborted();
       if (listedNames.has(win32.basename(file.path))) continue;
-      const report = await buildFileReport(file, keywords);
+      const report = await this.readFileReport(file);
+      if (!report) {
+        isComplete = false;
+        continue;
+      }
       await this.reportFrame(
         report,
         file,
         capture && isFileOfCapture(file, capture) ? capture : null,
       );
     }
-    this.isScanNeeded = hasIncompleteFiles;
+    this.isScanNeeded = !isComplete;
   }
 
   private async collectFrame(

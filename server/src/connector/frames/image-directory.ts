@@ -2,6 +2,7 @@ import { appendFile, readFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 
 import type { Runtime } from '../connector.types.ts';
+import { logWriteFailure } from '../state/write-failure.ts';
 import { ignoreMissingFile } from '../support/errors.ts';
 import {
   type ImageFile,
@@ -32,7 +33,7 @@ export class ImageDirectory {
   private readonly recentDirectories = new Set<string>();
 
   private constructor(
-    private readonly pairedAtMs: number,
+    private readonly runtime: Runtime,
     private readonly journalPath: string,
     private readonly reportedKeys: Set<string>,
     private readonly getRootPath: () => string,
@@ -45,12 +46,7 @@ export class ImageDirectory {
     const journalPath = join(runtime.stateDirectory, 'reported-files.txt');
     const journal = await ignoreMissingFile(readFile(journalPath, 'utf8'));
     const reportedKeys = new Set(journal?.split('\n'));
-    return new ImageDirectory(
-      runtime.pairedAtMs,
-      journalPath,
-      reportedKeys,
-      getRootPath,
-    );
+    return new ImageDirectory(runtime, journalPath, reportedKeys, getRootPath);
   }
 
   /**
@@ -88,14 +84,18 @@ export class ImageDirectory {
   async listNewFiles(): Promise<ImageFile[]> {
     const paths = (await this.listPaths()).filter(isDevelopableFile);
     return (await this.selectUnreportedFiles(paths))
-      .filter((file) => file.modifiedAtMs >= this.pairedAtMs)
+      .filter((file) => file.modifiedAtMs >= this.runtime.pairedAtMs)
       .sort((first, second) => first.modifiedAtMs - second.modifiedAtMs);
   }
 
   async markReported(file: ImageFile): Promise<void> {
     this.recentDirectories.add(dirname(file.path));
     this.reportedKeys.add(getFileKey(file));
-    await appendFile(this.journalPath, `${getFileKey(file)}\n`);
+    await logWriteFailure(
+      this.runtime.logger,
+      this.journalPath,
+      appendFile(this.journalPath, `${getFileKey(file)}\n`),
+    );
   }
 
   private async listPaths(): Promise<string[]> {

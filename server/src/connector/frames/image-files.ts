@@ -1,10 +1,6 @@
 import { readdir, stat } from 'node:fs/promises';
 import { extname, join } from 'node:path';
 
-import { getErrorCode, ignoreMissingFile } from '../support/errors.ts';
-
-const SKIPPED_DIRECTORY_CODES = ['ENOENT', 'EACCES', 'EPERM'];
-
 export interface ImageFile {
   path: string;
   sizeBytes: number;
@@ -22,20 +18,17 @@ export function getFormatProblem(path: string): string | null {
   return `N.I.N.A. saves ${format} files, which Culmina cannot develop. Choose FITS or XISF under Options › Imaging in N.I.N.A.`;
 }
 
+/** Null unless `path` is a file that can be reached. */
 export async function statImageFile(path: string): Promise<ImageFile | null> {
-  const stats = await ignoreMissingFile(stat(path));
+  const stats = await stat(path).catch(() => null);
   if (!stats?.isFile()) return null;
   return { path, sizeBytes: stats.size, modifiedAtMs: stats.mtimeMs };
 }
 
-/** Lists every file below `directory`, skipping protected directories such as a drive's recycle bin. */
+/** Lists every file below `directory`, skipping unreadable directories such as a recycle bin or an offline share. */
 export async function listFilePaths(directory: string): Promise<string[]> {
   const entries = await readdir(directory, { withFileTypes: true }).catch(
-    (error: unknown) => {
-      if (SKIPPED_DIRECTORY_CODES.includes(getErrorCode(error) ?? ''))
-        return [];
-      throw error;
-    },
+    () => [],
   );
   const paths = await Promise.all(
     entries.map(async (entry) => {

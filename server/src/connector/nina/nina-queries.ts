@@ -27,6 +27,13 @@ const PREVIEW_QUERY = {
 
 const namesSchema = z.array(z.string());
 
+/** For data whose absence must not hold up events, frames or commands. */
+function ignoreErrorReply<Result>(
+  request: Promise<Result>,
+): Promise<Result | null> {
+  return ignoreProtocolError(ignoreRefusal(request));
+}
+
 export function fetchApplicationStart(nina: NinaClient) {
   return nina.requestJson('/application-start', z.string());
 }
@@ -55,14 +62,14 @@ export function fetchEquipment(nina: NinaClient) {
 }
 
 export function fetchGuideGraph(nina: NinaClient) {
-  return ignoreRefusal(
+  return ignoreErrorReply(
     nina.requestJson('/equipment/guider/graph', guideGraphSchema),
   );
 }
 
 /** The newest report on disk, which may be from another night. */
 export function fetchLastAutofocus(nina: NinaClient) {
-  return ignoreRefusal(
+  return ignoreErrorReply(
     nina.requestJson('/equipment/focuser/last-af', autofocusReportSchema),
   );
 }
@@ -84,7 +91,7 @@ export async function fetchImageHistory(nina: NinaClient, startIndex: number) {
 
 /** The newest `lineCount` lines, oldest first. */
 export async function fetchLogLines(nina: NinaClient, lineCount: number) {
-  const lines = await ignoreRefusal(
+  const lines = await ignoreErrorReply(
     nina.requestJson('/application/logs', z.array(logLineSchema), {
       query: { lineCount },
     }),
@@ -94,7 +101,7 @@ export async function fetchLogLines(nina: NinaClient, lineCount: number) {
 
 export async function fetchSavedSequenceNames(nina: NinaClient) {
   return (
-    (await ignoreRefusal(
+    (await ignoreErrorReply(
       nina.requestJson('/sequence/list-available', namesSchema),
     )) ?? []
   );
@@ -102,8 +109,8 @@ export async function fetchSavedSequenceNames(nina: NinaClient) {
 
 /** Null until N.I.N.A.'s sequencer is initialized, and while it cannot serialize the tree. */
 export function fetchSequenceTree(nina: NinaClient) {
-  return ignoreProtocolError(
-    ignoreRefusal(nina.requestJson('/sequence/json', sequenceTreeSchema)),
+  return ignoreErrorReply(
+    nina.requestJson('/sequence/json', sequenceTreeSchema),
   );
 }
 

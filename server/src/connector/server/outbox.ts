@@ -79,8 +79,16 @@ export class Outbox {
         signal: runtime.signal,
       }),
       publisher,
-      await DiskQueue.open(join(directory, 'reports'), queuedReportSchema),
-      await DiskQueue.open(join(directory, 'uploads'), originalSchema),
+      await DiskQueue.open(
+        runtime.logger,
+        join(directory, 'reports'),
+        queuedReportSchema,
+      ),
+      await DiskQueue.open(
+        runtime.logger,
+        join(directory, 'uploads'),
+        originalSchema,
+      ),
     );
   }
 

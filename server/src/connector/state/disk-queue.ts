@@ -2,10 +2,12 @@ import { mkdir, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import pLimit from 'p-limit';
+import type { Logger } from 'pino';
 import type { z } from 'zod';
 
 import { Trigger } from '../support/trigger.ts';
 import { readJsonFile, writeJsonFile } from './json-file.ts';
+import { logWriteFailure } from './write-failure.ts';
 
 /** A first-in, first-out queue with one file per entry and a single consumer. */
 export class DiskQueue<Entry extends object> {
@@ -14,14 +16,18 @@ export class DiskQueue<Entry extends object> {
   private readonly trigger = new Trigger();
   private nextIndex = 0;
 
-  private constructor(private readonly directory: string) {}
+  private constructor(
+    private readonly logger: Logger,
+    private readonly directory: string,
+  ) {}
 
   static async open<Entry extends object>(
+    logger: Logger,
     directory: string,
     schema: z.ZodType<Entry>,
   ): Promise<DiskQueue<Entry>> {
     await mkdir(directory, { recursive: true });
-    const queue = new DiskQueue<Entry>(directory);
+    const queue = new DiskQueue<Entry>(logger, directory);
     const indexes = (await readdir(directory))
       .filter((fileName) => /^\d+\.json$/.test(fileName))
       .map((fileName) => Number.parseInt(fileName, 10))
@@ -38,11 +44,11 @@ export class DiskQueue<Entry extends object> {
     return [...this.pathsByEntry.keys()];
   }
 
-  /** Resolves once the entry is on disk. */
+  /** Resolves once the entry is on disk or, after a failed write, in memory only. */
   append(entry: Entry): Promise<void> {
     return this.runInOrder(async () => {
       const path = this.getPath(this.nextIndex++);
-      await writeJsonFile(path, entry);
+      await logWriteFailure(this.logger, path, writeJsonFile(path, entry));
       this.pathsByEntry.set(entry, path);
       this.trigger.notify();
     });

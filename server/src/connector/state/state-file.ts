@@ -5,8 +5,8 @@ import type { Logger } from 'pino';
 import type { z } from 'zod';
 
 import type { Runtime } from '../connector.types.ts';
-import { getErrorMessage } from '../support/errors.ts';
 import { readJsonFile, writeJsonFile } from './json-file.ts';
+import { logWriteFailure } from './write-failure.ts';
 
 /** A record that is read from memory and survives a restart. */
 export class StateFile<Value extends object> {
@@ -27,15 +27,15 @@ export class StateFile<Value extends object> {
     return new StateFile(path, logger, value);
   }
 
-  /** Changes `value` at once. A failed write is only logged, so that Stop works on a full disk. */
+  /** Changes `value` at once. A failed write is only logged. */
   async update(changes: Partial<Value>): Promise<void> {
     const value = { ...this.value, ...changes };
     if (isDeepStrictEqual(value, this.value)) return;
     this.value = value;
-    try {
-      await writeJsonFile(this.path, this.value);
-    } catch (error) {
-      this.logger.error(`Cannot write ${this.path}: ${getErrorMessage(error)}`);
-    }
+    await logWriteFailure(
+      this.logger,
+      this.path,
+      writeJsonFile(this.path, value),
+    );
   }
 }
