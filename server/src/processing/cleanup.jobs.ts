@@ -16,11 +16,7 @@ import {
 } from './processing-queue.ts';
 import { deleteMasters, deleteStackFiles } from './stack-files.ts';
 import { defineStackJob } from './stack-job.ts';
-import {
-  hasStoredStacks,
-  listIdleStacks,
-  listRunStacks,
-} from './stacks.repository.ts';
+import { listIdleStacks, listRunStacks } from './stacks.repository.ts';
 
 /** For this long, developing again needs no restack. */
 export const STACK_RETENTION_MS = 48 * HOUR_MS;
@@ -66,10 +62,7 @@ export const deleteOldImageFilesJob = defineStackJob(
 export const deleteStackFilesJob = defineStackJob(
   DELETE_STACK_FILES_JOB,
   async (context, stack) => {
-    if (stack.isDeveloping) return;
-    await deleteStackFiles(context, stack);
-    if (!(await hasStoredStacks(context.database, stack.accountId)))
-      await deleteMasters(context, stack.accountId);
+    if (!stack.isDeveloping) await deleteStackFiles(context, stack);
   },
 );
 

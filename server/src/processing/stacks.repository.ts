@@ -151,15 +151,3 @@ export function listIdleStacks(
     [idleSince],
   );
 }
-
-export async function hasStoredStacks(
-  database: Database,
-  accountId: string,
-): Promise<boolean> {
-  const stack = await queryOptionalRow(
-    database,
-    'select id from stacks where account_id = $1 and size_bytes > 0 limit 1',
-    [accountId],
-  );
-  return stack !== null;
-}
