@@ -11,6 +11,7 @@ import { MetricGrid } from '@/components/MetricGrid';
 import { MetricRow } from '@/components/MetricRow';
 import { Text } from '@/components/Text';
 import { FieldSkyImage } from '@/components/tonight/FieldSkyImage';
+import { PIER_SIDE_NAMES } from '@/helpers/describe-device';
 import {
   formatDeclination,
   formatRightAscension,
@@ -22,8 +23,6 @@ import {
   isKnown,
   UNKNOWN_VALUE,
 } from '@/helpers/format-number';
-
-const PIER_SIDE_LABELS = { east: 'East', west: 'West', unknown: UNKNOWN_VALUE };
 
 const AutofocusDetail = ({
   position,
@@ -107,7 +106,7 @@ const FlipDetail = ({
     <InsetPanel>
       <MetricGrid
         metrics={[
-          { label: 'Pier side', value: PIER_SIDE_LABELS[pierSide] },
+          { label: 'Pier side', value: PIER_SIDE_NAMES[pierSide] },
           { label: 'Duration', value: formatDuration(durationSec) },
         ]}
       />
