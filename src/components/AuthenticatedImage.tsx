@@ -24,6 +24,7 @@ interface Props
   url: string | null;
   /** A smaller picture that shows until `url` has loaded. */
   placeholderUrl?: string | null;
+  onError?: () => void;
 }
 
 /** A picture from the server. Its children are drawn over it, unfiltered. */
@@ -33,6 +34,7 @@ export const AuthenticatedImage = ({
   contentFit = 'cover',
   allowDownscaling,
   onLoad,
+  onError,
   recyclingKey,
   accessibilityLabel,
   className,
@@ -62,6 +64,7 @@ export const AuthenticatedImage = ({
 
   const handleError = () => {
     setFailure({ source, connectionCount });
+    onError?.();
     // Image requests bypass the HTTP client, and with it the refresh on 401.
     void sessionService.refreshIfExpired();
   };

@@ -80,7 +80,7 @@ export const FramingActions = ({
           onPress={
             isReframing ? () => finishReframing(framing) : sequenceSheet.open
           }
-          className="grow"
+          className="grow px-1"
         />
         <Button
           label={slew.isRunning ? progressLabel : 'Slew & centre'}
@@ -88,7 +88,7 @@ export const FramingActions = ({
           isBusy={slew.isRunning}
           isDisabled={slew.isDisabled}
           onPress={confirmation.open}
-          className="grow"
+          className="grow px-1"
         />
       </View>
       <ConfirmDialog

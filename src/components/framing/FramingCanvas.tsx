@@ -96,14 +96,15 @@ export const FramingCanvas = ({
             )}
             {images.layers.map((layer) => (
               <SkyImageLayer
-                key={layer.skyImage.imageUrl}
+                key={layer.key}
                 layer={layer}
                 view={camera.view}
                 isLoaded={layer === images.loadedLayer}
                 onLoad={images.setLoadedLayer}
+                onError={images.setFailedUrl}
               />
             ))}
-            <PictureScrim className="h-28 opacity-80" />
+            <PictureScrim className="h-44" />
             <SensorFrame
               camera={camera}
               rotationDeg={rotation.sharedDeg}

@@ -10,13 +10,13 @@ interface Props {
 }
 
 export const SkyImageCaption = ({
-  images: { loadedLayer, isError, refetch },
+  images: { loadedLayer, hasFailed, retryLoading },
 }: Props) => {
   const isOffline = useIsOffline();
 
-  if (isError && !isOffline) {
+  if (hasFailed && !isOffline) {
     return (
-      <Touchable onPress={() => refetch()} className="-my-3.5 py-3.5">
+      <Touchable onPress={retryLoading} className="-my-3.5 py-3.5">
         <Text variant="small" color="textMuted">
           Couldn’t load the sky image.{' '}
           <Text variant="smallStrong" color="accent">

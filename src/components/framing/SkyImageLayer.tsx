@@ -17,9 +17,16 @@ interface Props {
   view: DerivedValue<FramingView>;
   isLoaded: boolean;
   onLoad: (layer: ImageLayer) => void;
+  onError: (imageUrl: string) => void;
 }
 
-export const SkyImageLayer = ({ layer, view, isLoaded, onLoad }: Props) => {
+export const SkyImageLayer = ({
+  layer,
+  view,
+  isLoaded,
+  onLoad,
+  onError,
+}: Props) => {
   const { field, skyImage } = layer;
   const placementStyle = useAnimatedStyle(() => ({
     transform: createSkyTransform(
@@ -47,6 +54,7 @@ export const SkyImageLayer = ({ layer, view, isLoaded, onLoad }: Props) => {
         accessibilityLabel="Sky image"
         allowDownscaling={false}
         onLoad={() => onLoad(layer)}
+        onError={() => onError(skyImage.imageUrl)}
         className="flex-1"
       />
     </Animated.View>

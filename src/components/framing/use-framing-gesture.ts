@@ -97,7 +97,6 @@ export const useFramingGesture = ({
     .onEnd(() => finishRotation());
 
   const doubleTap = Gesture.Tap()
-    .withTestId('framing-double-tap')
     .numberOfTaps(2)
     .onStart((event) =>
       moveFrame(unprojectPoint(view.get(), getViewPoint(event))),

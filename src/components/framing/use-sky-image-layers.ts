@@ -12,6 +12,8 @@ import {
 const IMAGE_SIZE_PX = 1536;
 
 export interface ImageLayer {
+  /** Changes on a retry, so that the image mounts and downloads again. */
+  key: string;
   field: SkyImageField;
   skyImage: SkyImage;
 }
@@ -31,11 +33,32 @@ export const useSkyImageLayers = (
     refetch,
   } = useSkyImage({ ...field, sizePx: IMAGE_SIZE_PX });
   const [loadedLayer, setLoadedLayer] = useState<ImageLayer>();
-  const layers = loadedLayer ? [loadedLayer] : [];
-  if (skyImage && skyImage.imageUrl !== loadedLayer?.skyImage.imageUrl)
-    layers.push({ field, skyImage });
+  const [failedUrl, setFailedUrl] = useState<string>();
+  const [retryCount, setRetryCount] = useState(0);
 
-  return { layers, loadedLayer, setLoadedLayer, isError, refetch };
+  const layers = loadedLayer ? [loadedLayer] : [];
+  const isPending =
+    skyImage !== undefined &&
+    skyImage.imageUrl !== loadedLayer?.skyImage.imageUrl;
+  if (isPending)
+    layers.push({ key: `${retryCount} ${skyImage.imageUrl}`, field, skyImage });
+
+  const hasDownloadFailed = isPending && skyImage.imageUrl === failedUrl;
+
+  const retryLoading = () => {
+    setFailedUrl(undefined);
+    setRetryCount(retryCount + 1);
+    void refetch();
+  };
+
+  return {
+    layers,
+    loadedLayer,
+    hasFailed: isError || hasDownloadFailed,
+    setLoadedLayer,
+    setFailedUrl,
+    retryLoading,
+  };
 };
 
 export type SkyImageLayers = ReturnType<typeof useSkyImageLayers>;

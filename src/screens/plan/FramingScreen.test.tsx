@@ -155,7 +155,16 @@ describe('the sky image', () => {
     expect(screen.getByLabelText('Scale: 30′')).toBeOnTheScreen();
   });
 
-  it('can be retried after a failure', async () => {
+  it('can be retried after a failed download', async () => {
+    await renderFraming();
+    fireEvent(screen.getByLabelText('Sky image'), 'error', { nativeEvent: {} });
+
+    await pressButton(/Couldn’t load the sky image/);
+
+    expect(screen.getByLabelText('Sky image')).toBeOnTheScreen();
+  });
+
+  it('can be retried after a server error', async () => {
     const api = createApi();
     api.failRoute(IMAGE_ROUTE, 500);
     await renderFraming(api);
