@@ -22,7 +22,7 @@ export interface Attitude {
 }
 
 /** Anticlockwise rotations about z, then the rotated x, then the rotated y; all are 0 face up with the top to the north. */
-export interface EulerAngles {
+interface EulerAngles {
   alphaDeg: number;
   betaDeg: number;
   gammaDeg: number;

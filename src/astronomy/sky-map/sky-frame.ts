@@ -28,7 +28,7 @@ const STAR_MARGIN_PT = 8;
 const MILKY_WAY_REACH = 2.5;
 const MOON_OUTLINE_POINT_COUNT = 40;
 
-export interface SkyScene {
+interface SkyScene {
   localSky: LocalSky;
   /** Most important first. */
   annotations: MeasuredAnnotation[];

@@ -76,12 +76,10 @@ export const createSkyGesture = (
     zoom.set(clamp(zoom.get() * scaleChange, MIN_SKY_ZOOM, MAX_SKY_ZOOM)),
   );
 
-  const tap = Gesture.Tap()
-    .withTestId('sky-tap')
-    .onStart(({ x, y }) => {
-      const id = findTappedObjectId(frame.get().annotations, { x, y });
-      if (id) scheduleOnRN(openObject, { id });
-    });
+  const tap = Gesture.Tap().onStart(({ x, y }) => {
+    const id = findTappedObjectId(frame.get().annotations, { x, y });
+    if (id) scheduleOnRN(openObject, { id });
+  });
 
   return Gesture.Race(Gesture.Simultaneous(drag, pinch), tap);
 };
