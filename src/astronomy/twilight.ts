@@ -22,7 +22,7 @@ const LOWER_TRANSIT_HOUR_ANGLE_HOURS = 12;
 const HALF_DAY_MS = DAY_MS / 2;
 const MIN_DARKEST_DURATION_MS = HOUR_MS;
 
-export type NightKind = 'regular' | 'noDarkness' | 'polarNight' | 'midnightSun';
+type NightKind = 'regular' | 'noDarkness' | 'polarNight' | 'midnightSun';
 
 export interface Twilight {
   kind: NightKind;

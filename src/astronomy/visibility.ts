@@ -21,7 +21,7 @@ import {
  * - `twilightOnly`: above the horizon in the darkest hours of a night without astronomical darkness.
  * - `belowHorizon`: it rises at this latitude, but does not clear the horizon in the darkest hours.
  */
-export type VisibilityKind =
+type VisibilityKind =
   'observable' | 'twilightOnly' | 'belowHorizon' | 'neverRises';
 
 export interface CurveSample extends AltitudeSample {
