@@ -28,8 +28,11 @@ async function startDevelopments(
   for (const stack of stacks) await queueDevelopment(locked, stack);
 
   if (stacks.length > 0 || run.state !== 'running') return;
-  if (run.frameCount === 0) await transitionRun(locked, run.id, 'abort');
-  else await failRun(locked, run, NO_ACCEPTED_FRAMES_MESSAGE);
+  // The rig gives a message when something other than the user ended the capture.
+  const failure =
+    run.frameCount > 0 ? NO_ACCEPTED_FRAMES_MESSAGE : run.captureMessage;
+  if (failure) await failRun(locked, run, failure);
+  else await transitionRun(locked, run.id, 'abort');
 }
 
 /** Follows any change to a run's capture or frames: updates its totals, and develops it once it has all frames. */

@@ -54,7 +54,8 @@ function getCaptureStatus(run: RunRow): StepStatus {
     ]),
   };
   if (isCapturing(run)) return { ...status, state: 'running' };
-  return isCaptureFailure(run.captureState)
+  const hasFailedWithoutFrames = run.state === 'failed' && run.frameCount === 0;
+  return isCaptureFailure(run.captureState) || hasFailedWithoutFrames
     ? {
         ...status,
         state: 'failed',

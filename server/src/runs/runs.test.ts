@@ -143,6 +143,19 @@ describe('a run', () => {
     expect(record.state).toBe('aborted');
   });
 
+  it('fails its capture when the rig gives up before the first frame', async () => {
+    const run = await startRun(observer);
+    const message = 'Slew and center failed.';
+
+    const record = await finishRun(run, 'ended', { message });
+
+    expect(record.state).toBe('failed');
+    expect(findStep(record, 'capture')).toMatchObject({
+      state: 'failed',
+      message,
+    });
+  });
+
   it('fails its quality check when no frame is accepted', async () => {
     const run = await startRun(observer);
     await captureFrames(run, 1, { transparency: 0 });

@@ -89,7 +89,7 @@ it('drops a command that a stalled link delivers late', async () => {
     .poll(
       async () => (await getJson(account, `/api/commands/${stop.id}`)).state,
     )
-    .toBe('refused');
+    .toBe('failed');
   await night.exposeFrames(2);
   await expectIntactRun(system, 4);
   expect(system.simulator.getRequests('/sequence/stop')).toEqual([]);
