@@ -1,22 +1,22 @@
 import type { BayerPattern, LinearImage } from './frame.types.ts';
 
 /** For red, green and blue: the offsets from the corner of a Bayer cell to its first and last site. */
-export const listSiteOffsets = (
+export function listSiteOffsets(
   pattern: BayerPattern,
   width: number,
-): { first: number; last: number }[] => {
+): { first: number; last: number }[] {
   const offsets = [0, 1, width, width + 1];
   return ['R', 'G', 'B'].map((color) => ({
     first: offsets[pattern.indexOf(color)]!,
     last: offsets[pattern.lastIndexOf(color)]!,
   }));
-};
+}
 
 /** An RGB image of half the size, with one pixel per Bayer cell. */
-export const binBayerCells = (
+export function binBayerCells(
   image: LinearImage,
   pattern: BayerPattern,
-): LinearImage => {
+): LinearImage {
   const mosaic = image.planes[0]!;
   const width = image.width >> 1;
   const height = image.height >> 1;
@@ -37,4 +37,4 @@ export const binBayerCells = (
     },
   );
   return { width, height, planes };
-};
+}

@@ -8,11 +8,11 @@ import { createWorkerPool } from './worker-pool.ts';
  * `threadCount` threads inspect and stack frames, and two more write images. All start on
  * demand and end when idle. Any number of stacks may share an engine.
  */
-export const createImagingEngine = ({
+export function createImagingEngine({
   threadCount,
 }: {
   threadCount: number;
-}): ImagingEngine => {
+}): ImagingEngine {
   const pool = createWorkerPool(threadCount);
   const outputThreads = createOutputThreads();
 
@@ -24,4 +24,4 @@ export const createImagingEngine = ({
       await Promise.all([pool.close(), outputThreads.close()]);
     },
   };
-};
+}

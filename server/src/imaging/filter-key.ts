@@ -1,3 +1,4 @@
 /** Equal for labels that name the same filter; empty for no filter. */
-export const getFilterKey = (filter: string | null): string =>
-  (filter ?? '').trim().toLowerCase();
+export function getFilterKey(filter: string | null): string {
+  return (filter ?? '').trim().toLowerCase();
+}

@@ -8,9 +8,8 @@ type Transfer = (
   position: number,
 ) => number;
 
-const transferFloats =
-  (transfer: Transfer, flags: string) =>
-  (path: string, array: Float32Array, firstIndex: number): void => {
+function transferFloats(transfer: Transfer, flags: string) {
+  return (path: string, array: Float32Array, firstIndex: number): void => {
     const descriptor = openSync(path, flags);
     try {
       for (let offset = 0; offset < array.byteLength;) {
@@ -30,6 +29,7 @@ const transferFloats =
       closeSync(descriptor);
     }
   };
+}
 
 /** Fills `array` from a file of raw 32-bit floats, starting at `firstIndex`. Blocks the thread. */
 export const readFloats = transferFloats(readSync, 'r');

@@ -4,11 +4,11 @@ import { renderPreview } from './develop/render-preview.ts';
 import type { PreviewRequest } from './engine.types.ts';
 import { readFrame } from './formats/read-frame.ts';
 
-export const renderFramePreview = async ({
+export async function renderFramePreview({
   framePath,
   outputPath,
   maxSizePx,
-}: PreviewRequest): Promise<void> => {
+}: PreviewRequest): Promise<void> {
   const { header, image } = await readFrame(framePath);
   const isHalfSizeEnough =
     2 * (maxSizePx ?? Infinity) <= Math.max(image.width, image.height);
@@ -21,4 +21,4 @@ export const renderFramePreview = async ({
     outputPath,
     maxSizePx,
   });
-};
+}

@@ -7,32 +7,35 @@ export interface FrameFailure {
   reason: string;
 }
 
-export const isFailure = (result: object): result is FrameFailure =>
-  'reason' in result;
+export function isFailure(result: object): result is FrameFailure {
+  return 'reason' in result;
+}
 
-export const countSamples = ({
+export function countSamples({
   width,
   height,
   channelCount,
-}: FrameHeader): number => width * height * channelCount;
+}: FrameHeader): number {
+  return width * height * channelCount;
+}
 
 /** Turns an unreadable file into a value, because an error loses its class between threads. */
-export const catchUnreadable = async <Result>(
+export async function catchUnreadable<Result>(
   operation: Promise<Result>,
-): Promise<Result | FrameFailure> => {
+): Promise<Result | FrameFailure> {
   try {
     return await operation;
   } catch (error) {
     if (error instanceof UnreadableFrameError) return { reason: error.message };
     throw error;
   }
-};
+}
 
 /** Decodes `frame` into `samples`, plane after plane. The returned planes are views of `samples`. */
-export const readFrameInto = async (
+export async function readFrameInto(
   { path, header }: Omit<FrameFile, 'id'>,
   samples: Float32Array,
-): Promise<LinearImage | FrameFailure> => {
+): Promise<LinearImage | FrameFailure> {
   const frame = await catchUnreadable(
     readFrame(path, (sampleCount, channelIndex) => {
       if (
@@ -50,4 +53,4 @@ export const readFrameInto = async (
     }),
   );
   return isFailure(frame) ? frame : frame.image;
-};
+}

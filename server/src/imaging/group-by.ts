@@ -1,8 +1,8 @@
 /** `Map.groupBy`, which Node 20 lacks. Groups and their items keep the input order. */
-export const groupBy = <Item>(
+export function groupBy<Item>(
   items: Item[],
   getKey: (item: Item) => string,
-): Map<string, Item[]> => {
+): Map<string, Item[]> {
   const groups = new Map<string, Item[]>();
   for (const item of items) {
     const key = getKey(item);
@@ -11,4 +11,4 @@ export const groupBy = <Item>(
     groups.set(key, group);
   }
   return groups;
-};
+}

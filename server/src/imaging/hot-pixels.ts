@@ -8,12 +8,12 @@ const SPREAD_TOLERANCE_SIGMA = 1;
 const MAX_DISTANCE_PX = 4;
 
 /** Median of the four pixels at `distance` along the axes, mirrored at the borders. */
-const computeCrossMedian = (
+function computeCrossMedian(
   { pixels, width, height }: Plane,
   x: number,
   y: number,
   distance: number,
-): number => {
+): number {
   const index = y * width + x;
   const rowStep = distance * width;
   const left = pixels[x >= distance ? index - distance : index + distance]!;
@@ -25,18 +25,18 @@ const computeCrossMedian = (
   const extremeSum =
     Math.min(left, right, above, below) + Math.max(left, right, above, below);
   return (left + right + above + below - extremeSum) / 2;
-};
+}
 
 /**
  * True when the peak at (`x`, `y`) does not raise its neighbors. Only pixels two apart
  * are compared, so the test holds for mono frames and Bayer mosaics alike.
  */
-export const isIsolatedPeak = (
+export function isIsolatedPeak(
   plane: Plane,
   x: number,
   y: number,
   noise: number,
-): boolean => {
+): boolean {
   const sameColorLevel = computeCrossMedian(plane, x, y, 2);
   const excess = plane.pixels[y * plane.width + x]! - sameColorLevel;
   const spreadLimit = MIN_STAR_SPREAD * excess + SPREAD_TOLERANCE_SIGMA * noise;
@@ -49,10 +49,10 @@ export const isIsolatedPeak = (
     adjacentSpread < spreadLimit &&
     sameColorSpread < spreadLimit
   );
-};
+}
 
 /** Replaces each hot pixel, in place, by the median of its neighbors of the same color. */
-export const removeHotPixels = (plane: Plane, isMosaic: boolean): void => {
+export function removeHotPixels(plane: Plane, isMosaic: boolean): void {
   const { pixels, width, height } = plane;
   if (Math.min(width, height) < 2 * MAX_DISTANCE_PX) return;
   const noise = estimateNoise(pixels, width);
@@ -74,4 +74,4 @@ export const removeHotPixels = (plane: Plane, isMosaic: boolean): void => {
       }
     }
   }
-};
+}

@@ -4,11 +4,11 @@ import { selectQuantile } from './statistics.ts';
 const DEFAULT_SAMPLES_PER_AXIS = 11;
 
 /** A mesh with one value per cell of about `cellSizePx`: the median of a grid of samples. */
-export const measureCellMedians = (
+export function measureCellMedians(
   { pixels, width, height }: Plane,
   cellSizePx: number,
   samplesPerAxis = DEFAULT_SAMPLES_PER_AXIS,
-): Plane => {
+): Plane {
   const columnCount = Math.max(1, Math.round(width / cellSizePx));
   const rowCount = Math.max(1, Math.round(height / cellSizePx));
   const stepX = width / (columnCount * samplesPerAxis);
@@ -31,10 +31,10 @@ export const measureCellMedians = (
     },
   );
   return { pixels: medians, width: columnCount, height: rowCount };
-};
+}
 
 /** For each pixel of an axis, the two nearest cells and its position between their centers. */
-const mapPixelsToCells = (pixelCount: number, cellCount: number) => {
+function mapPixelsToCells(pixelCount: number, cellCount: number) {
   const firstCells = new Int32Array(pixelCount);
   const fractions = new Float32Array(pixelCount);
   for (let index = 0; index < pixelCount; index++) {
@@ -47,22 +47,22 @@ const mapPixelsToCells = (pixelCount: number, cellCount: number) => {
     fractions[index] = position - firstCell;
   }
   return { firstCells, fractions, cellStep: Math.min(1, cellCount - 1) };
-};
+}
 
-const subtractRow = (
+function subtractRow(
   row: Float32Array,
   levels: Float32Array,
   { firstCells, fractions, cellStep }: ReturnType<typeof mapPixelsToCells>,
-): void => {
+): void {
   for (let x = 0; x < row.length; x++) {
     const cell = firstCells[x]!;
     const level = levels[cell]!;
     row[x]! -= level + (levels[cell + cellStep]! - level) * fractions[x]!;
   }
-};
+}
 
 /** Subtracts, in place, a bilinear surface through the cell centers of `mesh`. */
-export const subtractMesh = (plane: Plane, mesh: Plane): void => {
+export function subtractMesh(plane: Plane, mesh: Plane): void {
   const { pixels, width, height } = plane;
   const columns = mapPixelsToCells(width, mesh.width);
   const rows = mapPixelsToCells(height, mesh.height);
@@ -78,4 +78,4 @@ export const subtractMesh = (plane: Plane, mesh: Plane): void => {
     }
     subtractRow(pixels.subarray(y * width, (y + 1) * width), levels, columns);
   }
-};
+}

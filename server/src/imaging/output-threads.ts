@@ -14,22 +14,23 @@ const WORKER_URL = new URL(
   import.meta.url,
 ).href;
 
-const runTask = <Name extends keyof Tasks>(
+function runTask<Name extends keyof Tasks>(
   thread: Piscina,
   name: Name,
   input: Parameters<Tasks[Name]>[0],
   transferList: MessagePort[] = [],
-): Promise<Awaited<ReturnType<Tasks[Name]>>> =>
-  thread.run(input, { filename: WORKER_URL, name, transferList });
+): Promise<Awaited<ReturnType<Tasks[Name]>>> {
+  return thread.run(input, { filename: WORKER_URL, name, transferList });
+}
 
 /**
  * These tasks allocate whole color images, and a thread collects that garbage only when it
  * allocates again. Fixed threads keep it from piling up in every thread of the pool.
  */
-export const createOutputThreads = (): Omit<
+export function createOutputThreads(): Omit<
   ImagingEngine,
   'inspectFrame' | 'updateStack'
-> => {
+> {
   const stackThread = createPiscina(1);
   // A user waits for a preview, so it never queues behind a development.
   const previewThread = createPiscina(1);
@@ -58,4 +59,4 @@ export const createOutputThreads = (): Omit<
       await Promise.all([stackThread.destroy(), previewThread.destroy()]);
     },
   };
-};
+}

@@ -16,17 +16,17 @@ export interface Patch extends Region {
 }
 
 /** Reflects about the first and last pixel, which preserves the Bayer phase. */
-const mirrorIndex = (index: number, length: number): number => {
+function mirrorIndex(index: number, length: number): number {
   const reflected = index < length ? Math.abs(index) : 2 * (length - 1) - index;
   return Math.max(0, Math.min(length - 1, reflected));
-};
+}
 
 /** Copies `region`, which may reach beyond the frame, into `output` with interleaved channels. */
-export const copyRegion = (
+export function copyRegion(
   frame: SourceFrame,
   region: Region,
   output: Float32Array,
-): void => {
+): void {
   const { samples, width, height, channelCount } = frame;
   const { left, top } = region;
   const right = left + region.width;
@@ -49,4 +49,4 @@ export const copyRegion = (
       }
     }
   }
-};
+}

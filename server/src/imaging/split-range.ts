@@ -5,8 +5,9 @@ export interface Range {
 }
 
 /** Consecutive ranges of at most `maxLength` that cover 0 to `length`. */
-export const splitRange = (length: number, maxLength: number): Range[] =>
-  Array.from({ length: Math.ceil(length / maxLength) }, (_, index) => ({
+export function splitRange(length: number, maxLength: number): Range[] {
+  return Array.from({ length: Math.ceil(length / maxLength) }, (_, index) => ({
     start: index * maxLength,
     end: Math.min(length, (index + 1) * maxLength),
   }));
+}

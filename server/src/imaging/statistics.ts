@@ -12,7 +12,7 @@ const NOISE_CLIP_FACTOR = 2.43;
 type FloatArray = Float32Array | Float64Array;
 
 /** Quickselect: afterwards no value before `rank` is larger and none after it is smaller. */
-const partitionAtRank = (values: FloatArray, rank: number): void => {
+function partitionAtRank(values: FloatArray, rank: number): void {
   let low = 0;
   let high = values.length - 1;
   while (low < high) {
@@ -30,13 +30,10 @@ const partitionAtRank = (values: FloatArray, rank: number): void => {
     if (right < rank) low = left;
     if (rank < left) high = right;
   }
-};
+}
 
 /** Interpolated quantile in linear time. Reorders `values`; NaN when it is empty. */
-export const selectQuantile = (
-  values: FloatArray,
-  fraction: number,
-): number => {
+export function selectQuantile(values: FloatArray, fraction: number): number {
   if (values.length === 0) return NaN;
   const position = fraction * (values.length - 1);
   const rank = Math.floor(position);
@@ -49,50 +46,54 @@ export const selectQuantile = (
     if (values[index]! < upper) upper = values[index]!;
   }
   return lower + (upper - lower) * (position - rank);
-};
+}
 
-export const computeQuantile = (
+export function computeQuantile(
   values: ArrayLike<number>,
   fraction: number,
-): number => selectQuantile(new Float64Array(values), fraction);
+): number {
+  return selectQuantile(new Float64Array(values), fraction);
+}
 
-export const computeMedian = (values: ArrayLike<number>): number =>
-  computeQuantile(values, 0.5);
+export function computeMedian(values: ArrayLike<number>): number {
+  return computeQuantile(values, 0.5);
+}
 
 /** The median, and the median absolute deviation scaled to a Gaussian standard deviation. */
-export const computeRobustStatistics = (
-  values: ArrayLike<number>,
-): { median: number; sigma: number } => {
+export function computeRobustStatistics(values: ArrayLike<number>): {
+  median: number;
+  sigma: number;
+} {
   const copy = new Float64Array(values);
   const median = selectQuantile(copy, 0.5);
   const deviations = copy.map((value) => Math.abs(value - median));
   return { median, sigma: MAD_TO_SIGMA * selectQuantile(deviations, 0.5) };
-};
+}
 
 /** One index in each interval of `step`, jittered so that it cannot alias with rows or Bayer cells. */
-const getSampleIndex = (sampleNumber: number, step: number): number => {
+function getSampleIndex(sampleNumber: number, step: number): number {
   const phase = sampleNumber * GOLDEN_RATIO_FRACTION;
   return Math.floor((sampleNumber + phase - Math.floor(phase)) * step);
-};
+}
 
 /** A deterministic, evenly spread sample of `plane`. */
-export const samplePlane = (
+export function samplePlane(
   plane: Float32Array | Uint16Array,
   maxSampleCount = DEFAULT_SAMPLE_COUNT,
-): Float32Array => {
+): Float32Array {
   const samples = new Float32Array(Math.min(plane.length, maxSampleCount));
   const step = plane.length / samples.length;
   for (let index = 0; index < samples.length; index++) {
     samples[index] = plane[getSampleIndex(index, step)]!;
   }
   return samples;
-};
+}
 
 /**
  * Standard deviation of one pixel, from absolute differences of pixel pairs. A clipped
  * root mean square is used because the MAD of integer data moves in whole steps.
  */
-export const estimateNoiseFromDifferences = (differences: number[]): number => {
+export function estimateNoiseFromDifferences(differences: number[]): number {
   const limit =
     NOISE_CLIP_FACTOR * computeQuantile(differences, NOISE_CLIP_QUANTILE);
   let squareSum = 0;
@@ -103,10 +104,10 @@ export const estimateNoiseFromDifferences = (differences: number[]): number => {
     count++;
   }
   return count === 0 ? 0 : Math.sqrt(squareSum / (2 * count));
-};
+}
 
 /** Standard deviation of the sky. Gradients, nebulae, stars and zero-filled borders do not count. */
-export const estimateNoise = (plane: Float32Array, width: number): number => {
+export function estimateNoise(plane: Float32Array, width: number): number {
   const sampleCount = Math.min(plane.length, NOISE_SAMPLE_COUNT);
   const step = plane.length / sampleCount;
   const differences: number[] = [];
@@ -119,4 +120,4 @@ export const estimateNoise = (plane: Float32Array, width: number): number => {
       differences.push(Math.abs(value - neighbor));
   }
   return estimateNoiseFromDifferences(differences);
-};
+}

@@ -47,7 +47,7 @@ const WORKER_URL = new URL(`./worker${EXTENSION}`, import.meta.url).href;
 const TSX_PRELOAD_URL = new URL('./register-tsx.js', import.meta.url).href;
 
 /** Threads start on demand and end when idle. Each task names its own worker file. */
-export const createPiscina = (threadCount: number): Piscina => {
+export function createPiscina(threadCount: number): Piscina {
   const piscina = new Piscina({
     execArgv: EXTENSION === '.ts' ? ['--import', TSX_PRELOAD_URL] : [],
     minThreads: 0,
@@ -59,15 +59,15 @@ export const createPiscina = (threadCount: number): Piscina => {
   // Emitted for a thread that dies while idle. The next task starts another.
   piscina.on('error', (error: Error) => process.emitWarning(error));
   return piscina;
-};
+}
 
 /** A multiple of `threadCount` where memory allows, so that no thread idles while frames load. */
-const selectBatchSize = (capacity: number, threadCount: number): number => {
+function selectBatchSize(capacity: number, threadCount: number): number {
   const size = Math.max(1, Math.min(MAX_BATCH_SIZE, capacity));
   return size > threadCount ? size - (size % threadCount) : size;
-};
+}
 
-export const createWorkerPool = (threadCount: number): WorkerPool => {
+export function createWorkerPool(threadCount: number): WorkerPool {
   const piscina = createPiscina(threadCount);
   const runExclusively = pLimit(1);
   let sharedMemory = new SharedArrayBuffer(0);
@@ -125,4 +125,4 @@ export const createWorkerPool = (threadCount: number): WorkerPool => {
     withSharedArrays,
     close: () => piscina.destroy(),
   };
-};
+}

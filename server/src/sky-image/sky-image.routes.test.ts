@@ -27,8 +27,11 @@ beforeAll(async () => {
     Promise.all([server.close(), rm(skyImageDirectory, { recursive: true })]);
 });
 
-const describeField = (fieldOverrides) =>
-  api.get('/api/sky-image').query({ ...PHOTOGRAPHED_FIELD, ...fieldOverrides });
+function describeField(fieldOverrides) {
+  return api
+    .get('/api/sky-image')
+    .query({ ...PHOTOGRAPHED_FIELD, ...fieldOverrides });
+}
 
 it('describes a photographed field with its credit', async () => {
   const response = await describeField();

@@ -9,15 +9,17 @@ const MIN_FLAT_RESPONSE = 0.05;
 const getChunkArray = createScratchArray();
 
 /** Streams the master through the CPU cache, so that no thread holds a whole one in memory. */
-const applyMaster =
-  (applyChunk: (samples: Float32Array, master: Float32Array) => void) =>
-  (samples: Float32Array, masterPath: string): void => {
+function applyMaster(
+  applyChunk: (samples: Float32Array, master: Float32Array) => void,
+) {
+  return (samples: Float32Array, masterPath: string): void => {
     for (const { start, end } of splitRange(samples.length, CHUNK_LENGTH)) {
       const master = getChunkArray(end - start);
       readFloats(masterPath, master, start);
       applyChunk(samples.subarray(start, end), master);
     }
   };
+}
 
 /** Subtracts a dark or bias master in place. Negative results are kept, so that noise averages out. */
 export const subtractOffset = applyMaster((samples, offset) => {

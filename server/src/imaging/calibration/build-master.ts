@@ -24,16 +24,18 @@ export interface MasterReport {
 const COMBINATION_ARRAY_COUNT = 3;
 const CHUNK_LENGTH = 1_000_000;
 
-const sliceCombination = (
+function sliceCombination(
   arrays: Float32Array[],
   { start, end }: Range,
-): Combination => ({
-  sums: arrays[0]!.subarray(start, end),
-  minima: arrays[1]!.subarray(start, end),
-  maxima: arrays[2]!.subarray(start, end),
-});
+): Combination {
+  return {
+    sums: arrays[0]!.subarray(start, end),
+    minima: arrays[1]!.subarray(start, end),
+    maxima: arrays[2]!.subarray(start, end),
+  };
+}
 
-const combineFrames = async (
+async function combineFrames(
   pool: WorkerPool,
   {
     definition: { frames, type, isMosaic },
@@ -42,7 +44,7 @@ const combineFrames = async (
   }: MasterRequest,
   arrays: Float32Array[],
   chunks: Range[],
-) => {
+) {
   const frameArrays = arrays.slice(COMBINATION_ARRAY_COUNT);
   const flat = type === 'flat' ? { isMosaic, offsetPath } : null;
   const noises: number[] = [];
@@ -74,13 +76,13 @@ const combineFrames = async (
     }
   }
   return { noises, failureReasons };
-};
+}
 
 /** Combines the frames of `definition` with outlier rejection into a file of raw 32-bit floats. */
-export const buildMaster = (
+export function buildMaster(
   pool: WorkerPool,
   request: MasterRequest,
-): Promise<MasterReport> => {
+): Promise<MasterReport> {
   const length = countSamples(request.definition.frames[0]!.header);
   const chunks = splitRange(length, CHUNK_LENGTH);
 
@@ -116,4 +118,4 @@ export const buildMaster = (
       return { frameCount, failureReasons };
     },
   );
-};
+}

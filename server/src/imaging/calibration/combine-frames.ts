@@ -8,10 +8,10 @@ export interface Combination {
 const REJECTION_THRESHOLD_SIGMA = 4;
 const MIN_REJECTION_FRAME_COUNT = 3;
 
-const addFrame = (
+function addFrame(
   { sums, minima, maxima }: Combination,
   samples: Float32Array,
-): void => {
+): void {
   for (let index = 0; index < samples.length; index++) {
     const value = samples[index]!;
     const minimum = minima[index]!;
@@ -21,9 +21,9 @@ const addFrame = (
     minima[index] = (minimum + value - Math.abs(minimum - value)) / 2;
     maxima[index] = (maximum + value + Math.abs(maximum - value)) / 2;
   }
-};
+}
 
-export const addToCombination = ({
+export function addToCombination({
   combination,
   frames,
   isEmpty,
@@ -31,7 +31,7 @@ export const addToCombination = ({
   combination: Combination;
   frames: Float32Array[];
   isEmpty: boolean;
-}): void => {
+}): void {
   frames.forEach((samples, frameIndex) => {
     if (isEmpty && frameIndex === 0) {
       for (const array of [
@@ -44,13 +44,13 @@ export const addToCombination = ({
       addFrame(combination, samples);
     }
   });
-};
+}
 
 /**
  * Replaces `sums` by the mean. The lowest and the highest value of a sample are left out
  * where one of them is an outlier, such as a cosmic ray or a star in a sky flat.
  */
-export const finishCombination = ({
+export function finishCombination({
   combination: { sums, minima, maxima },
   frameCount,
   noise,
@@ -58,7 +58,7 @@ export const finishCombination = ({
   combination: Combination;
   frameCount: number;
   noise: number;
-}): void => {
+}): void {
   const canReject = frameCount >= MIN_REJECTION_FRAME_COUNT;
   const limit = REJECTION_THRESHOLD_SIGMA * noise;
   for (let index = 0; index < sums.length; index++) {
@@ -71,4 +71,4 @@ export const finishCombination = ({
       (maximum - trimmedMean > limit || trimmedMean - minimum > limit);
     sums[index] = hasOutlier ? trimmedMean : sum / frameCount;
   }
-};
+}

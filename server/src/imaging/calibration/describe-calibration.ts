@@ -23,11 +23,11 @@ const NOUNS = {
   darkFlat: { singular: 'dark-flat', plural: 'dark-flats' },
 };
 
-const describeMatch = (
+function describeMatch(
   kind: keyof typeof NOUNS,
   { frames, mismatch }: CalibrationMatch<FrameFile>,
   purpose = '',
-): string => {
+): string {
   const { singular, plural } = NOUNS[kind];
   const [first] = frames;
   if (!first)
@@ -36,20 +36,21 @@ const describeMatch = (
       : `No ${plural}${purpose}`;
   if (first.header.isMaster) return `Used a master ${singular}${purpose}`;
   return `Used ${frames.length} ${frames.length === 1 ? singular : plural}${purpose}`;
-};
+}
 
-const describeOffset = ({ matches: { dark, bias } }: LightMatches): string[] =>
-  dark.frames.length > 0
+function describeOffset({ matches: { dark, bias } }: LightMatches): string[] {
+  return dark.frames.length > 0
     ? [describeMatch('dark', dark)]
     : [
         `${describeMatch('dark', dark)}, so hot pixels were removed`,
         describeMatch('bias', bias),
       ];
+}
 
-const describeFlats = (
+function describeFlats(
   { matches, flatMatches }: LightMatches,
   filters: string[],
-): string[] => {
+): string[] {
   const filterList = formatList(filters);
   const preposition =
     filters.length > 1 && matches.flat.frames.length > 0 ? 'each for' : 'for';
@@ -65,19 +66,20 @@ const describeFlats = (
   return flatMatches.dark.frames.length > 0
     ? [flatLine, describeMatch('darkFlat', flatMatches.dark, purpose)]
     : [flatLine, describeMatch('bias', flatMatches.bias, purpose)];
-};
+}
 
 /** Each distinct line once, with its share of the lights unless it holds for all of them. */
-const summarizeLines = (linesPerLight: string[][]): string[] =>
-  [...groupBy(linesPerLight.flat(), (line) => line)].map(
+function summarizeLines(linesPerLight: string[][]): string[] {
+  return [...groupBy(linesPerLight.flat(), (line) => line)].map(
     ([line, { length }]) =>
       length === linesPerLight.length
         ? line
         : `${line}: ${length} of ${linesPerLight.length} lights`,
   );
+}
 
 /** Filters whose flats have the same description share their lines. */
-const describeFilterGroups = (filterGroups: LightMatches[][]): string[] => {
+function describeFilterGroups(filterGroups: LightMatches[][]): string[] {
   const describeGroup = (lights: LightMatches[], filters: string[]) =>
     summarizeLines(lights.map((light) => describeFlats(light, filters)));
   const groupsByDescription = groupBy(filterGroups, (lights) =>
@@ -89,10 +91,10 @@ const describeFilterGroups = (filterGroups: LightMatches[][]): string[] => {
       groups.flatMap((lights) => lights[0]!.header.filter ?? []),
     ),
   );
-};
+}
 
 /** User-facing lines that say which calibration frames were used, or why none matched. */
-export const describeCalibration = (lights: LightMatches[]): string[] => {
+export function describeCalibration(lights: LightMatches[]): string[] {
   const filterGroups = [
     ...groupBy(lights, ({ header }) => getFilterKey(header.filter)).values(),
   ];
@@ -100,4 +102,4 @@ export const describeCalibration = (lights: LightMatches[]): string[] => {
     ...summarizeLines(lights.map(describeOffset)),
     ...describeFilterGroups(filterGroups),
   ];
-};
+}

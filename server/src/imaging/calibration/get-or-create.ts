@@ -1,9 +1,9 @@
 /** Returns the value of `key` in `cache`, and calls `createValue` only for a new key. */
-export const getOrCreate = <Key, Value>(
+export function getOrCreate<Key, Value>(
   cache: Map<Key, Value>,
   key: Key,
   createValue: () => Value,
-): Value => {
+): Value {
   if (!cache.has(key)) cache.set(key, createValue());
   return cache.get(key)!;
-};
+}

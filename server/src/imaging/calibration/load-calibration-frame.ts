@@ -22,8 +22,8 @@ const SATURATION_QUANTILE = 0.9;
 const SATURATION_SAMPLE_COUNT = 2000;
 
 /** The mean of each of the four sites of a Bayer cell, in storage order. */
-const measureSiteLevels = ({ pixels, width, height }: Plane): number[] =>
-  [0, 1, width, width + 1].map((siteOffset) => {
+function measureSiteLevels({ pixels, width, height }: Plane): number[] {
+  return [0, 1, width, width + 1].map((siteOffset) => {
     let sum = 0;
     let count = 0;
     for (let y = 0; y < height - 1; y += LEVEL_SAMPLE_STEP_PX) {
@@ -32,24 +32,25 @@ const measureSiteLevels = ({ pixels, width, height }: Plane): number[] =>
     }
     return sum / count;
   });
+}
 
-const divideBySiteLevels = (
+function divideBySiteLevels(
   { pixels, width, height }: Plane,
   levels: number[],
-): void => {
+): void {
   const gains = new Float64Array(levels.map((level) => 1 / level));
   for (let y = 0; y < height; y++) {
     const firstSite = 2 * (y & 1);
     for (let x = 0, index = y * width; x < width; x++, index++)
       pixels[index]! *= gains[firstSite + (x & 1)]!;
   }
-};
+}
 
 /** Scales each color to a mean of 1, so that the color of the flat panel does not tint the lights. */
-const normalizeFlat = (
+function normalizeFlat(
   { width, height, planes }: LinearImage,
   isMosaic: boolean,
-): FrameFailure | null => {
+): FrameFailure | null {
   for (const pixels of planes) {
     const plane = { pixels, width, height };
     const siteLevels = measureSiteLevels(plane);
@@ -65,20 +66,23 @@ const normalizeFlat = (
     );
   }
   return null;
-};
+}
 
-const isSaturated = (samples: Float32Array): boolean =>
-  selectQuantile(
-    samplePlane(samples, SATURATION_SAMPLE_COUNT),
-    SATURATION_QUANTILE,
-  ) > SATURATION_LEVEL;
+function isSaturated(samples: Float32Array): boolean {
+  return (
+    selectQuantile(
+      samplePlane(samples, SATURATION_SAMPLE_COUNT),
+      SATURATION_QUANTILE,
+    ) > SATURATION_LEVEL
+  );
+}
 
 /** Reads a calibration frame, ready to be combined with others, and returns its noise. */
-export const loadCalibrationFrame = async ({
+export async function loadCalibrationFrame({
   frame,
   samples,
   flat,
-}: LoadCalibrationFrameTask): Promise<{ noise: number } | FrameFailure> => {
+}: LoadCalibrationFrameTask): Promise<{ noise: number } | FrameFailure> {
   const image = await readFrameInto(frame, samples);
   if (isFailure(image)) return image;
 
@@ -91,4 +95,4 @@ export const loadCalibrationFrame = async ({
     if (failure) return failure;
   }
   return { noise: estimateNoise(samples, image.width) };
-};
+}

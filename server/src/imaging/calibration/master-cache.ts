@@ -21,10 +21,11 @@ const RETAINED_ENTRY_COUNT = 12;
 /** Longer than any stack runs, so that an entry in use is never evicted. */
 const MIN_RETENTION_MS = 12 * 60 * 60 * 1000;
 
-const readReport = (directory: string, key: string) =>
-  readJsonFile<MasterReport>(join(directory, key, REPORT_FILE_NAME));
+function readReport(directory: string, key: string) {
+  return readJsonFile<MasterReport>(join(directory, key, REPORT_FILE_NAME));
+}
 
-const evictLeastRecentlyUsed = async (directory: string): Promise<void> => {
+async function evictLeastRecentlyUsed(directory: string): Promise<void> {
   const paths = (await readdir(directory)).map((name) => join(directory, name));
   // Another stack of the account may evict an entry at the same time.
   const results = await Promise.allSettled(
@@ -39,37 +40,38 @@ const evictLeastRecentlyUsed = async (directory: string): Promise<void> => {
     await rm(join(path, REPORT_FILE_NAME), { force: true });
     await rm(path, { recursive: true, force: true });
   }
-};
+}
 
-const describeFailures = (
+function describeFailures(
   { type, frames }: MasterDefinition,
   { failureReasons }: MasterReport,
-): string[] =>
-  [...groupBy(failureReasons, (reason) => reason)].map(
+): string[] {
+  return [...groupBy(failureReasons, (reason) => reason)].map(
     ([reason, { length }]) =>
       `Left out ${length} of ${frames.length} ${type} frames: ${reason}`,
   );
+}
 
 /** The number of frames that `prepareMasters` will have to read. */
-export const countUncachedFrames = async (
+export async function countUncachedFrames(
   directory: string,
   definitions: MasterDefinition[],
-): Promise<number> => {
+): Promise<number> {
   const reports = await Promise.all(
     definitions.map(({ key }) => readReport(directory, key)),
   );
   return definitions
     .filter((_, index) => !reports[index])
     .flatMap(({ frames }) => frames).length;
-};
+}
 
 /** Builds the masters that the cache in `directory` lacks. */
-export const prepareMasters = async (
+export async function prepareMasters(
   pool: WorkerPool,
   directory: string,
   definitions: MasterDefinition[],
   onFrameRead: () => void,
-): Promise<PreparedMasters> => {
+): Promise<PreparedMasters> {
   const paths = new Map<string | null, string>();
   const getPath = (key: string | null) => paths.get(key) ?? null;
   const notes: string[] = [];
@@ -97,4 +99,4 @@ export const prepareMasters = async (
 
   if (definitions.length > 0) await evictLeastRecentlyUsed(directory);
   return { getPath, notes };
-};
+}

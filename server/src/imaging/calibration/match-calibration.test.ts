@@ -19,11 +19,12 @@ const LIGHT = createHeader({
   observedAt: '2026-10-10T22:00:00Z',
 });
 
-const createFrames = (length, frameType, overrides = {}) =>
-  Array.from({ length }, (_, index) => ({
+function createFrames(length, frameType, overrides = {}) {
+  return Array.from({ length }, (_, index) => ({
     id: JSON.stringify([frameType, overrides, index]),
     header: { ...LIGHT, frameType, ...overrides },
   }));
+}
 
 describe('matchCalibration', () => {
   it.each([

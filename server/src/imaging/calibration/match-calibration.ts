@@ -32,19 +32,21 @@ const MAX_FLAT_INTERVAL_MS = 3 * 60 * 60 * 1000;
 const MIN_FRAME_COUNT_OVER_MASTER = 10;
 
 /** Undated frames count as older than all others. */
-const getTimeMs = ({ header }: LibraryFrame): number =>
-  header.observedAt ? Date.parse(header.observedAt) : 0;
+function getTimeMs({ header }: LibraryFrame): number {
+  return header.observedAt ? Date.parse(header.observedAt) : 0;
+}
 
-const sortByTime = <Frame extends LibraryFrame>(frames: Frame[]) =>
-  frames
+function sortByTime<Frame extends LibraryFrame>(frames: Frame[]) {
+  return frames
     .map((frame) => ({ frame, timeMs: getTimeMs(frame) }))
     .sort((first, second) => first.timeMs - second.timeMs);
+}
 
 /** The index in the ascending `timesMs` nearest to `light`'s time, or the last if `light` has no date. */
-const findNearestIndex = (
+function findNearestIndex(
   timesMs: number[],
   light: Partial<FrameHeader>,
-): number => {
+): number {
   const lightTimeMs = light.observedAt
     ? Date.parse(light.observedAt)
     : Infinity;
@@ -55,32 +57,32 @@ const findNearestIndex = (
   return previousDistanceMs <= timesMs[nextIndex]! - lightTimeMs
     ? nextIndex - 1
     : nextIndex;
-};
+}
 
 /** Flats that only lack the keyword are never mixed with those that name the light's filter. */
-const preferSameFilter = <Frame extends LibraryFrame>(
+function preferSameFilter<Frame extends LibraryFrame>(
   flats: Frame[],
   light: Partial<FrameHeader>,
-): Frame[] => {
+): Frame[] {
   const filterKey = getFilterKey(light.filter ?? null);
   const sameFilterFlats = flats.filter(
     ({ header }) => getFilterKey(header.filter) === filterKey,
   );
   return sameFilterFlats.length > 0 ? sameFilterFlats : flats;
-};
+}
 
-const createMasterOrSinglesSelector = <Frame extends LibraryFrame>(
+function createMasterOrSinglesSelector<Frame extends LibraryFrame>(
   frames: Frame[],
-): FrameSelector<Frame> => {
+): FrameSelector<Frame> {
   const masters = sortByTime(frames.filter(({ header }) => header.isMaster));
   const singles = frames.filter(({ header }) => !header.isMaster);
   if (masters.length === 0 || singles.length >= MIN_FRAME_COUNT_OVER_MASTER)
     return () => singles;
   const timesMs = masters.map(({ timeMs }) => timeMs);
   return (light) => [masters[findNearestIndex(timesMs, light)]!.frame];
-};
+}
 
-const splitIntoSets = <Frame extends LibraryFrame>(flats: Frame[]) => {
+function splitIntoSets<Frame extends LibraryFrame>(flats: Frame[]) {
   const sets: { frames: Frame[]; startMs: number; endMs: number }[] = [];
   for (const { frame, timeMs } of sortByTime(flats)) {
     const set = sets.at(-1);
@@ -92,11 +94,11 @@ const splitIntoSets = <Frame extends LibraryFrame>(flats: Frame[]) => {
     }
   }
   return sets;
-};
+}
 
-const createNearestSetSelector = <Frame extends LibraryFrame>(
+function createNearestSetSelector<Frame extends LibraryFrame>(
   flats: Frame[],
-): FrameSelector<Frame> => {
+): FrameSelector<Frame> {
   const setBounds = splitIntoSets(flats).flatMap(
     ({ frames, startMs, endMs }) => {
       const selectFrames = createMasterOrSinglesSelector(frames);
@@ -106,13 +108,13 @@ const createNearestSetSelector = <Frame extends LibraryFrame>(
   const timesMs = setBounds.map(({ timeMs }) => timeMs);
   return (light) =>
     setBounds[findNearestIndex(timesMs, light)]!.selectFrames(light);
-};
+}
 
-const matchSettings = <Frame extends LibraryFrame>(
+function matchSettings<Frame extends LibraryFrame>(
   type: CalibrationType,
   light: Partial<FrameHeader>,
   framesOfType: Frame[],
-): { selectFrames: FrameSelector<Frame>; mismatch: string | null } => {
+): { selectFrames: FrameSelector<Frame>; mismatch: string | null } {
   const candidates = framesOfType.map((frame) => ({
     frame,
     mismatches: listMismatches(type, frame.header, light),
@@ -135,12 +137,12 @@ const matchSettings = <Frame extends LibraryFrame>(
       ? createNearestSetSelector(preferSameFilter(matches, light))
       : createMasterOrSinglesSelector(matches);
   return { selectFrames, mismatch: null };
-};
+}
 
-const createTypeMatcher = <Frame extends LibraryFrame>(
+function createTypeMatcher<Frame extends LibraryFrame>(
   type: CalibrationType,
   library: Frame[],
-) => {
+) {
   const framesOfType = library.filter(
     ({ header }) => header.frameType === type,
   );
@@ -156,12 +158,12 @@ const createTypeMatcher = <Frame extends LibraryFrame>(
     );
     return { frames: selectFrames(light), mismatch };
   };
-};
+}
 
 /** `matchCalibration` for many lights: scans `library` once per combination of settings, not once per light. */
-export const createCalibrationMatcher = <Frame extends LibraryFrame>(
+export function createCalibrationMatcher<Frame extends LibraryFrame>(
   library: Frame[],
-) => {
+) {
   const matchDarks = createTypeMatcher('dark', library);
   const matchFlats = createTypeMatcher('flat', library);
   const matchBiases = createTypeMatcher('bias', library);
@@ -170,10 +172,12 @@ export const createCalibrationMatcher = <Frame extends LibraryFrame>(
     flat: matchFlats(light),
     bias: matchBiases(light),
   });
-};
+}
 
 /** Selects the darks, flats and biases of `library` for a light, which may be a planned one. */
-export const matchCalibration = <Frame extends LibraryFrame>(
+export function matchCalibration<Frame extends LibraryFrame>(
   light: Partial<FrameHeader>,
   library: Frame[],
-): CalibrationMatches<Frame> => createCalibrationMatcher(library)(light);
+): CalibrationMatches<Frame> {
+  return createCalibrationMatcher(library)(light);
+}

@@ -23,24 +23,27 @@ interface CriterionDefinition<Value> {
   formatValue?: (value: Value) => string;
 }
 
-const defineCriterion = <Value>({
+function defineCriterion<Value>({
   label,
   readValue,
   isMatch = (actual, expected) => actual === expected,
   formatValue = String,
-}: CriterionDefinition<Value>): Criterion => ({
-  readValue,
-  compareFrames: (candidate, target) => {
-    const actual = readValue(candidate) ?? null;
-    const expected = readValue(target) ?? null;
-    if (actual === null || expected === null || isMatch(actual, expected))
-      return null;
-    return `${label} ${formatValue(actual)} instead of ${formatValue(expected)}`;
-  },
-});
+}: CriterionDefinition<Value>): Criterion {
+  return {
+    readValue,
+    compareFrames: (candidate, target) => {
+      const actual = readValue(candidate) ?? null;
+      const expected = readValue(target) ?? null;
+      if (actual === null || expected === null || isMatch(actual, expected))
+        return null;
+      return `${label} ${formatValue(actual)} instead of ${formatValue(expected)}`;
+    },
+  };
+}
 
-const isSameName = (actual: string, expected: string): boolean =>
-  actual.trim().toLowerCase() === expected.trim().toLowerCase();
+function isSameName(actual: string, expected: string): boolean {
+  return actual.trim().toLowerCase() === expected.trim().toLowerCase();
+}
 
 export const CAMERA_CRITERION = defineCriterion({
   label: 'camera',
@@ -116,18 +119,22 @@ const CRITERIA: Record<CalibrationType, Criterion[]> = {
 };
 
 /** The user-facing reasons why `candidate` cannot calibrate `target`. An absent keyword gives none. */
-export const listMismatches = (
+export function listMismatches(
   type: CalibrationType,
   candidate: FrameHeader,
   target: Partial<FrameHeader>,
-): string[] =>
-  CRITERIA[type]
+): string[] {
+  return CRITERIA[type]
     .map(({ compareFrames }) => compareFrames(candidate, target))
     .filter((mismatch) => mismatch !== null);
+}
 
 /** Targets with equal keys have the same mismatches with every candidate of `type`. */
-export const getCriteriaKey = (
+export function getCriteriaKey(
   type: CalibrationType,
   target: Partial<FrameHeader>,
-): string =>
-  JSON.stringify(CRITERIA[type].map(({ readValue }) => readValue(target)));
+): string {
+  return JSON.stringify(
+    CRITERIA[type].map(({ readValue }) => readValue(target)),
+  );
+}

@@ -37,17 +37,18 @@ export interface CalibrationPlan {
 
 const KEY_LENGTH = 32;
 
-const hashValues = (values: unknown[]): string =>
-  createHash('sha256')
+function hashValues(values: unknown[]): string {
+  return createHash('sha256')
     .update(JSON.stringify(values))
     .digest('hex')
     .slice(0, KEY_LENGTH);
+}
 
 /** True when a light has no matching flats although the library has flats of its camera. */
-const hasUnmatchedFlats = (
+function hasUnmatchedFlats(
   lights: LightMatches[],
   library: FrameFile[],
-): boolean => {
+): boolean {
   const unmatchedLights = lights.filter(
     ({ matches }) => matches.flat.frames.length === 0,
   );
@@ -61,16 +62,16 @@ const hasUnmatchedFlats = (
         CAMERA_CRITERION.compareFrames(header, { cameraName }) === null,
     ),
   );
-};
+}
 
 /** Decides from headers alone which masters each light needs. */
-export const planCalibration = ({
+export function planCalibration({
   lights,
   library,
 }: {
   lights: FrameFile[];
   library: FrameFile[];
-}): CalibrationPlan => {
+}): CalibrationPlan {
   const matchFrames = createCalibrationMatcher(library);
   const masters = new Map<string, MasterDefinition>();
   // The matcher returns one array for all lights with the same settings and frames.
@@ -132,4 +133,4 @@ export const planCalibration = ({
     notes: describeCalibration(lightMatches),
     hasUnmatchedFlats: hasUnmatchedFlats(lightMatches, library),
   };
-};
+}

@@ -11,17 +11,27 @@ import {
 } from '../../../test/test-scene.ts';
 import { removeGradient } from './remove-gradient.ts';
 
-const getSkyGlow = (x, y) => 0.1 + 4e-5 * x + 2e-5 * y;
-const getVignettedSky = (x, y) =>
-  0.1 *
-  Math.cos(Math.hypot(x - SCENE_CENTER_PX, y - SCENE_CENTER_PX) / 500) ** 4;
-const getFilaments = (x, y) =>
-  Math.max(
-    0,
-    Math.cos((x - SCENE_CENTER_PX) / 14) +
-      Math.cos((y - SCENE_CENTER_PX) / 11) +
-      0.5,
-  ) / 2.5;
+function getSkyGlow(x, y) {
+  return 0.1 + 4e-5 * x + 2e-5 * y;
+}
+
+function getVignettedSky(x, y) {
+  return (
+    0.1 *
+    Math.cos(Math.hypot(x - SCENE_CENTER_PX, y - SCENE_CENTER_PX) / 500) ** 4
+  );
+}
+
+function getFilaments(x, y) {
+  return (
+    Math.max(
+      0,
+      Math.cos((x - SCENE_CENTER_PX) / 14) +
+        Math.cos((y - SCENE_CENTER_PX) / 11) +
+        0.5,
+    ) / 2.5
+  );
+}
 
 describe('removeGradient', () => {
   it.each([

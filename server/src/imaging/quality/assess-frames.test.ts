@@ -2,26 +2,32 @@ import { describe, expect, it } from 'vitest';
 
 import { assessFrames } from './assess-frames.ts';
 
-const createFrame = ({
+function createFrame({
   filter = 'Ha',
   exposureSec = 300,
   ...measurement
-} = {}) => ({
-  header: { filter, exposureSec },
-  measurement: {
-    starCount: 900,
-    hfr: 2,
-    elongation: 1.1,
-    starFlux: 10,
-    background: 0.02,
-    noise: 0.001,
-    ...measurement,
-  },
-});
-const createFrames = (length, overrides) =>
-  Array.from({ length }, () => createFrame(overrides));
-const listCauses = (frames) =>
-  assessFrames(frames).map((rejection) => rejection?.cause ?? null);
+} = {}) {
+  return {
+    header: { filter, exposureSec },
+    measurement: {
+      starCount: 900,
+      hfr: 2,
+      elongation: 1.1,
+      starFlux: 10,
+      background: 0.02,
+      noise: 0.001,
+      ...measurement,
+    },
+  };
+}
+
+function createFrames(length, overrides) {
+  return Array.from({ length }, () => createFrame(overrides));
+}
+
+function listCauses(frames) {
+  return assessFrames(frames).map((rejection) => rejection?.cause ?? null);
+}
 
 describe('assessFrames', () => {
   it('accepts ordinary variation', () => {

@@ -30,20 +30,21 @@ const CLOUD_FLUX_RATIO = 0.45;
 const MAX_HFR_RATIO = 1.5;
 const MAX_ELONGATION_RATIO = 1.35;
 
-const getGroupKey = ({ header }: AssessedFrame): string =>
-  JSON.stringify([
+function getGroupKey({ header }: AssessedFrame): string {
+  return JSON.stringify([
     getFilterKey(header.filter),
     header.exposureSec?.toPrecision(2),
     header.cameraName,
     header.gain,
     header.binning,
   ]);
+}
 
 /** The median of the values near the best one, which any number of bad frames leaves unchanged. */
-const computeTypicalBest = (
+function computeTypicalBest(
   values: number[],
   pickBetter: (first: number, second: number) => number,
-): number => {
+): number {
   const best = values.reduce(
     (first, second) => pickBetter(first, second),
     values[0] ?? NaN,
@@ -55,9 +56,9 @@ const computeTypicalBest = (
         value >= best / BASELINE_RANGE_FACTOR,
     ),
   );
-};
+}
 
-const computeBaseline = (frames: AssessedFrame[]): Baseline => {
+function computeBaseline(frames: AssessedFrame[]): Baseline {
   const measurements = frames.map((frame) => frame.measurement);
   const starCount = computeTypicalBest(
     measurements.map((measurement) => measurement.starCount),
@@ -83,16 +84,17 @@ const computeBaseline = (frames: AssessedFrame[]): Baseline => {
     Math.max,
   );
   return { starCount, hfr, elongation, starFlux };
-};
+}
 
-const formatLoss = (ratio: number): string =>
-  `${Math.round(100 * (1 - ratio))} %`;
+function formatLoss(ratio: number): string {
+  return `${Math.round(100 * (1 - ratio))} %`;
+}
 
-const assessShape = (
+function assessShape(
   hfr: number,
   elongation: number,
   baseline: Baseline,
-): Rejection | null => {
+): Rejection | null {
   const hfrRatio = hfr / baseline.hfr;
   const elongationRatio = elongation / baseline.elongation;
   // Strong defocus merges neighboring stars, which makes them look a little elongated too.
@@ -109,13 +111,13 @@ const assessShape = (
     };
   }
   return null;
-};
+}
 
-const assessTransparency = (
+function assessTransparency(
   { starCount, starFlux }: FrameMeasurement,
   hfr: number,
   baseline: Baseline,
-): Rejection | null => {
+): Rejection | null {
   const countRatio = starCount / baseline.starCount;
   // Poor seeing alone spreads the faintest stars below the detection limit.
   if (countRatio < CLOUD_STAR_RATIO * Math.min(1, baseline.hfr / hfr)) {
@@ -131,13 +133,13 @@ const assessTransparency = (
     };
   }
   return null;
-};
+}
 
 /** Trailing and defocus also hide stars, so they are tested before cloud. */
-const assessMeasurement = (
+function assessMeasurement(
   measurement: FrameMeasurement,
   baseline: Baseline,
-): Rejection | null => {
+): Rejection | null {
   const { starCount, hfr, elongation } = measurement;
   if (
     hfr === null ||
@@ -150,14 +152,14 @@ const assessMeasurement = (
     assessShape(hfr, elongation, baseline) ??
     assessTransparency(measurement, hfr, baseline)
   );
-};
+}
 
 /**
  * Judges each light of one target against the best ones of the same filter, exposure and camera
  * settings.
  * The result has the order of `frames`, with null for an accepted frame.
  */
-export const assessFrames = (frames: AssessedFrame[]): (Rejection | null)[] => {
+export function assessFrames(frames: AssessedFrame[]): (Rejection | null)[] {
   const rejections = new Map<AssessedFrame, Rejection | null>();
   for (const group of groupBy(frames, getGroupKey).values()) {
     const baseline = computeBaseline(group);
@@ -165,4 +167,4 @@ export const assessFrames = (frames: AssessedFrame[]): (Rejection | null)[] => {
       rejections.set(frame, assessMeasurement(frame.measurement, baseline));
   }
   return frames.map((frame) => rejections.get(frame) ?? null);
-};
+}

@@ -12,9 +12,9 @@ interface InspectionRequest {
 }
 
 /** Frames that wait for the shared memory at the same time are inspected as one parallel batch. */
-export const createFrameInspector = (
+export function createFrameInspector(
   pool: WorkerPool,
-): ImagingEngine['inspectFrame'] => {
+): ImagingEngine['inspectFrame'] {
   const waitingRequests = new Set<InspectionRequest>();
 
   const inspectBatch = async (arrays: Float32Array[]): Promise<void> => {
@@ -47,4 +47,4 @@ export const createFrameInspector = (
     );
     return request.inspection!;
   };
-};
+}

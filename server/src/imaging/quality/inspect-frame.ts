@@ -10,11 +10,11 @@ interface InspectFrameTask {
   samples: Float32Array;
 }
 
-export const inspectFrame = async ({
+export async function inspectFrame({
   path,
   header,
   samples,
-}: InspectFrameTask): Promise<FrameInspection> => {
+}: InspectFrameTask): Promise<FrameInspection> {
   const image = await readFrameInto({ path, header }, samples);
   if (isFailure(image)) return { isReadable: false, reason: image.reason };
   return {
@@ -22,4 +22,4 @@ export const inspectFrame = async ({
     header,
     measurement: measureFrame(image, header.bayerPattern !== null),
   };
-};
+}

@@ -19,7 +19,7 @@ const NEIGHBOR_COUNT = 6;
 const RATIO_TOLERANCE = 0.02;
 const MAX_MATCH_COUNT = 300;
 
-const createTriangle = (corners: Point[]): Triangle => {
+function createTriangle(corners: Point[]): Triangle {
   const sides = corners
     .map((vertex, index) => ({
       vertex,
@@ -39,10 +39,10 @@ const createTriangle = (corners: Point[]): Triangle => {
       (second.x - first.x) * (third.y - first.y) >
       (second.y - first.y) * (third.x - first.x),
   };
-};
+}
 
 /** Triangles of near neighbors, which two frames share even when they overlap only in part. */
-const listTriangles = (points: Point[]): Triangle[] => {
+function listTriangles(points: Point[]): Triangle[] {
   const cornersByKey = new Map<string, Point[]>();
   points.forEach((point, pointIndex) => {
     const neighborIndices = points
@@ -66,13 +66,13 @@ const listTriangles = (points: Point[]): Triangle[] => {
     });
   });
   return [...cornersByKey.values()].map(createTriangle);
-};
+}
 
 /** Corresponding vertices of similar triangles, the most similar first. Many are coincidences. */
-export const matchTriangles = (
+export function matchTriangles(
   sourcePoints: Point[],
   targetPoints: Point[],
-): TriangleMatch[] => {
+): TriangleMatch[] {
   const targetTriangles = listTriangles(targetPoints);
   const candidates: {
     source: Triangle;
@@ -99,4 +99,4 @@ export const matchTriangles = (
       })),
       isMirrored: source.isClockwise !== target.isClockwise,
     }));
-};
+}

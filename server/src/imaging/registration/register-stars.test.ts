@@ -12,12 +12,13 @@ import { applyTransform, computeDistance } from './transform.ts';
 const STARS = createStars();
 const REFERENCE = { width: WIDTH, height: HEIGHT, stars: STARS };
 
-const measureLargestError = ({ transform }, expectedStars) =>
-  Math.max(
+function measureLargestError({ transform }, expectedStars) {
+  return Math.max(
     ...expectedStars.map((expected, index) =>
       computeDistance(applyTransform(transform, STARS[index]), expected),
     ),
   );
+}
 
 describe('registerStars', () => {
   it.each([0, 1.5, 69, 180.3, 270])(

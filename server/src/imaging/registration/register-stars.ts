@@ -46,12 +46,12 @@ const OUTLIER_RESIDUAL_RATIO = 3;
 const MAX_SPARSE_STAR_COUNT = 5;
 
 /** Pairs each reference star with the nearest frame star that is within `radiusPx` and still free. */
-const matchStars = (
+function matchStars(
   referenceStars: Point[],
   stars: Point[],
   transform: Transform,
   radiusPx: number,
-): StarMatch[] => {
+): StarMatch[] {
   const matches: StarMatch[] = [];
   const isMatched = new Uint8Array(stars.length);
   referenceStars.forEach((source, referenceIndex) => {
@@ -76,9 +76,9 @@ const matchStars = (
     });
   });
   return matches;
-};
+}
 
-const findCoarseMatches = (referenceStars: Point[], stars: Point[]) => {
+function findCoarseMatches(referenceStars: Point[], stars: Point[]) {
   const conclusiveCount =
     CONCLUSIVE_MATCH_SHARE * Math.min(referenceStars.length, stars.length);
   let best = { matches: [] as StarMatch[], isMirrored: false };
@@ -96,9 +96,9 @@ const findCoarseMatches = (referenceStars: Point[], stars: Point[]) => {
     if (matches.length >= Math.max(MIN_MATCH_COUNT, conclusiveCount)) break;
   }
   return best;
-};
+}
 
-const fitInliers = (matches: StarMatch[], isMirrored: boolean): Transform => {
+function fitInliers(matches: StarMatch[], isMirrored: boolean): Transform {
   const limitPx =
     OUTLIER_RESIDUAL_RATIO *
     computeMedian(matches.map(({ residualPx }) => residualPx));
@@ -106,13 +106,13 @@ const fitInliers = (matches: StarMatch[], isMirrored: boolean): Transform => {
   return inliers.length >= MIN_AFFINE_MATCH_COUNT
     ? fitAffine(inliers)
     : fitSimilarity(inliers, isMirrored);
-};
+}
 
 /** More matches than two unrelated fields of this density give by chance. */
-const computeRequiredMatchCount = (
+function computeRequiredMatchCount(
   reference: ReferenceField,
   starCount: number,
-): number => {
+): number {
   const matchAreaShare =
     (Math.PI * FINE_RADIUS_PX ** 2) / (reference.width * reference.height);
   const chanceCount = reference.stars.length * starCount * matchAreaShare;
@@ -121,12 +121,12 @@ const computeRequiredMatchCount = (
       Math.floor(chanceCount + CHANCE_MATCH_SIGMA * Math.sqrt(chanceCount)),
     MIN_MATCH_SHARE * Math.min(reference.stars.length, starCount),
   );
-};
+}
 
-const registerByTriangles = (
+function registerByTriangles(
   reference: ReferenceField,
   stars: Point[],
-): Registration | null => {
+): Registration | null {
   const coarse = findCoarseMatches(
     reference.stars.slice(0, PATTERN_STAR_COUNT),
     stars.slice(0, PATTERN_STAR_COUNT),
@@ -144,13 +144,13 @@ const registerByTriangles = (
   if (matches.length < computeRequiredMatchCount(reference, stars.length))
     return null;
   return { transform: fitInliers(matches, coarse.isMirrored), matches };
-};
+}
 
 /** Too few stars for a pattern: takes the shift that matches most, the brightest pair on a tie. */
-const registerByShift = (
+function registerByShift(
   referenceStars: Point[],
   stars: Point[],
-): Registration | null => {
+): Registration | null {
   const [best] = referenceStars
     .flatMap((source) =>
       stars.map((target) =>
@@ -165,16 +165,16 @@ const registerByShift = (
   const requiredCount =
     CONCLUSIVE_MATCH_SHARE * Math.min(referenceStars.length, stars.length);
   return best && best.matches.length >= requiredCount ? best : null;
-};
+}
 
 /**
  * Aligns `stars` (brightest first) with the reference at any shift, rotation, binning and
  * row order. Null when they show another field.
  */
-export const registerStars = (
+export function registerStars(
   reference: ReferenceField,
   stars: Point[],
-): Registration | null => {
+): Registration | null {
   const positions = stars.map(({ x, y }) => ({ x, y }));
   const isSparse =
     Math.max(reference.stars.length, stars.length) <= MAX_SPARSE_STAR_COUNT;
@@ -182,4 +182,4 @@ export const registerStars = (
     registerByTriangles(reference, positions) ??
     (isSparse ? registerByShift(reference.stars, positions) : null)
   );
-};
+}

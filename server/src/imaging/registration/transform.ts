@@ -17,39 +17,41 @@ export interface PointPair {
   target: Point;
 }
 
-export const createTranslation = (
-  shiftX: number,
-  shiftY: number,
-): Transform => ({ xx: 1, xy: 0, yx: 0, yy: 1, shiftX, shiftY });
+export function createTranslation(shiftX: number, shiftY: number): Transform {
+  return { xx: 1, xy: 0, yx: 0, yy: 1, shiftX, shiftY };
+}
 
-export const applyTransform = (
-  transform: Transform,
-  { x, y }: Point,
-): Point => ({
-  x: transform.xx * x + transform.xy * y + transform.shiftX,
-  y: transform.yx * x + transform.yy * y + transform.shiftY,
-});
+export function applyTransform(transform: Transform, { x, y }: Point): Point {
+  return {
+    x: transform.xx * x + transform.xy * y + transform.shiftX,
+    y: transform.yx * x + transform.yy * y + transform.shiftY,
+  };
+}
 
-export const computeDistance = (first: Point, second: Point): number =>
-  Math.sqrt(
+export function computeDistance(first: Point, second: Point): number {
+  return Math.sqrt(
     (first.x - second.x) * (first.x - second.x) +
       (first.y - second.y) * (first.y - second.y),
   );
+}
 
 /** Target area per unit of source area. */
-export const computeAreaRatio = ({ xx, xy, yx, yy }: Transform): number =>
-  Math.abs(xx * yy - xy * yx);
+export function computeAreaRatio({ xx, xy, yx, yy }: Transform): number {
+  return Math.abs(xx * yy - xy * yx);
+}
 
-const computeCentroid = (points: Point[]): Point => ({
-  x: points.reduce((sum, { x }) => sum + x, 0) / points.length,
-  y: points.reduce((sum, { y }) => sum + y, 0) / points.length,
-});
+function computeCentroid(points: Point[]): Point {
+  return {
+    x: points.reduce((sum, { x }) => sum + x, 0) / points.length,
+    y: points.reduce((sum, { y }) => sum + y, 0) / points.length,
+  };
+}
 
 /** Least-squares shift, rotation and scale, after a flip of the source's y axis if `isMirrored`. */
-export const fitSimilarity = (
+export function fitSimilarity(
   pairs: PointPair[],
   isMirrored: boolean,
-): Transform => {
+): Transform {
   const handedness = isMirrored ? -1 : 1;
   const sourceCenter = computeCentroid(pairs.map(({ source }) => source));
   const targetCenter = computeCentroid(pairs.map(({ target }) => target));
@@ -81,10 +83,10 @@ export const fitSimilarity = (
     shiftX: targetCenter.x - rotatedCenter.x,
     shiftY: targetCenter.y - rotatedCenter.y,
   };
-};
+}
 
 /** Least-squares affine map, which also absorbs the shear that refraction adds at low altitude. */
-export const fitAffine = (pairs: PointPair[]): Transform => {
+export function fitAffine(pairs: PointPair[]): Transform {
   const solution = solve(
     pairs.map(({ source }) => [source.x, source.y, 1]),
     pairs.map(({ target }) => [target.x, target.y]),
@@ -98,4 +100,4 @@ export const fitAffine = (pairs: PointPair[]): Transform => {
     shiftX: solution.get(2, 0),
     shiftY: solution.get(2, 1),
   };
-};
+}

@@ -40,24 +40,28 @@ const lineSamples = new Float32Array(3 * TILE_WIDTH_PX);
 const offsets = new Float64Array(3);
 const offsetSteps = new Float64Array(3);
 
-const listCorners = ({ left, top, width, height }: Region) => [
-  { x: left, y: top },
-  { x: left + width, y: top },
-  { x: left, y: top + height },
-  { x: left + width, y: top + height },
-];
+function listCorners({ left, top, width, height }: Region) {
+  return [
+    { x: left, y: top },
+    { x: left + width, y: top },
+    { x: left, y: top + height },
+    { x: left + width, y: top + height },
+  ];
+}
 
 /** The pixels along one axis that interpolation at `positions` reads, with a margin for rounding. */
-const findSourceRange = (positions: number[], length: number): Range => ({
-  start: Math.max(-1, Math.floor(Math.min(...positions)) - 1) | 0,
-  end: Math.min(length + 1, Math.ceil(Math.max(...positions)) + 2) | 0,
-});
+function findSourceRange(positions: number[], length: number): Range {
+  return {
+    start: Math.max(-1, Math.floor(Math.min(...positions)) - 1) | 0,
+    end: Math.min(length + 1, Math.ceil(Math.max(...positions)) + 2) | 0,
+  };
+}
 
 /** The demosaiced part of the frame that `tile` shows, or null if the tile is outside the frame. */
-const readPatch = (
+function readPatch(
   { source, transform }: AlignedFrame,
   tile: Region,
-): Patch | null => {
+): Patch | null {
   const corners = listCorners(tile).map((corner) =>
     applyTransform(transform, corner),
   );
@@ -79,24 +83,27 @@ const readPatch = (
   const samples = getPatchArray(width * height * source.channelCount);
   copyRegion(source, region, samples);
   return { left, top, width, height, samples };
-};
+}
 
-const isInside = (
+function isInside(
   { width, height }: SourceFrame,
   { xx, xy, yx, yy, shiftX, shiftY }: Transform,
   x: number,
   y: number,
-): boolean =>
-  Math.abs(xx * x + xy * y + shiftX - (width - 1) / 2) <= width / 2 &&
-  Math.abs(yx * x + yy * y + shiftY - (height - 1) / 2) <= height / 2;
+): boolean {
+  return (
+    Math.abs(xx * x + xy * y + shiftX - (width - 1) / 2) <= width / 2 &&
+    Math.abs(yx * x + yy * y + shiftY - (height - 1) / 2) <= height / 2
+  );
+}
 
 /** Sets `offsets` and `offsetSteps` for a line from (`x`, `y`), between the values at the tile's corners. */
-const interpolateOffsets = (
+function interpolateOffsets(
   cornerOffsets: number[][],
   tile: Region,
   x: number,
   y: number,
-): void => {
+): void {
   const rowFraction = (y - tile.top) / tile.height;
   for (let channel = 0; channel < cornerOffsets.length; channel++) {
     const corners = cornerOffsets[channel]!;
@@ -106,14 +113,14 @@ const interpolateOffsets = (
     offsetSteps[channel] = step;
     offsets[channel] = leftOffset + (x - tile.left) * step;
   }
-};
+}
 
-const accumulateTile = (
+function accumulateTile(
   accumulator: Accumulator,
   records: Float32Array,
   tile: Region,
   frame: AlignedFrame,
-): void => {
+): void {
   const patch = readPatch(frame, tile);
   if (!patch) return;
   const {
@@ -159,19 +166,19 @@ const accumulateTile = (
       frameNumber,
     });
   }
-};
+}
 
 /**
  * Adds `frames` to some rows of an accumulator. Demosaicing, resampling and accumulation
  * run tile by tile, so no demosaiced or registered frame ever exists as a whole.
  */
-export const accumulateBand = ({
+export function accumulateBand({
   accumulator,
   rows,
   frames,
   inputPath,
   outputPath,
-}: AccumulateBandTask): void => {
+}: AccumulateBandTask): void {
   const rowLength =
     accumulator.width * getRecordLayout(accumulator.channelCount).recordLength;
   const height = rows.end - rows.start;
@@ -185,4 +192,4 @@ export const accumulateBand = ({
       accumulateTile(accumulator, records, tile, frame);
   }
   writeFloats(outputPath, records, rows.start * rowLength);
-};
+}

@@ -22,13 +22,15 @@ const MONO_RECORD_LENGTH = 4;
 const COLOR_RECORD_LENGTH = 8;
 
 /** A function, because V8 reloads an exported constant on each use, which slows pixel loops. */
-export const getRecordLayout = (channelCount: number) => ({
-  recordLength: channelCount === 1 ? MONO_RECORD_LENGTH : COLOR_RECORD_LENGTH,
-  weightSumField: WEIGHT_SUM_FIELD,
-  heldFrameField: HELD_FRAME_FIELD,
-  sumField: FIRST_SUM_FIELD,
-  heldValueField: FIRST_SUM_FIELD + channelCount,
-});
+export function getRecordLayout(channelCount: number) {
+  return {
+    recordLength: channelCount === 1 ? MONO_RECORD_LENGTH : COLOR_RECORD_LENGTH,
+    weightSumField: WEIGHT_SUM_FIELD,
+    heldFrameField: HELD_FRAME_FIELD,
+    sumField: FIRST_SUM_FIELD,
+    heldValueField: FIRST_SUM_FIELD + channelCount,
+  };
+}
 
 const ATTENUATION_THRESHOLD_SIGMA = 4;
 
@@ -37,16 +39,16 @@ const ATTENUATION_THRESHOLD_SIGMA = 4;
  * one: a second satellite or a cold pixel. The tolerance includes the mean's distance from the
  * sky, which spares stars and stops an early outlier from excluding every later sample.
  */
-const computeAttenuation = (
+function computeAttenuation(
   deviation: number,
   variance: number,
   signal: number,
-): number => {
+): number {
   const ratio =
     (ATTENUATION_THRESHOLD_SIGMA * Math.sqrt(variance) + Math.abs(signal)) /
     deviation;
   return Math.min(1, ratio * ratio * ratio * ratio);
-};
+}
 
 /** A run of consecutive pixels of one frame, normalized and in the reference's geometry. */
 export interface Span {
@@ -58,11 +60,11 @@ export interface Span {
   frameNumber: number;
 }
 
-export const addMonoSpan = (
+export function addMonoSpan(
   { weights, skyLevel }: Accumulator,
   records: Float32Array,
   span: Span,
-): void => {
+): void {
   const { samples, pixelCount, frameNumber } = span;
   const recordLength = MONO_RECORD_LENGTH;
   const frameWeight = weights[frameNumber]!;
@@ -101,14 +103,14 @@ export const addMonoSpan = (
     records[record + WEIGHT_SUM_FIELD] = weightSum + weight;
     records[sumField] = sum + weight * value;
   }
-};
+}
 
 /** As `addMonoSpan`, judging the three channels together by their mean so that no color is left behind. */
-export const addColorSpan = (
+export function addColorSpan(
   { weights, skyLevel }: Accumulator,
   records: Float32Array,
   span: Span,
-): void => {
+): void {
   const { samples, pixelCount, frameNumber } = span;
   const recordLength = COLOR_RECORD_LENGTH;
   const frameWeight = weights[frameNumber]!;
@@ -166,4 +168,4 @@ export const addColorSpan = (
     records[sumField + 1] = greenSum + weight * green;
     records[sumField + 2] = blueSum + weight * blue;
   }
-};
+}

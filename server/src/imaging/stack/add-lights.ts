@@ -37,11 +37,11 @@ interface BatchEntry {
 /** Share of the time per light that reading, calibration and star detection take. */
 const LOAD_WORK_SHARE = 0.35;
 
-const loadBatch = async (
+async function loadBatch(
   update: StackUpdate,
   lights: PlannedLight[],
   arrays: Float32Array[],
-): Promise<BatchEntry[]> => {
+): Promise<BatchEntry[]> {
   const tasks = lights.map(({ calibration, ...light }, index) => {
     const offsetPath = update.masters.getPath(calibration.offsetKey);
     return {
@@ -62,26 +62,28 @@ const loadBatch = async (
     update.unreadableFrames.push({ id: light.id, reason: loaded.reason });
     return [];
   });
-};
+}
 
-const createReference = ({
+function createReference({
   light: { id, header },
   loaded,
-}: BatchEntry): Reference => ({
-  frameId: id,
-  width: header.width,
-  height: header.height,
-  isBottomUp: header.isBottomUp,
-  stars: loaded.stars.map(({ x, y }) => ({ x, y })),
-});
+}: BatchEntry): Reference {
+  return {
+    frameId: id,
+    width: header.width,
+    height: header.height,
+    isBottomUp: header.isBottomUp,
+    stars: loaded.stars.map(({ x, y }) => ({ x, y })),
+  };
+}
 
 /** Aligns `entries` in parallel and records each outcome in `stack`. */
-const alignEntries = async (
+async function alignEntries(
   pool: WorkerPool,
   reference: Reference,
   stack: FilterStack,
   entries: BatchEntry[],
-): Promise<AlignedFrame[]> => {
+): Promise<AlignedFrame[]> {
   const tasks = entries.map(({ loaded }) => ({
     light: loaded,
     reference,
@@ -113,13 +115,13 @@ const alignEntries = async (
       normalization,
     };
   });
-};
+}
 
-const alignBatch = async (
+async function alignBatch(
   update: StackUpdate,
   stack: FilterStack,
   entries: BatchEntry[],
-): Promise<AlignedFrame[]> => {
+): Promise<AlignedFrame[]> {
   const queue: BatchEntry[] = [];
   for (const entry of entries) {
     if (entry.loaded.stars.length > 0) queue.push(entry);
@@ -145,15 +147,15 @@ const alignBatch = async (
     );
   }
   return frames;
-};
+}
 
-const addBatch = async (
+async function addBatch(
   update: StackUpdate,
   stack: FilterStack,
   fileName: string,
   lights: PlannedLight[],
   arrays: Float32Array[],
-): Promise<void> => {
+): Promise<void> {
   const frames = await alignBatch(
     update,
     stack,
@@ -176,14 +178,14 @@ const addBatch = async (
     () => update.onWorkDone(remainingWork / bands.length),
   );
   stack.fileName = fileName;
-};
+}
 
 /** Adds `lights` to `stack` in a new accumulator file, leaving the stored one as it is. */
-export const addLights = async (
+export async function addLights(
   update: StackUpdate,
   stack: FilterStack,
   lights: PlannedLight[],
-): Promise<void> => {
+): Promise<void> {
   const length = Math.max(...lights.map(({ header }) => countSamples(header)));
   const fileName = `${randomUUID()}${ACCUMULATOR_EXTENSION}`;
   const file = await open(join(update.stackDirectory, fileName), 'wx');
@@ -204,4 +206,4 @@ export const addLights = async (
   } finally {
     await file.close();
   }
-};
+}

@@ -22,11 +22,11 @@ interface Alignment {
 }
 
 /** Finds the geometry and the brightness of a light relative to its stack. */
-export const alignLight = ({
+export function alignLight({
   light,
   reference,
   baseline,
-}: AlignLightTask): Alignment | FrameFailure => {
+}: AlignLightTask): Alignment | FrameFailure {
   const registration = registerStars(reference, light.stars);
   if (!registration)
     return {
@@ -44,4 +44,4 @@ export const alignLight = ({
       reason: 'Could not be aligned: it barely overlaps the other frames',
     };
   return { transform: registration.transform, photometry, normalization };
-};
+}

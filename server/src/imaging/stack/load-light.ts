@@ -25,13 +25,13 @@ export interface LoadedLight {
 }
 
 /** Reads and calibrates a light in the sensor's geometry, and finds its stars. */
-export const loadLight = async ({
+export async function loadLight({
   light,
   samples,
   offsetPath,
   hasDark,
   flatPath,
-}: LoadLightTask): Promise<LoadedLight | FrameFailure> => {
+}: LoadLightTask): Promise<LoadedLight | FrameFailure> {
   const image = await readFrameInto(light, samples);
   if (isFailure(image)) return image;
   const { width, height, channelCount, bayerPattern } = light.header;
@@ -49,4 +49,4 @@ export const loadLight = async ({
     source: { width, height, channelCount, bayerPattern, samples, noise },
     stars,
   };
-};
+}

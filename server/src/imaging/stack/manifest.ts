@@ -43,22 +43,28 @@ export const ACCUMULATOR_EXTENSION = '.accumulator';
 /** The number is the format version: a stack in another format is not found, and so is rebuilt. */
 const MANIFEST_FILE_NAME = 'manifest-1.json';
 
-export const readManifest = async (stackDirectory: string): Promise<Manifest> =>
-  (await readJsonFile<Manifest>(join(stackDirectory, MANIFEST_FILE_NAME))) ?? {
-    reference: null,
-    filterStacks: [],
-  };
+export async function readManifest(stackDirectory: string): Promise<Manifest> {
+  return (
+    (await readJsonFile<Manifest>(
+      join(stackDirectory, MANIFEST_FILE_NAME),
+    )) ?? {
+      reference: null,
+      filterStacks: [],
+    }
+  );
+}
 
-export const writeManifest = (
+export function writeManifest(
   stackDirectory: string,
   manifest: Manifest,
-): Promise<void> =>
-  writeJsonFile(join(stackDirectory, MANIFEST_FILE_NAME), manifest);
+): Promise<void> {
+  return writeJsonFile(join(stackDirectory, MANIFEST_FILE_NAME), manifest);
+}
 
 /** Deletes the accumulators that were replaced, or left behind by an interrupted update. */
-export const removeUnusedAccumulators = async (
+export async function removeUnusedAccumulators(
   stackDirectory: string,
-): Promise<void> => {
+): Promise<void> {
   const usedNames = (await readManifest(stackDirectory)).filterStacks.map(
     ({ fileName }) => fileName,
   );
@@ -67,19 +73,22 @@ export const removeUnusedAccumulators = async (
       await rm(join(stackDirectory, name), { force: true });
     }
   }
-};
+}
 
 /** `stack` must have at least one frame. */
-export const describeAccumulator = (
+export function describeAccumulator(
   { width, height }: Reference,
   stack: FilterStack,
-): Accumulator => ({
-  width,
-  height,
-  channelCount: stack.channelCount,
-  weights: new Float64Array([0, ...stack.frames.map(({ weight }) => weight)]),
-  skyLevel: computeSkyLevel(stack.baseline!),
-});
+): Accumulator {
+  return {
+    width,
+    height,
+    channelCount: stack.channelCount,
+    weights: new Float64Array([0, ...stack.frames.map(({ weight }) => weight)]),
+    skyLevel: computeSkyLevel(stack.baseline!),
+  };
+}
 
-export const sumExposureSec = (frames: FilterStack['frames']): number =>
-  frames.reduce((sum, { exposureSec }) => sum + exposureSec, 0);
+export function sumExposureSec(frames: FilterStack['frames']): number {
+  return frames.reduce((sum, { exposureSec }) => sum + exposureSec, 0);
+}

@@ -3,7 +3,7 @@ const MAX_LABEL_LENGTH = 48;
 const UNSAFE_CHARACTERS = /[^\p{L}\p{N}+_-]+/gu;
 
 /** One safe file name per filter label, distinct even on a file system that ignores case. */
-export const createMasterFileNames = (filters: (string | null)[]): string[] => {
+export function createMasterFileNames(filters: (string | null)[]): string[] {
   const usedNames = new Set<string>();
   return filters.map((filter) => {
     const label = (filter ?? UNFILTERED_LABEL)
@@ -15,4 +15,4 @@ export const createMasterFileNames = (filters: (string | null)[]): string[] => {
     usedNames.add(name.toLowerCase());
     return name;
   });
-};
+}

@@ -31,43 +31,39 @@ const DEMOSAIC_NOISE_RATIO = 0.75;
 /** Keeps the weight of a frame without noise finite. */
 const MIN_NOISE = 1e-6;
 
-const listSurfaceTerms = ({ x, y }: Point): number[] => [
-  1,
-  x,
-  y,
-  x * x,
-  x * y,
-  y * y,
-];
+function listSurfaceTerms({ x, y }: Point): number[] {
+  return [1, x, y, x * x, x * y, y * y];
+}
 
 /** `position` is in fractions of the reference's width and height. */
-export const evaluateSurface = (
+export function evaluateSurface(
   coefficients: number[],
   position: Point,
-): number => {
+): number {
   const terms = listSurfaceTerms(position);
   return coefficients.reduce(
     (sum, coefficient, index) => sum + coefficient * terms[index]!,
     0,
   );
-};
+}
 
-const countSurfaceTerms = (coverage: number): number => {
+function countSurfaceTerms(coverage: number): number {
   if (coverage >= MIN_QUADRATIC_COVERAGE) return 6;
   return coverage >= MIN_LINEAR_COVERAGE ? 3 : 1;
-};
+}
 
-const fitSurfaces = (cells: Cell[], termCount: number): number[][] =>
-  solve(
+function fitSurfaces(cells: Cell[], termCount: number): number[][] {
+  return solve(
     cells.map(({ center }) => listSurfaceTerms(center).slice(0, termCount)),
     cells.map(({ offsets }) => offsets),
     true,
   )
     .transpose()
     .to2DArray();
+}
 
 /** Leaves out the cells that a trail, a bright star or a dust shadow dominates in either frame. */
-const fitSurfacesRobustly = (cells: Cell[], termCount: number): number[][] => {
+function fitSurfacesRobustly(cells: Cell[], termCount: number): number[][] {
   let surfaces = fitSurfaces(cells, termCount);
   for (let pass = 0; pass < CLIPPING_PASS_COUNT; pass++) {
     const residuals = cells.map(({ center, offsets }) =>
@@ -85,9 +81,9 @@ const fitSurfacesRobustly = (cells: Cell[], termCount: number): number[][] => {
     );
   }
   return surfaces;
-};
+}
 
-const computeScale = (photometry: Photometry, baseline: Photometry): number => {
+function computeScale(photometry: Photometry, baseline: Photometry): number {
   const ratios = photometry.starFluxes.flatMap((flux, index) => {
     const baselineFlux = baseline.starFluxes[index];
     return flux && baselineFlux ? baselineFlux / flux : [];
@@ -95,18 +91,18 @@ const computeScale = (photometry: Photometry, baseline: Photometry): number => {
   return ratios.length > 0
     ? computeMedian(ratios.slice(0, SCALE_STAR_COUNT))
     : 1;
-};
+}
 
 /**
  * The offset is a surface rather than a constant, because gradients turn with the field:
  * otherwise frame edges would show as seams, and outlier rejection would fire on the sky.
  * Null when the two frames share no grid cell.
  */
-export const computeNormalization = (
+export function computeNormalization(
   source: SourceFrame,
   photometry: Photometry,
   baseline: Photometry,
-): Normalization | null => {
+): Normalization | null {
   const scale = computeScale(photometry, baseline);
   const cells = photometry.cellLevels.flatMap((levels, cellIndex) => {
     const baselineLevels = baseline.cellLevels[cellIndex];
@@ -129,12 +125,13 @@ export const computeNormalization = (
     offsetSurfaces: fitSurfacesRobustly(cells, termCount),
     weight: 1 / (scale * noise) ** 2,
   };
-};
+}
 
 /** The median luminance of the sky. */
-export const computeSkyLevel = ({ cellLevels }: Photometry): number =>
-  computeMedian(
+export function computeSkyLevel({ cellLevels }: Photometry): number {
+  return computeMedian(
     cellLevels.flatMap((levels) =>
       levels ? levels.reduce((sum, level) => sum + level) / levels.length : [],
     ),
   );
+}

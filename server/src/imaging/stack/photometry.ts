@@ -22,33 +22,35 @@ const CELLS_PER_AXIS = 14;
 const SAMPLES_PER_CELL_AXIS = 14;
 
 /** The center of a grid cell, as fractions of the reference's width and height. */
-export const getCellCenter = (cellIndex: number): Point => ({
-  x: ((cellIndex % CELLS_PER_AXIS) + 0.5) / CELLS_PER_AXIS,
-  y: (Math.floor(cellIndex / CELLS_PER_AXIS) + 0.5) / CELLS_PER_AXIS,
-});
+export function getCellCenter(cellIndex: number): Point {
+  return {
+    x: ((cellIndex % CELLS_PER_AXIS) + 0.5) / CELLS_PER_AXIS,
+    y: (Math.floor(cellIndex / CELLS_PER_AXIS) + 0.5) / CELLS_PER_AXIS,
+  };
+}
 
 /** Offsets in `samples` from a pixel, or from the corner of a Bayer cell, to each channel. */
-const getChannelOffsets = ({
+function getChannelOffsets({
   width,
   height,
   channelCount,
   bayerPattern,
-}: SourceFrame): number[] => {
+}: SourceFrame): number[] {
   if (!bayerPattern)
     return Array.from(
       { length: channelCount },
       (_, channel) => channel * width * height,
     );
   return listSiteOffsets(bayerPattern, width).map(({ first }) => first);
-};
+}
 
 /** Indices in `samples` of a cell's sample points, or null if any of them is outside the frame. */
-const locateCellSamples = (
+function locateCellSamples(
   { width, height, bayerPattern }: SourceFrame,
   reference: ReferenceField,
   { xx, xy, yx, yy, shiftX, shiftY }: Transform,
   cellIndex: number,
-): number[] | null => {
+): number[] | null {
   const center = getCellCenter(cellIndex);
   const spacing = 1 / (CELLS_PER_AXIS * SAMPLES_PER_CELL_AXIS);
   const firstStep = (1 - SAMPLES_PER_CELL_AXIS) / 2;
@@ -74,13 +76,13 @@ const locateCellSamples = (
     }
   }
   return indices;
-};
+}
 
-const measureCellLevels = (
+function measureCellLevels(
   source: SourceFrame,
   reference: ReferenceField,
   transform: Transform,
-) => {
+) {
   const channelOffsets = getChannelOffsets(source);
   const values = new Float32Array(SAMPLES_PER_CELL_AXIS ** 2);
   return Array.from({ length: CELLS_PER_AXIS ** 2 }, (_, cellIndex) => {
@@ -92,13 +94,13 @@ const measureCellLevels = (
       return selectQuantile(values, 0.5);
     });
   });
-};
+}
 
-export const measurePhotometry = (
+export function measurePhotometry(
   { source, stars }: LoadedLight,
   reference: ReferenceField,
   { transform, matches }: Registration,
-): Photometry => {
+): Photometry {
   const starFluxes: Photometry['starFluxes'] = reference.stars.map(() => null);
   for (const { referenceIndex, frameIndex } of matches) {
     const star = stars[frameIndex]!;
@@ -109,4 +111,4 @@ export const measurePhotometry = (
     starFluxes,
     cellLevels: measureCellLevels(source, reference, transform),
   };
-};
+}

@@ -22,40 +22,49 @@ export interface UpdatePlan {
 
 const MIN_REFERENCE_STAR_COUNT = 12;
 
-export const toProcessedFrame = ({
+export function toProcessedFrame({
   id,
   calibration,
-}: PlannedLight): ProcessedFrame => ({
-  id,
-  calibrationKey: [calibration.offsetKey, calibration.flatKey].join(),
-});
+}: PlannedLight): ProcessedFrame {
+  return {
+    id,
+    calibrationKey: [calibration.offsetKey, calibration.flatKey].join(),
+  };
+}
 
-const countStackChannels = ({
+function countStackChannels({
   bayerPattern,
   channelCount,
-}: FrameHeader): number => (bayerPattern ? 3 : channelCount);
+}: FrameHeader): number {
+  return bayerPattern ? 3 : channelCount;
+}
 
-const getStackKey = (filter: string | null, channelCount: number): string =>
-  `${channelCount}:${getFilterKey(filter)}`;
+function getStackKey(filter: string | null, channelCount: number): string {
+  return `${channelCount}:${getFilterKey(filter)}`;
+}
 
-const hasEnoughStars = ({ measurement }: MeasuredFrame): boolean =>
-  measurement.starCount >= MIN_REFERENCE_STAR_COUNT;
+function hasEnoughStars({ measurement }: MeasuredFrame): boolean {
+  return measurement.starCount >= MIN_REFERENCE_STAR_COUNT;
+}
 
 /** The first light with enough stars or, in a sparse field, the one with the most. */
-export const selectReferenceLight = (
+export function selectReferenceLight(
   lights: PlannedLight[],
-): PlannedLight | undefined =>
-  lights.find(hasEnoughStars) ??
-  lights.toSorted(
-    (first, second) =>
-      second.measurement.starCount - first.measurement.starCount,
-  )[0];
+): PlannedLight | undefined {
+  return (
+    lights.find(hasEnoughStars) ??
+    lights.toSorted(
+      (first, second) =>
+        second.measurement.starCount - first.measurement.starCount,
+    )[0]
+  );
+}
 
 /** Samples cannot be taken out of an accumulator, so it is kept only if all of its frames are unchanged. */
-const planFilter = (
+function planFilter(
   lights: PlannedLight[],
   stored?: FilterStack,
-): UpdatePlan['filters'][number] => {
+): UpdatePlan['filters'][number] {
   const calibrationKeys = new Map(
     lights.map((light) => [light.id, toProcessedFrame(light).calibrationKey]),
   );
@@ -91,12 +100,12 @@ const planFilter = (
     stack,
     pendingLights: lights.filter(({ id }) => !processedIds.has(id)),
   };
-};
+}
 
-const planFilters = (
+function planFilters(
   lights: PlannedLight[],
   storedStacks: FilterStack[],
-): UpdatePlan['filters'] => {
+): UpdatePlan['filters'] {
   const groups = groupBy(lights, ({ header }) =>
     getStackKey(header.filter, countStackChannels(header)),
   );
@@ -108,13 +117,13 @@ const planFilters = (
       ),
     ),
   );
-};
+}
 
 /** Plans a new stack of `lights` in the geometry of `referenceLight`. */
-export const planRestack = (
+export function planRestack(
   lights: PlannedLight[],
   referenceLight = selectReferenceLight(lights),
-): UpdatePlan => {
+): UpdatePlan {
   const otherLights = lights.filter((light) => light !== referenceLight);
   return {
     reference: null,
@@ -123,13 +132,13 @@ export const planRestack = (
       [],
     ),
   };
-};
+}
 
 /** Plans the least work that brings the `stored` stack up to date with `lights`. */
-export const planUpdate = (
+export function planUpdate(
   stored: Manifest,
   lights: PlannedLight[],
-): UpdatePlan => {
+): UpdatePlan {
   const referenceLight = lights.find(
     ({ id }) => id === stored.reference?.frameId,
   );
@@ -143,4 +152,4 @@ export const planUpdate = (
         filters: planFilters(lights, stored.filterStacks),
       }
     : planRestack(lights);
-};
+}

@@ -13,7 +13,7 @@ export interface StackedMaster extends Master {
 }
 
 /** One linear image per filter of the stored stack, all in the reference frame's geometry. */
-export const readMasters = async (stackDirectory: string) => {
+export async function readMasters(stackDirectory: string) {
   const { reference, filterStacks } = await readManifest(stackDirectory);
   if (!reference) throw new Error('No frames have been stacked');
 
@@ -32,4 +32,4 @@ export const readMasters = async (stackDirectory: string) => {
     };
   });
   return { masters, isBottomUp: reference.isBottomUp };
-};
+}

@@ -22,20 +22,21 @@ const MIN_CLUSTER_WEIGHT_SHARE = 0.05;
 /** Rows beyond a band that influence which of its samples are rejected. */
 export const REJECTION_MARGIN_PX = 2 * GROWTH_RADIUS_PX;
 
-const readLuminance = (
+function readLuminance(
   records: Float32Array,
   field: number,
   channelCount: number,
-): number =>
-  channelCount === 1
+): number {
+  return channelCount === 1
     ? records[field]!
     : (records[field]! + records[field + 1]! + records[field + 2]!) * (1 / 3);
+}
 
-const measureLocalRange = (
+function measureLocalRange(
   { records, width, height, channelCount }: Band,
   x: number,
   y: number,
-): number => {
+): number {
   const { recordLength, weightSumField, sumField } =
     getRecordLayout(channelCount);
   const right = Math.min(width - 1, x + 1);
@@ -54,14 +55,14 @@ const measureLocalRange = (
     }
   }
   return maximum - minimum;
-};
+}
 
 /** The pixels around (`x`, `y`) that hold the same frame: on a trail, its faint edges and gaps. */
-const findCluster = (
+function findCluster(
   { records, width, height, channelCount }: Band,
   x: number,
   y: number,
-): number[] => {
+): number[] {
   const { recordLength, heldFrameField } = getRecordLayout(channelCount);
   const heldFrame = records[(y * width + x) * recordLength + heldFrameField];
   const right = Math.min(width - 1, x + GROWTH_RADIUS_PX);
@@ -79,13 +80,13 @@ const findCluster = (
     }
   }
   return pixels;
-};
+}
 
 /** How far the held samples of `pixels` exceed the means of the other samples, in total. */
-const sumDeviations = (
+function sumDeviations(
   { records, channelCount }: Band,
   pixels: number[],
-): number => {
+): number {
   const { recordLength, weightSumField, sumField, heldValueField } =
     getRecordLayout(channelCount);
   let sum = 0;
@@ -98,9 +99,9 @@ const sumDeviations = (
     sum += readLuminance(records, record + heldValueField, channelCount) - mean;
   }
   return sum;
-};
+}
 
-const markRowOutliers = (band: Band, mask: Uint8Array, y: number): void => {
+function markRowOutliers(band: Band, mask: Uint8Array, y: number): void {
   const { records, width, channelCount, weights, skyLevel } = band;
   const {
     recordLength,
@@ -147,11 +148,11 @@ const markRowOutliers = (band: Band, mask: Uint8Array, y: number): void => {
       for (const pixel of cluster) mask[pixel] = 1;
     }
   }
-};
+}
 
 /** Per pixel, 1 where the held sample is an outlier: a satellite, a cosmic ray or a hot pixel. */
-export const findOutliers = (band: Band): Uint8Array => {
+export function findOutliers(band: Band): Uint8Array {
   const mask = new Uint8Array(band.width * band.height);
   for (let y = 0; y < band.height; y++) markRowOutliers(band, mask, y);
   return mask;
-};
+}

@@ -14,11 +14,11 @@ export interface Line {
 }
 
 /** Bilinear interpolation, which cannot ring around bright stars. */
-export const resampleMonoLine = (
+export function resampleMonoLine(
   { samples, width }: Patch,
   line: Line,
   output: Float32Array,
-): void => {
+): void {
   const { stepX, stepY, pixelCount, scale } = line;
   const offsetStep = line.offsetSteps[0]!;
   let { x, y } = line;
@@ -40,13 +40,13 @@ export const resampleMonoLine = (
       lowerLeft + (samples[upperIndex + width + 1]! - lowerLeft) * (x - column);
     output[index] = offset + scale * (upper + (lower - upper) * (y - row));
   }
-};
+}
 
-export const resampleColorLine = (
+export function resampleColorLine(
   { samples, width }: Patch,
   line: Line,
   output: Float32Array,
-): void => {
+): void {
   const { stepX, stepY, pixelCount, scale, offsets, offsetSteps } = line;
   const redStep = offsetSteps[0]!;
   const greenStep = offsetSteps[1]!;
@@ -87,4 +87,4 @@ export const resampleColorLine = (
     greenOffset += greenStep;
     blueOffset += blueStep;
   }
-};
+}

@@ -22,7 +22,7 @@ const FULL_COVERAGE = 255;
 const getRecordArray = createScratchArray();
 
 /** Fills one row of `planes` and `coverage` from the records that start at `firstPixel` of `band`. */
-const resolveRow = (
+function resolveRow(
   band: Band,
   outlierMask: Uint8Array,
   firstPixel: number,
@@ -31,7 +31,7 @@ const resolveRow = (
     coverage,
     totalWeight,
   }: { planes: Float32Array[]; coverage: Uint8Array; totalWeight: number },
-): void => {
+): void {
   const { records, channelCount, weights } = band;
   const {
     recordLength,
@@ -64,13 +64,13 @@ const resolveRow = (
     second[x] = sumFactor * records[sum + 1]! + heldFactor * records[held + 1]!;
     third[x] = sumFactor * records[sum + 2]! + heldFactor * records[held + 2]!;
   }
-};
+}
 
 /** Reads the accumulator at `path` as a linear image. The cost does not depend on the frame count. */
-export const resolveAccumulator = (
+export function resolveAccumulator(
   accumulator: Accumulator,
   path: string,
-): ResolvedStack => {
+): ResolvedStack {
   const { width, height, channelCount, weights, skyLevel } = accumulator;
   const rowLength = width * getRecordLayout(channelCount).recordLength;
   const totalWeight = weights.reduce((sum, weight) => sum + weight);
@@ -106,4 +106,4 @@ export const resolveAccumulator = (
     }
   }
   return { image: { width, height, planes }, coverage };
-};
+}

@@ -21,11 +21,11 @@ interface DevelopTask extends Omit<DevelopRequest, 'onProgress'> {
 /** Share of a development that reading the stack and writing the linear masters take. */
 const MASTER_WORK_SHARE = 0.2;
 
-const encodeMaster = (
+function encodeMaster(
   { image, filter, integrationSec, frameCount }: StackedMaster,
   isBottomUp: boolean,
-): Buffer =>
-  encodeFits({
+): Buffer {
+  return encodeFits({
     ...image,
     keywords: {
       IMAGETYP: 'Master Light',
@@ -36,19 +36,24 @@ const encodeMaster = (
       CREATOR: 'Culmina',
     },
   });
+}
 
-export const renderStoredStack = async ({
+export async function renderStoredStack({
   stackDirectory,
   outputPath,
-}: LiveStackRequest): Promise<void> =>
-  renderLiveStack({ ...(await readMasters(stackDirectory)), outputPath });
+}: LiveStackRequest): Promise<void> {
+  return renderLiveStack({
+    ...(await readMasters(stackDirectory)),
+    outputPath,
+  });
+}
 
-export const developStoredStack = async ({
+export async function developStoredStack({
   stackDirectory,
   level,
   outputDirectory,
   progressPort,
-}: DevelopTask): Promise<DevelopResult> => {
+}: DevelopTask): Promise<DevelopResult> {
   const reportProgress = (progress: Progress) =>
     progressPort.postMessage(progress);
   reportProgress({ label: 'Saving the linear masters', fraction: 0 });
@@ -81,4 +86,4 @@ export const developStoredStack = async ({
       fileName: fileNames[index]!,
     })),
   };
-};
+}

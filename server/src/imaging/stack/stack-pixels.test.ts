@@ -25,8 +25,8 @@ const engine = createImagingEngine({ threadCount: 2 });
 afterAll(() => engine.close());
 
 /** Dithered frames; the first has the geometry of `STARS`. */
-const renderLights = (length, getOptions = () => ({})) =>
-  Array.from({ length }, (_, index) => {
+function renderLights(length, getOptions = () => ({})) {
+  return Array.from({ length }, (_, index) => {
     const { rotationDeg, ...options } = getOptions(index);
     const stars = moveStars(STARS, {
       rotationDeg,
@@ -35,31 +35,33 @@ const renderLights = (length, getOptions = () => ({})) =>
     });
     return renderFrame({ stars, seed: index, ...options });
   });
+}
 
-const renderUniformFrames = (length, getLevel, seed) =>
-  Array.from({ length }, (_, index) =>
+function renderUniformFrames(length, getLevel, seed) {
+  return Array.from({ length }, (_, index) =>
     renderFrame({
       stars: [],
       seed: seed + index,
       mapPixel: (_value, x, y) => getLevel(x, y, index),
     }),
   );
+}
 
-const stackImages = async (images, header) => {
+async function stackImages(images, header) {
   const stack = await createTestStack(engine);
   const { skippedFrames } = await stack.updateStack(
     await stack.saveFrames(images, header),
   );
   expect(skippedFrames).toEqual([]);
   return (await stack.readImages())[0];
-};
+}
 
 /** Error of the selected starless pixels, in units of one frame's noise. */
-const measureSkyError = (
+function measureSkyError(
   pixels,
   isSelected = () => true,
   expectedLevel = SKY_LEVEL,
-) => {
+) {
   const errors = [...pixels]
     .filter(
       (_, index) =>
@@ -72,13 +74,20 @@ const measureSkyError = (
     rms: Math.hypot(...errors) / Math.sqrt(errors.length),
     maximum: Math.max(...errors.map(Math.abs)),
   };
-};
+}
 
-const getTrailDistance = (x, y) => y - 20 - x / 2;
-const isOnTrail = (x, y) =>
-  Math.abs(getTrailDistance(x, y)) < 1.5 && x > 5 && x < WIDTH - 5;
-const createTrail = (peak) => (value, x, y) =>
-  value + peak * Math.exp(-(getTrailDistance(x, y) ** 2) / 4);
+function getTrailDistance(x, y) {
+  return y - 20 - x / 2;
+}
+
+function isOnTrail(x, y) {
+  return Math.abs(getTrailDistance(x, y)) < 1.5 && x > 5 && x < WIDTH - 5;
+}
+
+function createTrail(peak) {
+  return (value, x, y) =>
+    value + peak * Math.exp(-(getTrailDistance(x, y) ** 2) / 4);
+}
 
 describe('stacking', () => {
   it('reduces noise by the square root of the frame count or more', async () => {

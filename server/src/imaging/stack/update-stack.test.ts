@@ -24,18 +24,20 @@ const OTHER_FIELD_IMAGE = renderFrame({ stars: createStars(2) });
 const engine = createImagingEngine({ threadCount: 2 });
 afterAll(() => engine.close());
 
-const listIds = (frames) => frames.map(({ id }) => id);
+function listIds(frames) {
+  return frames.map(({ id }) => id);
+}
 
-const createStackWithLights = async () => {
+async function createStackWithLights() {
   const stack = await createTestStack(engine);
   return { stack, lights: await stack.saveFrames(IMAGES) };
-};
+}
 
-const stackAtOnce = async (lights, overrides) => {
+async function stackAtOnce(lights, overrides) {
   const stack = await createTestStack(engine);
   await stack.updateStack(lights, overrides);
   return stack.readImages();
-};
+}
 
 describe('updateStack', () => {
   it('gives the same pixels frame by frame as all at once', async () => {

@@ -36,21 +36,21 @@ interface UpdateResult {
 /** The time to combine one calibration frame over the time to stack one light. */
 const CALIBRATION_FRAME_WORK = 0.25;
 
-const createProgressReporter = (
+function createProgressReporter(
   totalWork: number,
   onProgress?: ProgressListener,
-) => {
+) {
   let doneWork = 0;
   return (label: string, work: number): void => {
     doneWork += work;
     onProgress?.({ label, fraction: Math.min(1, doneWork / totalWork) });
   };
-};
+}
 
-const executePlan = async (
+async function executePlan(
   context: UpdateContext,
   plan: UpdatePlan,
-): Promise<UpdateResult> => {
+): Promise<UpdateResult> {
   const update: StackUpdate = {
     ...context,
     reference: plan.reference,
@@ -66,13 +66,13 @@ const executePlan = async (
     },
     unreadableFrames: update.unreadableFrames,
   };
-};
+}
 
 /** A reference that none of several other lights matches shows another field, as after a late slew. */
-const findReplacementReference = (
+function findReplacementReference(
   { filterStacks }: Manifest,
   lights: PlannedLight[],
-): PlannedLight | undefined => {
+): PlannedLight | undefined {
   const stackedCount = filterStacks.flatMap(({ frames }) => frames).length;
   const unalignedIds = new Set(
     filterStacks.flatMap(({ unalignedFrames }) =>
@@ -85,13 +85,13 @@ const findReplacementReference = (
   return stackedCount === 1 && candidates.length > 1
     ? selectReferenceLight(candidates)
     : undefined;
-};
+}
 
-const stackLights = async (
+async function stackLights(
   context: UpdateContext,
   plan: UpdatePlan,
   lights: PlannedLight[],
-): Promise<UpdateResult> => {
+): Promise<UpdateResult> {
   await mkdir(context.stackDirectory, { recursive: true });
   try {
     let result = await executePlan(context, plan);
@@ -103,12 +103,12 @@ const stackLights = async (
   } finally {
     await removeUnusedAccumulators(context.stackDirectory);
   }
-};
+}
 
-const summarizeResult = ({
+function summarizeResult({
   manifest: { filterStacks },
   unreadableFrames,
-}: UpdateResult) => {
+}: UpdateResult) {
   const frames = filterStacks.flatMap((stack) => stack.frames);
   const unalignedFrames = filterStacks.flatMap(
     (stack) => stack.unalignedFrames,
@@ -124,13 +124,13 @@ const summarizeResult = ({
       .filter((stack) => stack.frames.length > 0)
       .flatMap(({ filter }) => filter ?? []),
   };
-};
+}
 
 /** Implements `ImagingEngine.updateStack`. Runs on the main thread, and only directs the workers. */
-export const updateStack = async (
+export async function updateStack(
   pool: WorkerPool,
   request: StackRequest,
-): Promise<StackSummary> => {
+): Promise<StackSummary> {
   const { stackDirectory, masterDirectory } = request;
   const calibrationPlan = await pool.runTask('planCalibration', {
     lights: request.lights,
@@ -172,4 +172,4 @@ export const updateStack = async (
     calibrationNotes: [...calibrationPlan.notes, ...masters.notes],
     hasUnmatchedFlats: calibrationPlan.hasUnmatchedFlats,
   };
-};
+}

@@ -28,12 +28,12 @@ const MIN_NOISE = 1e-7;
 
 const getBinnedArray = createScratchArray();
 
-const readBin = (
+function readBin(
   pixels: Float32Array,
   width: number,
   x: number,
   y: number,
-): number => {
+): number {
   const index = 2 * (y * width + x);
   return (
     (pixels[index]! +
@@ -42,10 +42,10 @@ const readBin = (
       pixels[index + width + 1]!) /
     4
   );
-};
+}
 
 /** 2 × 2 binning removes a Bayer pattern, halves the noise and quarters the pixels to search. */
-const binPlane = (source: Plane): Plane => {
+function binPlane(source: Plane): Plane {
   const width = source.width >> 1;
   const height = source.height >> 1;
   const pixels = getBinnedArray(width * height);
@@ -54,9 +54,9 @@ const binPlane = (source: Plane): Plane => {
       pixels[y * width + x] = readBin(source.pixels, source.width, x, y);
   }
   return { pixels, width, height };
-};
+}
 
-const findBrightestPixel = ({ pixels, width }: Plane, bin: Point) => {
+function findBrightestPixel({ pixels, width }: Plane, bin: Point) {
   const firstIndex = 2 * (bin.y * width + bin.x);
   let peakIndex = firstIndex;
   for (const offset of [1, width, width + 1]) {
@@ -68,21 +68,24 @@ const findBrightestPixel = ({ pixels, width }: Plane, bin: Point) => {
     y: Math.floor(peakIndex / width),
     value: pixels[peakIndex]!,
   };
-};
+}
 
-const hasStarBounds = ({ bounds }: Component, binned: Plane): boolean =>
-  Math.max(bounds.width, bounds.height) <= MAX_COMPONENT_SIZE_BINS &&
-  bounds.left > 0 &&
-  bounds.top > 0 &&
-  bounds.left + bounds.width < binned.width &&
-  bounds.top + bounds.height < binned.height;
+function hasStarBounds({ bounds }: Component, binned: Plane): boolean {
+  return (
+    Math.max(bounds.width, bounds.height) <= MAX_COMPONENT_SIZE_BINS &&
+    bounds.left > 0 &&
+    bounds.top > 0 &&
+    bounds.left + bounds.width < binned.width &&
+    bounds.top + bounds.height < binned.height
+  );
+}
 
-const measureComponent = (
+function measureComponent(
   luminance: Luminance,
   { bounds, peak, peakPosition }: Component,
   edgeThreshold: number,
-) =>
-  measureStar(luminance, {
+) {
+  return measureStar(luminance, {
     bounds: {
       left: 2 * bounds.left - 1,
       top: 2 * bounds.top - 1,
@@ -99,12 +102,13 @@ const measureComponent = (
     isophote: Math.max(ISOPHOTE_PEAK_FRACTION * peak, edgeThreshold),
     peak: findBrightestPixel(luminance, peakPosition).value,
   });
+}
 
 /** Finds stars in a binned copy of `image` and measures the brightest at full resolution. */
-export const detectStars = (
+export function detectStars(
   { width, height, planes }: LinearImage,
   { isMosaic = false } = {},
-): StarField => {
+): StarField {
   const pixels = planes.length === 1 ? planes[0]! : averagePixels(planes);
   const luminance = { pixels, width, height, isMosaic };
   const noise = estimateNoise(luminance.pixels, width);
@@ -146,4 +150,4 @@ export const detectStars = (
     background,
     noise,
   };
-};
+}

@@ -8,11 +8,11 @@ export interface Component {
   flux: number;
 }
 
-const extractComponent = (
+function extractComponent(
   { pixels, width, height }: Plane,
   seedIndex: number,
   threshold: number,
-): Component => {
+): Component {
   let left = width;
   let right = 0;
   let bottom = 0;
@@ -60,17 +60,17 @@ const extractComponent = (
     peak,
     flux,
   };
-};
+}
 
 /**
  * Hysteresis thresholding: the components above `edgeThreshold` that reach `peakThreshold`.
  * Both must be positive, because the pixels of each component are set to 0.
  */
-export const findComponents = (
+export function findComponents(
   plane: Plane,
   peakThreshold: number,
   edgeThreshold: number,
-): Component[] => {
+): Component[] {
   const { pixels } = plane;
   const components: Component[] = [];
   for (let index = 0; index < pixels.length; index++) {
@@ -78,4 +78,4 @@ export const findComponents = (
       components.push(extractComponent(plane, index, edgeThreshold));
   }
   return components;
-};
+}

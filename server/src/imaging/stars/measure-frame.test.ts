@@ -16,8 +16,10 @@ const applyBayerResponse = createBayerResponse('GRBG', {
   G: 1,
   B: 0.7,
 });
-const addHotPixels = (value, x, y) =>
-  x % 23 === 7 && y % 19 === 8 ? 0.1 + x / 300 : value;
+
+function addHotPixels(value, x, y) {
+  return x % 23 === 7 && y % 19 === 8 ? 0.1 + x / 300 : value;
+}
 
 describe('measureFrame', () => {
   it('measures count, size, shape and sky of round stars', () => {

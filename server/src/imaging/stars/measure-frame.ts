@@ -6,28 +6,29 @@ import type { Star } from './measure-star.ts';
 const SATURATION_LEVEL = 0.85;
 const FLUX_STAR_COUNT = 20;
 
-export const isUnsaturated = (star: Star): boolean =>
-  star.peak < SATURATION_LEVEL;
+export function isUnsaturated(star: Star): boolean {
+  return star.peak < SATURATION_LEVEL;
+}
 
 /** Saturation widens the brightest stars, and noise distorts the fainter half. */
-const selectReliableStars = (stars: Star[]): Star[] => {
+function selectReliableStars(stars: Star[]): Star[] {
   const unsaturatedStars = stars.filter(isUnsaturated);
   const candidates = unsaturatedStars.length > 0 ? unsaturatedStars : stars;
   return candidates.slice(0, Math.ceil(candidates.length / 2));
-};
+}
 
-const computeStarFlux = (stars: Star[]): number | null => {
+function computeStarFlux(stars: Star[]): number | null {
   if (stars.length < FLUX_STAR_COUNT) return null;
   const logSum = stars
     .slice(0, FLUX_STAR_COUNT)
     .reduce((sum, { flux }) => sum + Math.log(flux), 0);
   return Math.exp(logSum / FLUX_STAR_COUNT);
-};
+}
 
-export const measureFrame = (
+export function measureFrame(
   image: LinearImage,
   isMosaic: boolean,
-): FrameMeasurement => {
+): FrameMeasurement {
   const { stars, starCount, background, noise } = detectStars(image, {
     isMosaic,
   });
@@ -45,4 +46,4 @@ export const measureFrame = (
     background,
     noise,
   };
-};
+}

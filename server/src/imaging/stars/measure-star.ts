@@ -30,11 +30,11 @@ const APERTURE_MARGIN_PX = 3.5;
 const PROFILE_BINS_PER_PX = 4;
 
 /** On a mosaic, the 3 × 3 binomial kernel gives (R + 2G + B) / 4 at every site. */
-const readLuminance = (
+function readLuminance(
   { pixels, width, isMosaic }: Luminance,
   x: number,
   y: number,
-): number => {
+): number {
   const index = y * width + x;
   if (!isMosaic) return pixels[index]!;
   const above = index - width;
@@ -47,10 +47,10 @@ const readLuminance = (
     pixels[below - 1]! +
     pixels[below + 1]!;
   return (4 * pixels[index]! + 2 * edgeSum + cornerSum) / 16;
-};
+}
 
 /** Centroid and semi-axes from the moments of the light above `level`. */
-const measureShape = (luminance: Luminance, bounds: Region, level: number) => {
+function measureShape(luminance: Luminance, bounds: Region, level: number) {
   let sum = 0;
   let sumX = 0;
   let sumY = 0;
@@ -86,15 +86,15 @@ const measureShape = (luminance: Luminance, bounds: Region, level: number) => {
     semiMajorAxis: Math.sqrt(meanVariance + anisotropy),
     semiMinorAxis: Math.sqrt(meanVariance - anisotropy),
   };
-};
+}
 
 /** Flux per ring around `center`. Each pixel is spread over one pixel of radius. */
-const measureRadialProfile = (
+function measureRadialProfile(
   luminance: Luminance,
   center: Point,
   radius: number,
   background: number,
-): number[] => {
+): number[] {
   const profile = new Array<number>(
     Math.ceil(radius + 1) * PROFILE_BINS_PER_PX,
   ).fill(0);
@@ -116,20 +116,20 @@ const measureRadialProfile = (
     }
   }
   return profile;
-};
+}
 
-const findEnclosingRadius = (profile: number[], flux: number): number => {
+function findEnclosingRadius(profile: number[], flux: number): number {
   let bin = 0;
   let remainingFlux = flux;
   while (profile[bin]! < remainingFlux) remainingFlux -= profile[bin++]!;
   return (bin + remainingFlux / profile[bin]!) / PROFILE_BINS_PER_PX;
-};
+}
 
 /** Null when the candidate has no light above the sky. `bounds` must not touch the border. */
-export const measureStar = (
+export function measureStar(
   luminance: Luminance,
   { bounds, background, isophote, peak }: StarCandidate,
-): Star | null => {
+): Star | null {
   const shape = measureShape(luminance, bounds, background + isophote);
   if (!shape) return null;
   const { center, semiMajorAxis, semiMinorAxis } = shape;
@@ -149,4 +149,4 @@ export const measureStar = (
     hfr,
     elongation: semiMajorAxis / semiMinorAxis,
   };
-};
+}

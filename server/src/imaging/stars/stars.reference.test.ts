@@ -19,15 +19,16 @@ const LIGHTS = Object.entries(files).filter(
 /** Larger rings fill their crops, so that the sky level and with it the HFR depend on the method. */
 const MAX_COMPARABLE_HFR_PX = 10;
 
-const computeFactor = (first, second) =>
-  Math.max(first / second, second / first);
+function computeFactor(first, second) {
+  return Math.max(first / second, second / first);
+}
 
-const measureFile = async (file) => {
+async function measureFile(file) {
   const { header, image } = await readFrame(join(FRAMES_DIRECTORY, file));
   return measureFrame(image, header.bayerPattern !== null);
-};
+}
 
-const readField = async (...pathSegments) => {
+async function readField(...pathSegments) {
   const { header, image } = await readFrame(
     join(FRAMES_DIRECTORY, ...pathSegments),
   );
@@ -35,7 +36,7 @@ const readField = async (...pathSegments) => {
     ...image,
     ...detectStars(image, { isMosaic: header.bayerPattern !== null }),
   };
-};
+}
 
 describe('measureFrame on real lights', () => {
   it.each(

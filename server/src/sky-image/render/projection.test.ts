@@ -9,12 +9,13 @@ import {
 import { toVector } from './vector.ts';
 
 /** 100 pixels per degree, with the centre at pixel (100, 100). */
-const createTestView = (pointing) =>
-  createView(
+function createTestView(pointing) {
+  return createView(
     { rotationDeg: 0, ...pointing },
     { widthPx: 201, heightPx: 201 },
     36,
   );
+}
 
 it.each([
   [
