@@ -16,7 +16,7 @@ const secureStorage: SecureStorage = {
 };
 
 const network: NetworkMonitor = {
-  onChange: (listener) => {
+  addChangeListener: (listener) => {
     const subscription = new AbortController();
     window.addEventListener('online', listener, {
       signal: subscription.signal,
@@ -79,7 +79,7 @@ export const browserAdapters: Adapters = {
   location,
   orientation: browserOrientation,
   fileSharing,
-  createPushGateway: pushGateway.connect,
+  createPushGateway: pushGateway.createGateway,
   openSystemSettings: () =>
     showToast('On a phone, this opens the system settings.', 'info'),
 };

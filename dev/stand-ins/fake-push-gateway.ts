@@ -24,9 +24,9 @@ export const createFakePushGateway = ({
   let currentPermission = permission;
   let unsubscribeFromFeed: (() => void) | undefined;
 
-  const connect = (feed: NotificationFeed): PushGateway => ({
+  const createGateway = (feed: NotificationFeed): PushGateway => ({
     register: async () => {
-      unsubscribeFromFeed ??= feed.subscribe((notification) => {
+      unsubscribeFromFeed ??= feed.watchNotifications((notification) => {
         displayedNotifications.push(notification);
       });
     },
@@ -49,7 +49,7 @@ export const createFakePushGateway = ({
   });
 
   return {
-    connect,
+    createGateway,
     displayedNotifications,
     /** Acts as a change in the system settings. */
     setPermission: (changedPermission: PushPermission) => {

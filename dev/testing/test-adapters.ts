@@ -18,7 +18,7 @@ export const createTestAdapters = (
   secureStorage: createMemoryStorage(
     session ? { [SESSION_STORAGE_KEY]: JSON.stringify(session) } : {},
   ),
-  network: { onChange: jest.fn(() => jest.fn()) },
+  network: { addChangeListener: jest.fn(() => jest.fn()) },
   location: {
     getPosition: async () => ({
       status: 'found',
@@ -32,6 +32,6 @@ export const createTestAdapters = (
     shareFile: jest.fn(async () => undefined),
     deleteDownloads: jest.fn(),
   },
-  createPushGateway: createFakePushGateway().connect,
+  createPushGateway: createFakePushGateway().createGateway,
   openSystemSettings: jest.fn(),
 });

@@ -22,7 +22,7 @@ export const useDeleteAccount = () => {
   return useMutation({
     mutationFn: async (password: string) => {
       await deleteAccount({ body: { password } });
-      await sessionService.end();
+      await sessionService.endSession();
     },
   });
 };

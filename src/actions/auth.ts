@@ -37,7 +37,7 @@ export const useSignIn = () => {
             body: { ...credentials, invitationCode },
           })
         : await createSession({ baseURL, body: credentials });
-      await sessionService.start({ ...tokens, ...server });
+      await sessionService.startSession({ ...tokens, ...server });
     },
   });
 };
@@ -56,12 +56,12 @@ export const useSignOut = () => {
 
   return useMutation({
     mutationFn: async () => {
-      eventStream.close();
-      // The phone forgets its tokens even if the server cannot be told.
+      eventStream.closeConnection();
+      // The local session ends even if this request fails.
       await Promise.allSettled([
         deleteSession({ timeout: SIGN_OUT_TIMEOUT_MS }),
       ]);
-      await sessionService.end();
+      await sessionService.endSession();
     },
   });
 };

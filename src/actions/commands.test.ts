@@ -21,7 +21,7 @@ const renderParkCommand = async (responses) => {
     { responses },
   );
   const sendCommand = async () => {
-    act(() => result.current.send());
+    act(() => result.current.sendCommand());
     await advanceTime();
   };
   return { api, result, onSuccess, sendCommand };
@@ -32,8 +32,8 @@ describe('useCommand', () => {
     const { api, result } = await renderParkCommand();
 
     act(() => {
-      result.current.send();
-      result.current.send();
+      result.current.sendCommand();
+      result.current.sendCommand();
     });
     await advanceTime();
 

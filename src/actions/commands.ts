@@ -14,7 +14,7 @@ import {
   type CommandFailure,
   describeCommandFailure,
   describeRequestFailure,
-} from '@/helpers/command-failure';
+} from '@/helpers/descriptions/describe-command';
 import { removeRecord, upsertRecord } from '@/helpers/record-lists';
 import { unwrapResponse } from '@/services/http-client.service';
 import {
@@ -111,7 +111,7 @@ interface CommandOptions<Input> {
 
 export interface CommandControl<Input = void> {
   /** Sends the command once. Does nothing while it is running or disabled. */
-  send: (input: Input) => void;
+  sendCommand: (input: Input) => void;
   /** True until the command is final, whichever phone sent it. */
   isRunning: boolean;
   /** True while the phone is offline or the rig is not reachable. */
@@ -158,7 +158,7 @@ export const useCommand = <Input = void>({
   }, [command]);
 
   return {
-    send: (input) => {
+    sendCommand: (input) => {
       if (isDisabled || isRunning || hasOpenRequest(queryClient, controlKey))
         return;
       isSenderRef.current = true;

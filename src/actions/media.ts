@@ -15,7 +15,7 @@ export const useShareMedia = () => {
       url: string;
       fileName: string;
     }) => {
-      await sessionService.refreshIfExpired();
+      await sessionService.refreshExpiredTokens();
       const session = getSession();
       if (!session) throw new Error(`Downloading ${url} requires a session`);
       await adapters.fileSharing.shareFile({

@@ -45,9 +45,14 @@ describe('normalizeDegrees', () => {
 
 describe('createPrecession', () => {
   it('takes M31 to the position of date that a mount reports', () => {
-    const precess = createPrecession(Date.parse('2026-10-10T20:00:00Z'));
+    const precessPosition = createPrecession(
+      Date.parse('2026-10-10T20:00:00Z'),
+    );
 
-    const positionOfDate = precess({ raHours: 0.712319, decDeg: 41.269056 });
+    const positionOfDate = precessPosition({
+      raHours: 0.712319,
+      decDeg: 41.269056,
+    });
 
     expect(
       computeSeparationDeg(positionOfDate, {

@@ -73,8 +73,8 @@ export const computeHorizontal = (
   site: Geographic,
   timeMs: number,
 ) => {
-  const precess = createPrecession(timeMs);
-  const getDirection = createDiurnalPath(precess(position), site);
+  const precessPosition = createPrecession(timeMs);
+  const getDirection = createDiurnalPath(precessPosition(position), site);
   return getDirection(computeSiderealAngleDeg(site, timeMs));
 };
 

@@ -24,7 +24,7 @@ export interface NightEphemeris extends Twilight {
   /** The middle of `span`, with the local sidereal angle at that time. */
   midpoint: { timeMs: number; siderealAngleDeg: number };
   /** Takes a J2000 position to the equator of this night. */
-  precess: (position: Equatorial) => Equatorial;
+  precessPosition: (position: Equatorial) => Equatorial;
 }
 
 /** Takes tens of milliseconds on a phone, so callers keep the result. */
@@ -45,7 +45,7 @@ export const computeNightEphemeris = (
       timeMs: midpointMs,
       siderealAngleDeg: computeSiderealAngleDeg(site, midpointMs),
     },
-    precess: createPrecession(midpointMs),
+    precessPosition: createPrecession(midpointMs),
   };
 };
 

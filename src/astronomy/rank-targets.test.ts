@@ -20,7 +20,7 @@ const createTarget = (id, overrides = {}) => ({
   ...overrides,
 });
 
-const rankWithDefaults = (targets, conditions = {}) =>
+const rankTestTargets = (targets, conditions = {}) =>
   rankTargets(targets, {
     night: newMoonNight,
     horizon: createHorizon(0),
@@ -30,11 +30,11 @@ const rankWithDefaults = (targets, conditions = {}) =>
   });
 
 const listRankedIds = (targets, conditions) =>
-  rankWithDefaults(targets, conditions).map(({ target }) => target.id);
+  rankTestTargets(targets, conditions).map(({ target }) => target.id);
 
 describe('rankTargets', () => {
   it('puts the autumn showpieces on top in October', () => {
-    const names = rankWithDefaults(bundledTargets)
+    const names = rankTestTargets(bundledTargets)
       .slice(0, 10)
       .map(({ target }) => target.name);
 
@@ -93,7 +93,7 @@ describe('rankTargets', () => {
     [false, { sizeArcmin: 5 }],
     [false, { sizeArcmin: null }],
   ])('sets fitsField to %s for %j', (expectedFit, size) => {
-    expect(rankWithDefaults([createTarget('target', size)])[0].fitsField).toBe(
+    expect(rankTestTargets([createTarget('target', size)])[0].fitsField).toBe(
       expectedFit,
     );
   });

@@ -185,7 +185,7 @@ const CASES = [
   },
 ];
 
-const expectWithin = (actual, expected, tolerance) =>
+const expectWithinTolerance = (actual, expected, tolerance) =>
   expect(Math.abs(actual - expected)).toBeLessThanOrEqual(tolerance);
 
 describe.each(CASES)(
@@ -206,7 +206,7 @@ describe.each(CASES)(
       if (expectedTime === null) {
         expect(night[eventName]).toBeNull();
       } else {
-        expectWithin(
+        expectWithinTolerance(
           night[eventName],
           Date.parse(expectedTime),
           TIME_TOLERANCE_MS,
@@ -217,14 +217,18 @@ describe.each(CASES)(
     it("gives the target's altitude and azimuth", () => {
       const { altDeg, azDeg } = computeHorizontal(position, site, nowMs);
 
-      expectWithin(altDeg, expected.altDeg, ANGLE_TOLERANCE_DEG);
-      expectWithin(azDeg, expected.azDeg, ANGLE_TOLERANCE_DEG);
+      expectWithinTolerance(altDeg, expected.altDeg, ANGLE_TOLERANCE_DEG);
+      expectWithinTolerance(azDeg, expected.azDeg, ANGLE_TOLERANCE_DEG);
     });
 
     it('gives the altitude at transit', () => {
       const { transit } = computeVisibility(position, night, createHorizon(0));
 
-      expectWithin(transit.altDeg, expected.transitAltDeg, ANGLE_TOLERANCE_DEG);
+      expectWithinTolerance(
+        transit.altDeg,
+        expected.transitAltDeg,
+        ANGLE_TOLERANCE_DEG,
+      );
     });
 
     it('gives the observable time', () => {
@@ -234,7 +238,7 @@ describe.each(CASES)(
         createHorizon(0),
       );
 
-      expectWithin(
+      expectWithinTolerance(
         observableSec / 60,
         expected.observableMinutes,
         OBSERVABLE_TOLERANCE_MINUTES,
@@ -245,13 +249,13 @@ describe.each(CASES)(
       const altDeg = computeMoonAltDeg(site, nowMs);
       const moon = computeMoonAppearance(site, nowMs);
 
-      expectWithin(altDeg, expected.moonAltDeg, ANGLE_TOLERANCE_DEG);
-      expectWithin(
+      expectWithinTolerance(altDeg, expected.moonAltDeg, ANGLE_TOLERANCE_DEG);
+      expectWithinTolerance(
         moon.illumination,
         expected.moonIllumination,
         ILLUMINATION_TOLERANCE,
       );
-      expectWithin(
+      expectWithinTolerance(
         computeSeparationDeg(position, moon.position),
         expected.moonSeparationDeg,
         ANGLE_TOLERANCE_DEG,

@@ -24,7 +24,7 @@ const createTarget = ({ raHours, decDeg }, count) => ({
   exposures: [{ filter: null, exposureSec: 180, count, gain: null }],
 });
 
-const estimateWithDefaults = (targets, options = {}, conditions = {}) =>
+const estimateTestSchedule = (targets, options = {}, conditions = {}) =>
   estimateSchedule(
     { targets, options: { ...OPTIONS, ...options } },
     { night, horizon: createHorizon(0), nowMs: AFTERNOON_MS, ...conditions },
@@ -32,7 +32,7 @@ const estimateWithDefaults = (targets, options = {}, conditions = {}) =>
 
 describe('estimateSchedule', () => {
   it('starts at dusk and adds overheads to the exposure time', () => {
-    const { span, frameCount } = estimateWithDefaults([createTarget(M31, 20)]);
+    const { span, frameCount } = estimateTestSchedule([createTarget(M31, 20)]);
 
     expect(frameCount).toBe(20);
     expect(span.startMs).toBe(night.duskMs);
@@ -43,12 +43,12 @@ describe('estimateSchedule', () => {
     const nowMs = Date.parse('2026-10-10T22:00:00Z');
 
     expect(
-      estimateWithDefaults([createTarget(M31, 20)], {}, { nowMs }).span.startMs,
+      estimateTestSchedule([createTarget(M31, 20)], {}, { nowMs }).span.startMs,
     ).toBe(nowMs);
   });
 
   it('lets a later target wait for the minimum altitude', () => {
-    const { targets } = estimateWithDefaults([
+    const { targets } = estimateTestSchedule([
       createTarget(M31, 20),
       createTarget(M42, 20),
     ]);
@@ -59,7 +59,7 @@ describe('estimateSchedule', () => {
   });
 
   it('counts only the frames that fit before dawn', () => {
-    const schedule = estimateWithDefaults([createTarget(M31, 500)]);
+    const schedule = estimateTestSchedule([createTarget(M31, 500)]);
 
     expect(schedule).toMatchObject({
       frameCount: 177,
@@ -69,7 +69,7 @@ describe('estimateSchedule', () => {
   });
 
   it("stops at the end time on the site's clock", () => {
-    const { span } = estimateWithDefaults([createTarget(M31, 500)], {
+    const { span } = estimateTestSchedule([createTarget(M31, 500)], {
       endTime: '01:30',
     });
 
@@ -77,7 +77,7 @@ describe('estimateSchedule', () => {
   });
 
   it('has no span for a target that stays below the minimum altitude', () => {
-    const schedule = estimateWithDefaults([createTarget(M42, 20)], {
+    const schedule = estimateTestSchedule([createTarget(M42, 20)], {
       minAltitudeDeg: 50,
     });
 
@@ -87,7 +87,7 @@ describe('estimateSchedule', () => {
   it("waits for the rig's horizon profile, but not for the site's horizon altitude", () => {
     const horizon = createHorizon(35, [{ azDeg: 0, altDeg: 30 }]);
 
-    const { span } = estimateWithDefaults(
+    const { span } = estimateTestSchedule(
       [createTarget(M42, 20)],
       {},
       { horizon },
@@ -107,7 +107,7 @@ describe('estimateSchedule', () => {
     const target = createTarget({ raHours: 20.99, decDeg: 44.53 }, 10);
 
     expect(
-      estimateWithDefaults(
+      estimateTestSchedule(
         [target],
         {},
         { night: summerNight, nowMs: summerNight.sunsetMs },

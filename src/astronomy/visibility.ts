@@ -92,7 +92,7 @@ export const computeVisibility = (
   night: NightEphemeris,
   horizon: Horizon,
 ): Visibility => {
-  const positionOfDate = night.precess(position);
+  const positionOfDate = night.precessPosition(position);
   const curve = computeCurve(positionOfDate, night, horizon);
   const transit = computeTransit(positionOfDate, night);
   const upSpans = findPositiveSpans(

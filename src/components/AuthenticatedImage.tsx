@@ -20,7 +20,7 @@ interface Props
       ImageProps,
       'allowDownscaling' | 'contentFit' | 'onLoad' | 'recyclingKey'
     > {
-  /** A media URL as the API returns it; null leaves the well empty. */
+  /** A media URL as the API returns it; null shows the placeholder icon. */
   url: string | null;
   /** A smaller picture that shows until `url` has loaded. */
   placeholderUrl?: string | null;
@@ -66,7 +66,7 @@ export const AuthenticatedImage = ({
     setFailure({ source, connectionCount });
     onError?.();
     // Image requests bypass the HTTP client, and with it the refresh on 401.
-    void sessionService.refreshIfExpired();
+    void sessionService.refreshExpiredTokens();
   };
 
   return (

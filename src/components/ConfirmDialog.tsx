@@ -1,20 +1,15 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useEffect, useRef } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Modal } from 'react-native-paper';
 
 import { Button } from './Button';
 import { Card } from './Card';
+import { ModalPortal } from './ModalPortal';
 import { Text } from './Text';
 
-const styles = StyleSheet.create({
-  content: {
-    alignSelf: 'center',
-    width: '86%',
-    maxWidth: 420,
-    maxHeight: '90%',
-  },
-});
+const MAX_WIDTH_PT = 420;
+const MAX_WINDOW_FRACTION = 0.86;
 
 interface Props {
   isOpen: boolean;
@@ -39,15 +34,14 @@ export const ConfirmDialog = ({
   onConfirm,
   onClose,
 }: Props) => {
+  const { width, height } = useWindowDimensions();
   const hasConfirmedRef = useRef(false);
 
   useEffect(() => {
-    if (!isOpen) return;
-    hasConfirmedRef.current = false;
-    Keyboard.dismiss();
+    if (isOpen) hasConfirmedRef.current = false;
   }, [isOpen]);
 
-  const confirmOnce = () => {
+  const confirmAction = () => {
     if (hasConfirmedRef.current) return;
     hasConfirmedRef.current = true;
     void impactAsync(
@@ -61,12 +55,17 @@ export const ConfirmDialog = ({
   if (!isOpen) return null;
 
   return (
-    <Portal>
+    <ModalPortal>
       <Modal
         visible
         onDismiss={onClose}
         overlayAccessibilityLabel="Close dialog"
-        contentContainerStyle={styles.content}
+        // No percentages: on iOS, Paper splits this style between two nested views.
+        contentContainerStyle={{
+          alignSelf: 'center',
+          width: Math.min(width * MAX_WINDOW_FRACTION, MAX_WIDTH_PT),
+          maxHeight: height * MAX_WINDOW_FRACTION,
+        }}
       >
         <Card
           role="alertdialog"
@@ -94,12 +93,12 @@ export const ConfirmDialog = ({
             <Button
               label={confirmLabel}
               variant={isDestructive ? 'destructive' : 'primary'}
-              onPress={confirmOnce}
+              onPress={confirmAction}
               className="min-w-[48%] grow"
             />
           </View>
         </Card>
       </Modal>
-    </Portal>
+    </ModalPortal>
   );
 };

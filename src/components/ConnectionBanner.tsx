@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { useRig } from '@/actions/rig';
 import { useTimeZone } from '@/actions/site';
-import { formatRecentTime } from '@/helpers/format-time';
+import { formatRecentTime } from '@/helpers/formatting/format-time';
 import { useServices } from '@/services/services-context';
 import {
   getNowMs,
@@ -37,7 +37,7 @@ export const ConnectionBanner = ({ dependsOnRig = false }: Props) => {
         icon="cloud-off-outline"
         message={`Offline${formatSuffix('last update', lastUpdateMs)}`}
         actionLabel="Retry"
-        onAction={eventStream.open}
+        onAction={eventStream.openConnection}
       />
     );
   }

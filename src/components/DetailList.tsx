@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { UNKNOWN_VALUE } from '@/helpers/format-number';
+import { UNKNOWN_VALUE } from '@/helpers/formatting/format-number';
 
 import { RowGroup } from './RowGroup';
 import { Text } from './Text';

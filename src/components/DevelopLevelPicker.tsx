@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import type { DevelopLevel } from '@/api/types.gen';
 import { zDevelopLevel } from '@/api/zod.gen';
-import { DEVELOP_LEVELS } from '@/helpers/develop-levels';
+import { DEVELOP_LEVELS } from '@/helpers/descriptions/develop-levels';
 
 import { RadioOption } from './RadioOption';
 

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { mergeClasses } from '@/theme/merge-classes';
 
 import { Icon } from './Icon';
-import type { Option } from './option';
+import type { Option } from './option.types';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

@@ -1,7 +1,7 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { NextPageButton } from './frames/NextPageButton';
+import { NextPageButton } from './NextPageButton';
 import { QueryState } from './QueryState';
 import { SkeletonRows } from './SkeletonRows';
 

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { mergeClasses } from '@/theme/merge-classes';
 
-import type { Option } from './option';
+import type { Option } from './option.types';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

@@ -29,9 +29,9 @@ export const SheetPanel = ({
   footer,
 }: Props) => {
   const insets = useSafeAreaInsets();
-  const { dragGesture, panelStyle, backdropStyle, slideOut } =
+  const { dragGesture, panelStyle, backdropStyle, startClosing } =
     useSheetAnimation(onClose);
-  useBackButton(slideOut);
+  useBackButton(startClosing);
 
   return (
     <View
@@ -48,7 +48,7 @@ export const SheetPanel = ({
         <Pressable
           role="button"
           aria-label="Close sheet"
-          onPress={slideOut}
+          onPress={startClosing}
           className="grow"
           style={{ minHeight: insets.top + 16 }}
         />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { navigateBack } from '@/helpers/navigation';
+import { navigateBack } from '@/helpers/navigation/navigate-back';
 import { mergeClasses } from '@/theme/merge-classes';
 
 import { IconButton } from './IconButton';

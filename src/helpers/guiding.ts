@@ -1,6 +1,5 @@
 import type { GuideStep } from '@/api/types.gen';
-
-import { isKnown } from './format-number';
+import { isKnown } from '@/helpers/formatting/format-number';
 
 const MIN_LIMIT_ARCSEC = 2;
 

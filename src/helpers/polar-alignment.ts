@@ -1,7 +1,6 @@
 import type { PolarAlignment } from '@/api/types.gen';
 import { ARCMIN_PER_DEGREE } from '@/astronomy/angles';
-
-import { padTwoDigits } from './format-duration';
+import { padTwoDigits } from '@/helpers/formatting/format-duration';
 
 const ARCSEC_PER_ARCMIN = 60;
 

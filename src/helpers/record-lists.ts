@@ -30,16 +30,16 @@ export const removeRecord = <Item extends Identified>(
   id: string,
 ) => items.filter((item) => item.id !== id);
 
-/** Replaces the item with the record's id or appends the record, then sorts if `compare` is given. */
+/** Replaces the item with the record's id or appends the record, then sorts if `compareItems` is given. */
 export const upsertRecord = <Item extends Identified>(
   items: Item[],
   record: Item,
-  compare?: Comparator<Item>,
+  compareItems?: Comparator<Item>,
 ) => {
   const updatedItems = items.some((item) => item.id === record.id)
     ? items.map((item) => (item.id === record.id ? record : item))
     : [...items, record];
-  return compare ? updatedItems.sort(compare) : updatedItems;
+  return compareItems ? updatedItems.sort(compareItems) : updatedItems;
 };
 
 const mapPageItems = <Item>(
@@ -62,16 +62,18 @@ export const removePagedRecord = <Item extends Identified>(
 export const upsertPagedRecord = <Item extends Identified>(
   list: PagedList<Item>,
   record: Item,
-  compare: Comparator<Item>,
+  compareItems: Comparator<Item>,
 ) => {
   const targetPageIndex = list.pages.findIndex(
     ({ items, nextCursor }) =>
       nextCursor === null ||
-      items.some((item) => item.id === record.id || compare(record, item) < 0),
+      items.some(
+        (item) => item.id === record.id || compareItems(record, item) < 0,
+      ),
   );
   return mapPageItems(list, (items, pageIndex) =>
     pageIndex === targetPageIndex
-      ? upsertRecord(items, record, compare)
+      ? upsertRecord(items, record, compareItems)
       : removeRecord(items, record.id),
   );
 };

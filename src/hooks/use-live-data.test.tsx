@@ -2,8 +2,8 @@ import { SESSION } from '@dev/fixtures/account';
 import { buildRun } from '@dev/fixtures/runs';
 import { buildSite } from '@dev/fixtures/site';
 import { createStandInApi } from '@dev/stand-ins/api/stand-in-api';
-import { changeAppState, pressButton } from '@dev/testing/user-actions';
 import { advanceTime, renderApp, renderAppHook } from '@dev/testing/render-app';
+import { changeAppState, pressButton } from '@dev/testing/user-actions';
 import { screen } from '@testing-library/react-native';
 
 import { useRuns } from '@/actions/runs';
@@ -83,7 +83,7 @@ describe('live data', () => {
     });
     api.setReachable(true);
 
-    adapters.network.onChange.mock.lastCall[0]();
+    adapters.network.addChangeListener.mock.lastCall[0]();
     await advanceTime();
 
     expect(api.countOpenStreams()).toBe(1);

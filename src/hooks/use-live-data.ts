@@ -17,23 +17,31 @@ export const useLiveData = () => {
   const isForeground = useIsForeground();
 
   useEffect(
-    () => (accountKey ? cachePersistence.subscribe(accountKey) : undefined),
+    () =>
+      accountKey ? cachePersistence.persistChanges(accountKey) : undefined,
     [accountKey, cachePersistence],
   );
 
   useEffect(() => {
+    if (accountKey && !isForeground)
+      void cachePersistence.saveCache(accountKey);
+  }, [accountKey, isForeground, cachePersistence]);
+
+  useEffect(() => {
     if (!accountKey || !isForeground) return undefined;
 
-    const unsubscribeFromStream = eventStream.subscribe({
+    const unsubscribeFromStream = eventStream.addListener({
       onOpen: () => void refetchAllQueries(queryClient),
       onEvent: (event) => applyStreamEvent(queryClient, event),
     });
     // A socket on the previous network would stay silent until the heartbeat timeout.
-    const unsubscribeFromNetwork = adapters.network.onChange(eventStream.open);
-    eventStream.open();
+    const unsubscribeFromNetwork = adapters.network.addChangeListener(
+      eventStream.openConnection,
+    );
+    eventStream.openConnection();
 
     return () => {
-      eventStream.close();
+      eventStream.closeConnection();
       unsubscribeFromNetwork();
       unsubscribeFromStream();
     };

@@ -2,8 +2,8 @@ import { buildHealth, buildNotification } from '@dev/fixtures/account';
 import { buildUnpairedRig } from '@dev/fixtures/rig';
 import { createId } from '@dev/fixtures/values';
 import { createFakePushGateway } from '@dev/stand-ins/fake-push-gateway';
-import { pressButton } from '@dev/testing/user-actions';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -17,7 +17,7 @@ const renderWithGateway = async ({
   const gateway = createFakePushGateway({ permission, launchMessage });
   const app = await renderApp('/settings', {
     ...options,
-    adapters: { createPushGateway: gateway.connect },
+    adapters: { createPushGateway: gateway.createGateway },
   });
   const tapNotification = async (cause) => {
     act(() =>

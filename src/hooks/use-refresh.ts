@@ -8,5 +8,5 @@ export const useRefresh = () => {
   const isOffline = useIsOffline();
 
   return async () =>
-    isOffline ? eventStream.open() : refetchAllQueries(queryClient);
+    isOffline ? eventStream.openConnection() : refetchAllQueries(queryClient);
 };

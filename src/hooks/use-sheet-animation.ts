@@ -14,12 +14,12 @@ const CLOSE_DISTANCE_PT = 90;
 const CLOSE_VELOCITY_PT_PER_SEC = 800;
 const TIMING = { duration: TRANSITION_DURATION_MS };
 
-/** Slides a sheet in on mount, and out before `onClose` after a drag or `slideOut`. */
+/** Slides a sheet in on mount, and out before `onClose` after a drag or `startClosing`. */
 export const useSheetAnimation = (onClose: () => void) => {
   const { height: windowHeight } = useWindowDimensions();
   const offsetY = useSharedValue(windowHeight);
   const [isClosing, setIsClosing] = useState(false);
-  const slideOut = useCallback(() => setIsClosing(true), []);
+  const startClosing = useCallback(() => setIsClosing(true), []);
 
   // A sheet that its owner keeps open slides back in.
   const finishClosing = useEffectEvent(() => {
@@ -42,7 +42,7 @@ export const useSheetAnimation = (onClose: () => void) => {
         translationY > CLOSE_DISTANCE_PT ||
         velocityY > CLOSE_VELOCITY_PT_PER_SEC
       ) {
-        scheduleOnRN(slideOut);
+        scheduleOnRN(startClosing);
       } else {
         offsetY.set(withTiming(0, TIMING));
       }
@@ -55,5 +55,5 @@ export const useSheetAnimation = (onClose: () => void) => {
     opacity: 1 - offsetY.get() / windowHeight,
   }));
 
-  return { dragGesture, panelStyle, backdropStyle, slideOut };
+  return { dragGesture, panelStyle, backdropStyle, startClosing };
 };

@@ -1,9 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { Query, QueryClient } from '@tanstack/react-query';
+import type {
+  Query,
+  QueryCacheNotifyEvent,
+  QueryClient,
+} from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 
 import { APP_VERSION } from '@/helpers/app-version';
@@ -22,6 +26,13 @@ const WRITE_INTERVAL_MS = 3000;
 
 const shouldPersistQuery = ({ state, meta }: Query) =>
   state.data !== undefined && !meta?.isTransient;
+
+/** The stream updates a volatile query every few seconds all night, so those updates wait for the next write. */
+const requiresWrite = (event: QueryCacheNotifyEvent) =>
+  event.type === 'updated' &&
+  event.action.type === 'success' &&
+  shouldPersistQuery(event.query) &&
+  !(event.action.manual && event.query.meta?.isVolatile);
 
 /** Keeps a bounded copy of the query cache on the phone, for a cold start without a network. */
 export const createCachePersistence = (queryClient: QueryClient) => {
@@ -42,9 +53,14 @@ export const createCachePersistence = (queryClient: QueryClient) => {
     persister,
     buster: `${APP_VERSION} ${accountKey}`,
   });
+  const saveCache = (accountKey: string) =>
+    persistQueryClientSave({
+      ...createOptions(accountKey),
+      dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+    });
 
   return {
-    restore: async (accountKey: string) => {
+    restoreCache: async (accountKey: string) => {
       // The library deletes a copy that it cannot read; the app then starts without one.
       await Promise.allSettled([
         persistQueryClientRestore({
@@ -61,12 +77,12 @@ export const createCachePersistence = (queryClient: QueryClient) => {
           lastContactMs: Math.max(...updateTimesMs),
         });
     },
-    /** Writes each change of the cache. Returns the unsubscribe function. */
-    subscribe: (accountKey: string) =>
-      persistQueryClientSubscribe({
-        ...createOptions(accountKey),
-        dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+    saveCache,
+    /** Saves the cache when its data changes. Returns the unsubscribe function. */
+    persistChanges: (accountKey: string) =>
+      queryClient.getQueryCache().subscribe((event) => {
+        if (requiresWrite(event)) void saveCache(accountKey);
       }),
-    clear: () => persister.removeClient(),
+    deleteCache: () => persister.removeClient(),
   };
 };

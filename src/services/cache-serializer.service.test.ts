@@ -15,9 +15,9 @@ const buildQuery = (queryHash, data, state = {}) => ({
   },
 });
 
-const storeAndRestore = (queries, serialize = createCacheSerializer()) =>
+const roundTripQueries = (queries, serializeCache = createCacheSerializer()) =>
   deserializeCache(
-    serialize({
+    serializeCache({
       buster: '',
       timestamp: 0,
       clientState: { mutations: [], queries },
@@ -26,7 +26,7 @@ const storeAndRestore = (queries, serialize = createCacheSerializer()) =>
 
 describe('cache serializer', () => {
   it('restores text that contains line breaks', () => {
-    const [query] = storeAndRestore([
+    const [query] = roundTripQueries([
       buildQuery('run', { message: 'first\nsecond' }),
     ]);
 
@@ -34,7 +34,7 @@ describe('cache serializer', () => {
   });
 
   it('restores the data of a query whose refetch failed, as outdated', () => {
-    const [query] = storeAndRestore([
+    const [query] = roundTripQueries([
       buildQuery('rig', 'cached', {
         status: 'error',
         error: new Error('timeout'),
@@ -52,7 +52,7 @@ describe('cache serializer', () => {
   it('keeps the first four pages of a paged list', () => {
     const pages = [1, 2, 3, 4, 5, 6];
 
-    const [query] = storeAndRestore([
+    const [query] = roundTripQueries([
       buildQuery('frames', { pages, pageParams: pages }),
     ]);
 
@@ -65,7 +65,7 @@ describe('cache serializer', () => {
   it('drops the older of two queries that exceed the size limit together', () => {
     const largeData = 'x'.repeat(1_000_000);
 
-    const queries = storeAndRestore([
+    const queries = roundTripQueries([
       buildQuery('small', 'x', { dataUpdatedAt: 1 }),
       buildQuery('older', largeData, { dataUpdatedAt: 2 }),
       buildQuery('newer', largeData, { dataUpdatedAt: 3 }),
@@ -79,18 +79,18 @@ describe('cache serializer', () => {
       buildQuery(`frame ${index}`, index),
     );
 
-    expect(storeAndRestore(queries)).toHaveLength(200);
+    expect(roundTripQueries(queries)).toHaveLength(200);
   });
 
   it('serializes a query again only after its data has changed', () => {
-    const serialize = createCacheSerializer();
+    const serializeCache = createCacheSerializer();
     const data = { toJSON: jest.fn(() => 'data') };
 
-    storeAndRestore([buildQuery('series', data)], serialize);
-    storeAndRestore([buildQuery('series', data)], serialize);
-    storeAndRestore(
+    roundTripQueries([buildQuery('series', data)], serializeCache);
+    roundTripQueries([buildQuery('series', data)], serializeCache);
+    roundTripQueries(
       [buildQuery('series', data, { dataUpdateCount: 2 })],
-      serialize,
+      serializeCache,
     );
 
     expect(data.toJSON).toHaveBeenCalledTimes(2);

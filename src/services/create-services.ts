@@ -35,10 +35,10 @@ export const createServices = (adapters: Adapters) => {
   async function restoreState() {
     await Promise.allSettled([
       usePreferencesStore.persist.rehydrate(),
-      sessionService.restore(),
+      sessionService.restoreSession(),
     ]);
     const session = getSession();
-    if (session) await cachePersistence.restore(getAccountKey(session));
+    if (session) await cachePersistence.restoreCache(getAccountKey(session));
   }
 
   /** Loads the preferences, the session and the cache, for the app or for the background task. */
@@ -48,14 +48,14 @@ export const createServices = (adapters: Adapters) => {
   }
 
   async function clearAccountData() {
-    eventStream.close();
+    eventStream.closeConnection();
     queryClient.clear();
     clearCommandRequests();
     resetConnection();
     resetPlanning();
     await Promise.all([
-      cachePersistence.clear(),
-      notificationFeed.reset(),
+      cachePersistence.deleteCache(),
+      notificationFeed.resetCursor(),
       pushGateway.unregister(),
       clearImageCache(),
     ]);

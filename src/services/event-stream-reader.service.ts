@@ -18,7 +18,7 @@ export type StreamFetch = (
 
 export interface StreamSource {
   fetchStream: StreamFetch;
-  sessionService: Pick<SessionService, 'refresh'>;
+  sessionService: Pick<SessionService, 'refreshTokens'>;
 }
 
 const STREAM_PATH: OpenEventStreamData['url'] = '/api/stream';
@@ -39,7 +39,7 @@ const openStream = async (
   const session = getSession();
   let response = await requestStream(session);
   if (session && response.status === HttpStatusCode.Unauthorized) {
-    response = await requestStream(await sessionService.refresh(session));
+    response = await requestStream(await sessionService.refreshTokens(session));
   }
   if (response.status !== HttpStatusCode.Ok || !response.body) {
     throw new Error(`GET ${STREAM_PATH} returned status ${response.status}`);

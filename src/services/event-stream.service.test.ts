@@ -28,12 +28,12 @@ const createSilentFetch = (chunks) => async () => ({
 
 const openStream = async (fetchStream) => {
   const sessionService = {
-    refresh: async () => ({ ...SESSION, ...REFRESHED_SESSION_TOKENS }),
+    refreshTokens: async () => ({ ...SESSION, ...REFRESHED_SESSION_TOKENS }),
   };
   const listener = { onOpen: jest.fn(), onEvent: jest.fn() };
   const stream = createEventStream({ fetchStream, sessionService });
-  stream.subscribe(listener);
-  stream.open();
+  stream.addListener(listener);
+  stream.openConnection();
   await jest.advanceTimersByTimeAsync(0);
   return { stream, ...listener };
 };
@@ -139,7 +139,7 @@ describe('event stream', () => {
     const api = createStandInApi();
     const { stream } = await openStream(api.fetchStream);
 
-    stream.close();
+    stream.closeConnection();
     await jest.advanceTimersByTimeAsync(60_000);
 
     expect(api.countOpenStreams()).toBe(0);

@@ -21,11 +21,11 @@ interface StreamListener {
 }
 
 export interface EventStream {
-  /** Connects now, replacing any connection, and reconnects until `close`. */
-  open: () => void;
-  close: () => void;
+  /** Connects now, replacing any connection, and reconnects until `closeConnection`. */
+  openConnection: () => void;
+  closeConnection: () => void;
   /** Returns the unsubscribe function. */
-  subscribe: (listener: StreamListener) => () => void;
+  addListener: (listener: StreamListener) => () => void;
 }
 
 const recordContact = (event: StreamEvent) => {
@@ -52,7 +52,7 @@ export const createEventStream = (source: StreamSource): EventStream => {
     timer = setTimeout(onTimeout, delayMs);
   };
 
-  const close = () => {
+  const closeConnection = () => {
     clearTimeout(timer);
     connection?.abort();
   };
@@ -67,17 +67,17 @@ export const createEventStream = (source: StreamSource): EventStream => {
   };
 
   const handleDrop = () => {
-    close();
+    closeConnection();
     useConnectionStore.setState({ isOffline: true });
     restartTimer(
-      open,
+      openConnection,
       RECONNECT_DELAYS_MS[failureCount] ?? MAX_RECONNECT_DELAY_MS,
     );
     failureCount += 1;
   };
 
-  const open = () => {
-    close();
+  const openConnection = () => {
+    closeConnection();
     connection = new AbortController();
     const { signal } = connection;
     let hasOpened = false;
@@ -98,9 +98,9 @@ export const createEventStream = (source: StreamSource): EventStream => {
   };
 
   return {
-    open,
-    close,
-    subscribe: (listener) => {
+    openConnection,
+    closeConnection,
+    addListener: (listener) => {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },

@@ -19,7 +19,7 @@ const startSession = async () => {
     async () => undefined,
   );
   configureHttpClient(api.httpAdapter, sessionService);
-  await sessionService.start(SESSION);
+  await sessionService.startSession(SESSION);
   return { api, secureStorage, sessionService };
 };
 
@@ -126,7 +126,7 @@ describe('HTTP client', () => {
     const { api, sessionService } = await startSession();
     api.expireAccessToken();
     api.setResponse(REFRESH_ROUTE, () =>
-      sessionService.end().then(() => REFRESHED_SESSION_TOKENS),
+      sessionService.endSession().then(() => REFRESHED_SESSION_TOKENS),
     );
 
     await Promise.allSettled([getRig()]);
@@ -143,7 +143,9 @@ describe('HTTP client', () => {
     };
     api.expireAccessToken();
     api.setResponse(REFRESH_ROUTE, () =>
-      sessionService.start(otherSession).then(() => REFRESHED_SESSION_TOKENS),
+      sessionService
+        .startSession(otherSession)
+        .then(() => REFRESHED_SESSION_TOKENS),
     );
 
     await Promise.allSettled([getRig()]);

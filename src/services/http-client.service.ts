@@ -38,7 +38,7 @@ const createSessionAdapter = (
         request.headers.has('Authorization');
       const refreshedSession =
         session && isTokenRejected
-          ? await sessionService.refresh(session)
+          ? await sessionService.refreshTokens(session)
           : null;
       if (!refreshedSession) throw error;
       request.headers.set(createAuthorizationHeader(refreshedSession));

@@ -23,7 +23,7 @@ describe('nativeNetwork, starting on Wi-Fi', () => {
     ],
   ])('%s', async (_title, state, expectedCallCount) => {
     const listener = jest.fn();
-    nativeNetwork.onChange(listener);
+    nativeNetwork.addChangeListener(listener);
     await Promise.resolve();
 
     addNetworkStateListener.mock.lastCall[0](state);

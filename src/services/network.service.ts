@@ -6,14 +6,14 @@ import {
 
 export interface NetworkMonitor {
   /** Calls `listener` when the phone loses, gains or switches its network. Returns the unsubscribe function. */
-  onChange: (listener: () => void) => () => void;
+  addChangeListener: (listener: () => void) => () => void;
 }
 
 const getNetworkKey = ({ type, isConnected }: NetworkState) =>
   `${type} ${isConnected}`;
 
 export const nativeNetwork: NetworkMonitor = {
-  onChange: (listener) => {
+  addChangeListener: (listener) => {
     // Not every event is a change: iOS starts with the current state, and Android repeats it as the signal varies.
     let previousKey: string | undefined;
     void getNetworkStateAsync().then((state) => {

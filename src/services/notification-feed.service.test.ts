@@ -17,14 +17,16 @@ const createFeed = async (session = SESSION) => {
     'GET /api/notifications': ({ query }) =>
       notifications.filter(({ number }) => number > Number(query.afterNumber)),
   });
-  const createPushGateway = jest.fn(createFakePushGateway().connect);
+  const createPushGateway = jest.fn(createFakePushGateway().createGateway);
   createServices({ ...createTestAdapters(api, session), createPushGateway });
   const [feed] = createPushGateway.mock.lastCall;
   const deliveredNumbers = [];
-  const deliverMissed = () =>
-    feed.deliverMissed(({ number }) => void deliveredNumbers.push(number));
-  await deliverMissed();
-  return { api, notifications, deliveredNumbers, deliverMissed };
+  const deliverMissedNotifications = () =>
+    feed.deliverMissedNotifications(
+      ({ number }) => void deliveredNumbers.push(number),
+    );
+  await deliverMissedNotifications();
+  return { api, notifications, deliveredNumbers, deliverMissedNotifications };
 };
 
 describe('notification feed', () => {
@@ -35,20 +37,23 @@ describe('notification feed', () => {
   });
 
   it('delivers each notification once when deliveries overlap', async () => {
-    const { notifications, deliveredNumbers, deliverMissed } =
+    const { notifications, deliveredNumbers, deliverMissedNotifications } =
       await createFeed();
     notifications.push(
       buildNotification({ number: 2 }),
       buildNotification({ number: 3 }),
     );
 
-    await Promise.all([deliverMissed(), deliverMissed()]);
+    await Promise.all([
+      deliverMissedNotifications(),
+      deliverMissedNotifications(),
+    ]);
 
     expect(deliveredNumbers).toEqual([2, 3]);
   });
 
   it('skips a cause that is switched off', async () => {
-    const { notifications, deliveredNumbers, deliverMissed } =
+    const { notifications, deliveredNumbers, deliverMissedNotifications } =
       await createFeed();
     updatePreferences({
       notify: { ...usePreferencesStore.getState().notify, imageDone: false },
@@ -58,20 +63,20 @@ describe('notification feed', () => {
       buildNotification({ number: 3, cause: 'runFailed' }),
     );
 
-    await deliverMissed();
+    await deliverMissedNotifications();
 
     expect(deliveredNumbers).toEqual([3]);
   });
 
   it('catches up after a failed request', async () => {
-    const { api, notifications, deliveredNumbers, deliverMissed } =
+    const { api, notifications, deliveredNumbers, deliverMissedNotifications } =
       await createFeed();
     notifications.push(buildNotification({ number: 2 }));
     api.setReachable(false);
-    await Promise.allSettled([deliverMissed()]);
+    await Promise.allSettled([deliverMissedNotifications()]);
     api.setReachable(true);
 
-    await deliverMissed();
+    await deliverMissedNotifications();
 
     expect(deliveredNumbers).toEqual([2]);
   });

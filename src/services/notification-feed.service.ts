@@ -14,11 +14,11 @@ type NotificationHandler = (
 /** The account's notifications that the user has switched on, each delivered once. */
 export interface NotificationFeed {
   /** Delivers those created since the previous delivery. Works without a mounted app. */
-  deliverMissed: (handler: NotificationHandler) => Promise<void>;
+  deliverMissedNotifications: (handler: NotificationHandler) => Promise<void>;
   /** Delivers the missed ones, then each that the event stream announces. Returns the unsubscribe function. */
-  subscribe: (handler: NotificationHandler) => () => void;
-  /** Forgets the position in the feed. */
-  reset: () => Promise<void>;
+  watchNotifications: (handler: NotificationHandler) => () => void;
+
+  resetCursor: () => Promise<void>;
 }
 
 const CURSOR_STORAGE_KEY = 'notification-cursor';
@@ -55,7 +55,7 @@ export const createNotificationFeed = (
   let previousDelivery: Promise<unknown> = Promise.resolve();
 
   // Deliveries run in series, so that no two read the same cursor.
-  const deliverMissed = (handler: NotificationHandler) => {
+  const deliverMissedNotifications = (handler: NotificationHandler) => {
     const delivery = previousDelivery
       .then(restoreState)
       .then(() => deliverAfterCursor(handler));
@@ -65,16 +65,16 @@ export const createNotificationFeed = (
   };
 
   return {
-    deliverMissed,
-    subscribe: (handler) => {
-      void deliverMissed(handler);
-      return eventStream.subscribe({
-        onOpen: () => void deliverMissed(handler),
+    deliverMissedNotifications,
+    watchNotifications: (handler) => {
+      void deliverMissedNotifications(handler);
+      return eventStream.addListener({
+        onOpen: () => void deliverMissedNotifications(handler),
         onEvent: ({ type }) => {
-          if (type === 'notification') void deliverMissed(handler);
+          if (type === 'notification') void deliverMissedNotifications(handler);
         },
       });
     },
-    reset: () => AsyncStorage.removeItem(CURSOR_STORAGE_KEY),
+    resetCursor: () => AsyncStorage.removeItem(CURSOR_STORAGE_KEY),
   };
 };

@@ -34,8 +34,8 @@ const NOTIFICATION = buildNotification({
 const createGateway = () => {
   const unsubscribe = jest.fn();
   const feed = {
-    deliverMissed: jest.fn((handler) => handler(NOTIFICATION)),
-    subscribe: jest.fn(() => unsubscribe),
+    deliverMissedNotifications: jest.fn((handler) => handler(NOTIFICATION)),
+    watchNotifications: jest.fn(() => unsubscribe),
   };
   const gateway = createLocalPushGateway(feed);
   const [taskName, runTask] = TaskManager.defineTask.mock.lastCall;
@@ -53,7 +53,7 @@ describe('local push gateway', () => {
     const { gateway, feed } = createGateway();
     await gateway.register();
 
-    await feed.subscribe.mock.lastCall[0](NOTIFICATION);
+    await feed.watchNotifications.mock.lastCall[0](NOTIFICATION);
 
     expect(
       Notifications.scheduleNotificationAsync.mock.lastCall[0],
@@ -86,7 +86,7 @@ describe('local push gateway', () => {
 
   it('reports a failed catch-up to the system', async () => {
     const { feed, runTask } = createGateway();
-    feed.deliverMissed.mockRejectedValue(new Error('timeout'));
+    feed.deliverMissedNotifications.mockRejectedValue(new Error('timeout'));
 
     expect(await runTask()).toBe(BackgroundTask.BackgroundTaskResult.Failed);
   });

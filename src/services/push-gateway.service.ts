@@ -98,7 +98,7 @@ export const createLocalPushGateway = (feed: NotificationFeed): PushGateway => {
   });
 
   TaskManager.defineTask(CATCH_UP_TASK_NAME, () =>
-    feed.deliverMissed(displayNotification).then(
+    feed.deliverMissedNotifications(displayNotification).then(
       () => BackgroundTask.BackgroundTaskResult.Success,
       () => BackgroundTask.BackgroundTaskResult.Failed,
     ),
@@ -106,7 +106,7 @@ export const createLocalPushGateway = (feed: NotificationFeed): PushGateway => {
 
   return {
     register: async () => {
-      unsubscribeFromFeed ??= feed.subscribe(displayNotification);
+      unsubscribeFromFeed ??= feed.watchNotifications(displayNotification);
       await createChannel();
       await BackgroundTask.registerTaskAsync(CATCH_UP_TASK_NAME, {
         minimumInterval: CATCH_UP_INTERVAL_MINUTES,

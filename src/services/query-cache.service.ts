@@ -44,7 +44,7 @@ const updateQuery = <Data>(
   const applyUpdate = () => {
     const { isInvalidated } = query.state;
     queryClient.setQueryData<Data>(query.queryKey, getData);
-    // One event does not make up for those that the query missed while disconnected.
+    // The query stays invalidated, because it may have missed other events while disconnected.
     if (isInvalidated) query.invalidate();
   };
 
@@ -66,16 +66,16 @@ export const setRecord = <Data>(
 
 /**
  * Updates every loaded query whose key starts with `queryKey`.
- * `update` must be idempotent: it runs again on a response that was in flight.
+ * `updateData` must be idempotent: it runs again on a response that was in flight.
  */
 export const updateQueries = <Data>(
   queryClient: QueryClient,
   queryKey: TypedQueryKey<Data>,
-  update: (data: NoInfer<Data>, queryKey: QueryKey) => NoInfer<Data>,
+  updateData: (data: NoInfer<Data>, queryKey: QueryKey) => NoInfer<Data>,
 ) => {
   for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
     updateQuery<Data>(queryClient, query, (data) =>
-      data === undefined ? undefined : update(data, query.queryKey),
+      data === undefined ? undefined : updateData(data, query.queryKey),
     );
   }
 };

@@ -31,7 +31,7 @@ const convertToProbeError = (cause: unknown) => {
   );
 };
 
-/** Rejects with a ServerProbeError unless a compatible server answers, so that no password goes to a stranger. */
+/** Rejects with a ServerProbeError unless a compatible server answers, so that no password is sent to another service. */
 export const probeServer = async (serverUrl: string) => {
   const { data: health } = await getHealth({
     baseURL: serverUrl,

@@ -17,17 +17,17 @@ import type { SecureStorage } from './secure-storage.service';
 export const SESSION_STORAGE_KEY = 'session';
 
 export interface SessionService {
-  restore: () => Promise<void>;
-  start: (session: Session) => Promise<void>;
-  /** Forgets the tokens and everything cached for the account. */
-  end: () => Promise<void>;
+  restoreSession: () => Promise<void>;
+  startSession: (session: Session) => Promise<void>;
+  /** Deletes the tokens and everything cached for the account. */
+  endSession: () => Promise<void>;
   /**
    * Replaces the tokens of `staleSession`; concurrent callers share one request.
-   * Resolves with null if that session is over, and rejects if the server gave no verdict.
+   * Resolves with null if that session is over, and rejects on any other failure.
    */
-  refresh: (staleSession: Session) => Promise<Session | null>;
+  refreshTokens: (staleSession: Session) => Promise<Session | null>;
   /** For requests that cannot see their status code. Never rejects. */
-  refreshIfExpired: () => Promise<void>;
+  refreshExpiredTokens: () => Promise<void>;
 }
 
 export const createSessionService = (
@@ -37,7 +37,7 @@ export const createSessionService = (
   let pendingRefresh: Promise<void> | null = null;
 
   const storeSession = async (session: Session) => {
-    // The old refresh token dies once the new tokens are used, so they reach the disk first.
+    // Using the new tokens revokes the old refresh token, so they are persisted first.
     await secureStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session));
     useSessionStore.setState({ session, hasExpired: false });
   };
@@ -68,7 +68,7 @@ export const createSessionService = (
     }
   };
 
-  const refresh = async (staleSession: Session) => {
+  const refreshTokens = async (staleSession: Session) => {
     if (getSession()?.accessToken === staleSession.accessToken) {
       pendingRefresh ??= rotateTokens(staleSession).finally(() => {
         pendingRefresh = null;
@@ -82,7 +82,7 @@ export const createSessionService = (
   };
 
   return {
-    restore: async () => {
+    restoreSession: async () => {
       try {
         const storedSession = await secureStorage.getItem(SESSION_STORAGE_KEY);
         useSessionStore.setState({
@@ -95,13 +95,13 @@ export const createSessionService = (
         useSessionStore.setState({ session: null, hasExpired: true });
       }
     },
-    start: storeSession,
-    end: () => endSession(false),
-    refresh,
-    refreshIfExpired: async () => {
+    startSession: storeSession,
+    endSession: () => endSession(false),
+    refreshTokens,
+    refreshExpiredTokens: async () => {
       const session = getSession();
       if (session && Date.parse(session.expiresAt) <= getNowMs())
-        await Promise.allSettled([refresh(session)]);
+        await Promise.allSettled([refreshTokens(session)]);
     },
   };
 };

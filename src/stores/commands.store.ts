@@ -5,7 +5,7 @@ type CommandRequest =
   | { state: 'accepted'; commandId: string }
   | { state: 'failed'; error: unknown };
 
-/** This phone's latest request per control. It outlives the screen, so no refusal goes unseen. */
+/** This phone's latest request per control. It outlives the screen, so that a late refusal is still displayed. */
 export const useCommandsStore = create<
   Record<string, CommandRequest | undefined>
 >(() => ({}));

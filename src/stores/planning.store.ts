@@ -11,7 +11,7 @@ const MAX_RECENT_COUNT = 5;
 interface PlanningState {
   /** The objects last chosen in a search, newest first. */
   recentObjects: CatalogObject[];
-  /** Stands in for the optics of a rig that reports none. */
+  /** The fallback for a rig that reports no optics. */
   typedGeometry: SensorGeometry | null;
 }
 

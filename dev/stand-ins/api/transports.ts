@@ -74,31 +74,34 @@ export const createHttpAdapter =
 
 export const createStreamTransport = (handleRequest: RequestHandler) => {
   const connections = new Set<{
-    send: (event: StreamEvent) => void;
-    close: () => void;
+    sendEvent: (event: StreamEvent) => void;
+    closeConnection: () => void;
   }>();
 
   const openConnection = (signal: AbortSignal) =>
     new ReadableStream<Uint8Array>({
       start: (controller) => {
-        const send = (event: StreamEvent) =>
+        const sendEvent = (event: StreamEvent) =>
           controller.enqueue(
             new TextEncoder().encode(`data: ${JSON.stringify(event)}\n\n`),
           );
         const sendHeartbeat = () =>
-          send({ type: 'heartbeat', serverTime: new Date().toISOString() });
+          sendEvent({
+            type: 'heartbeat',
+            serverTime: new Date().toISOString(),
+          });
         const heartbeatTimer = setInterval(
           sendHeartbeat,
           HEARTBEAT_INTERVAL_MS,
         );
-        const close = () => {
+        const closeConnection = () => {
           clearInterval(heartbeatTimer);
           if (connections.delete(connection)) controller.close();
         };
-        const connection = { send, close };
+        const connection = { sendEvent, closeConnection };
 
         connections.add(connection);
-        signal.addEventListener('abort', close);
+        signal.addEventListener('abort', closeConnection);
         sendHeartbeat();
       },
     });
@@ -120,8 +123,9 @@ export const createStreamTransport = (handleRequest: RequestHandler) => {
   return {
     fetchStream,
     emitEvent: (event: StreamEvent) =>
-      connections.forEach(({ send }) => send(event)),
-    closeStreams: () => connections.forEach(({ close }) => close()),
+      connections.forEach(({ sendEvent }) => sendEvent(event)),
+    closeStreams: () =>
+      connections.forEach(({ closeConnection }) => closeConnection()),
     countOpenStreams: () => connections.size,
   };
 };

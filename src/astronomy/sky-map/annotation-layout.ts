@@ -34,7 +34,7 @@ const ALWAYS_MARKED_KINDS: AnnotationKind[] = [
 const LABEL_GAP_PT = 3;
 const TAP_RADIUS_PT = 26;
 
-const overlapsAny = (bounds: Rectangle, others: Rectangle[]) => {
+const overlapsAnyRectangle = (bounds: Rectangle, others: Rectangle[]) => {
   'worklet';
   return others.some(
     (other) =>
@@ -73,7 +73,7 @@ const findLabelBounds = (
       top >= 0 &&
       bounds.right <= camera.width - LABEL_GAP_PT &&
       bounds.bottom <= camera.height;
-    if (isOnScreen && !overlapsAny(bounds, occupied)) return bounds;
+    if (isOnScreen && !overlapsAnyRectangle(bounds, occupied)) return bounds;
   }
   return null;
 };
@@ -107,7 +107,7 @@ export const placeAnnotations = (
       bottom: y + radiusPt,
     };
     const isOptional = !ALWAYS_MARKED_KINDS.includes(kind);
-    if (isOptional && overlapsAny(markerBounds, occupied)) continue;
+    if (isOptional && overlapsAnyRectangle(markerBounds, occupied)) continue;
     const labelBounds = findLabelBounds(camera, annotation, { x, y }, occupied);
     if (isOptional && !labelBounds) continue;
 
@@ -129,7 +129,8 @@ export const findTappedObjectId = (
   let nearestDistancePt = TAP_RADIUS_PT;
 
   for (const { annotation, x, y, labelBounds } of placed) {
-    const isOnLabel = labelBounds && overlapsAny(tapBounds, [labelBounds]);
+    const isOnLabel =
+      labelBounds && overlapsAnyRectangle(tapBounds, [labelBounds]);
     const distancePt = isOnLabel ? 0 : Math.hypot(tap.x - x, tap.y - y);
     if (annotation.objectId && distancePt < nearestDistancePt) {
       nearestId = annotation.objectId;

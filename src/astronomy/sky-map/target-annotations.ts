@@ -7,7 +7,7 @@ import { convertEquatorialToVector } from './vector';
 /** How many of the best targets show at zoom 1, over the whole sky. The count grows with the square of the zoom. */
 const BASE_TARGET_COUNT = 24;
 
-/** A longer name gives way to the designation. */
+/** A longer name is replaced by the designation. */
 const MAX_NAME_LENGTH = 14;
 
 const getShortName = ({ name, designations }: CatalogObject) =>

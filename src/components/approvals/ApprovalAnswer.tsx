@@ -9,7 +9,10 @@ import { Button } from '@/components/Button';
 import { InlineMessage } from '@/components/InlineMessage';
 import { MutationErrorCard } from '@/components/MutationErrorCard';
 import { NoticeCard } from '@/components/NoticeCard';
-import { describeDefault, describeOutcome } from '@/helpers/describe-approval';
+import {
+  describeDefault,
+  describeOutcome,
+} from '@/helpers/descriptions/describe-approval';
 import { showToast } from '@/stores/toast.store';
 
 import { DecisionButtons } from './DecisionButtons';

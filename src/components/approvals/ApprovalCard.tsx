@@ -1,12 +1,11 @@
 import type { Approval } from '@/api/types.gen';
 import { NoticeCard } from '@/components/NoticeCard';
-import { describeTimeLeft } from '@/helpers/describe-approval';
-import { joinDetails } from '@/helpers/format-number';
-import { preventWrapping } from '@/helpers/prevent-wrapping';
+import { describeTimeLeft } from '@/helpers/descriptions/describe-approval';
+import { joinDetails } from '@/helpers/formatting/format-number';
+import { preventWrapping } from '@/helpers/formatting/prevent-wrapping';
+import { openApproval } from '@/helpers/navigation/approval-routes';
 import { SECOND_MS } from '@/helpers/time-units';
 import { useNowMs } from '@/hooks/use-now-ms';
-
-import { openApproval } from './approval-params';
 
 interface Props {
   approval: Approval;

@@ -8,7 +8,7 @@ import { Button } from '@/components/Button';
 import { InlineMessage } from '@/components/InlineMessage';
 import { EndNightDialog } from '@/components/telescope/EndNightDialog';
 import { Text } from '@/components/Text';
-import { APPROVAL_EFFECTS } from '@/helpers/describe-approval';
+import { APPROVAL_EFFECTS } from '@/helpers/descriptions/describe-approval';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useIsOffline } from '@/stores/connection.store';
 

@@ -6,8 +6,8 @@ import { InsetPanel } from '@/components/InsetPanel';
 import { Metric } from '@/components/Metric';
 import { MetricRow } from '@/components/MetricRow';
 import { Text } from '@/components/Text';
-import { formatGuidingError } from '@/helpers/describe-device';
-import { formatNumber } from '@/helpers/format-number';
+import { formatGuidingError } from '@/helpers/descriptions/describe-device';
+import { formatNumber } from '@/helpers/formatting/format-number';
 import { useIsLandscape } from '@/hooks/use-is-landscape';
 import { mergeClasses } from '@/theme/merge-classes';
 

@@ -1,8 +1,8 @@
 import type { CatalogObject } from '@/api/types.gen';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
+import { useThumbnailQueue } from '@/hooks/catalog/use-thumbnail-queue';
 import type { PlanningNight } from '@/hooks/use-planning-night';
-import { useThumbnailQueue } from '@/hooks/use-thumbnail-queue';
 
 import { ObjectRow } from './ObjectRow';
 

@@ -4,8 +4,8 @@ import type { CatalogObject } from '@/api/types.gen';
 import { computeVisibility } from '@/astronomy/visibility';
 import { AltitudeSparkline } from '@/components/night/AltitudeSparkline';
 import { Row } from '@/components/Row';
-import { listOtherDesignations } from '@/helpers/describe-object';
-import { joinDetails } from '@/helpers/format-number';
+import { listOtherDesignations } from '@/helpers/descriptions/describe-object';
+import { joinDetails } from '@/helpers/formatting/format-number';
 import type { PlanningNight } from '@/hooks/use-planning-night';
 
 import { ObjectThumbnail } from './ObjectThumbnail';

@@ -2,7 +2,7 @@ import { getObjectThumbnailUrl } from '@/actions/catalog';
 import { Thumbnail } from '@/components/Thumbnail';
 
 interface Props {
-  /** Without an id the well stays empty. */
+  /** Without an id the placeholder icon shows. */
   objectId?: string | null;
   onLoad?: () => void;
 }

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Circle, Line } from 'react-native-svg';
 
 import type { FocusPoint } from '@/api/types.gen';
-import { formatCount, formatNumber } from '@/helpers/format-number';
+import { formatCount, formatNumber } from '@/helpers/formatting/format-number';
 import { useColors } from '@/theme/use-colors';
 
 import { AxisLabels } from './AxisLabels';

@@ -3,8 +3,8 @@ import { Line } from 'react-native-svg';
 
 import type { GuiderStatus } from '@/api/types.gen';
 import { Text } from '@/components/Text';
-import { formatGuidingError } from '@/helpers/describe-device';
-import { formatQuantity } from '@/helpers/format-number';
+import { formatGuidingError } from '@/helpers/descriptions/describe-device';
+import { formatQuantity } from '@/helpers/formatting/format-number';
 import { computeGuidingLimitArcsec } from '@/helpers/guiding';
 import { useColors, useIsRedLight } from '@/theme/use-colors';
 

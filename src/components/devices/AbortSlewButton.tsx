@@ -1,20 +1,6 @@
-import { useDevice } from '@/actions/devices';
-import { useAbortSlew, useSlew } from '@/actions/mount';
 import { Button } from '@/components/Button';
 import { CommandFailureCard } from '@/components/CommandFailureCard';
-import { isMountMoving } from '@/helpers/describe-device';
-
-/** The abort command, and whether there is a motion to abort: a slew counts before the first reading shows it. */
-export const useAbortControl = () => {
-  const abort = useAbortSlew();
-  const slew = useSlew();
-  const status = useDevice('mount')?.status;
-
-  return {
-    abort,
-    isMoving: slew.isRunning || Boolean(status && isMountMoving(status)),
-  };
-};
+import { useAbortControl } from '@/hooks/devices/use-abort-control';
 
 interface Props {
   /** True while another command that slews is running. */
@@ -34,7 +20,7 @@ export const AbortSlewButton = ({ isSlewPending = false }: Props) => {
           icon="close-octagon"
           isBusy={abort.isRunning}
           isDisabled={abort.isDisabled}
-          onPress={abort.send}
+          onPress={abort.sendCommand}
         />
       )}
       <CommandFailureCard command={abort} />

@@ -4,14 +4,17 @@ import type { CameraStatus } from '@/api/types.gen';
 import { zDeviceCommand } from '@/api/zod.gen';
 import { DetailList } from '@/components/DetailList';
 import { CHART_METRICS } from '@/components/frames/chart-metrics';
+import { NextFrameMetric } from '@/components/frames/NextFrameMetric';
 import { Metric } from '@/components/Metric';
 import { MetricRow } from '@/components/MetricRow';
 import { SectionHeader } from '@/components/SectionHeader';
-import { NextFrameMetric } from '@/components/telescope/NextFrameMetric';
-import { formatResolution } from '@/helpers/describe-frame';
-import { formatFieldOfView } from '@/helpers/describe-object';
-import { getRange } from '@/helpers/field-schemas';
-import { formatNumber, formatQuantity } from '@/helpers/format-number';
+import { formatResolution } from '@/helpers/descriptions/describe-frame';
+import { formatFieldOfView } from '@/helpers/descriptions/describe-object';
+import {
+  formatNumber,
+  formatQuantity,
+} from '@/helpers/formatting/format-number';
+import { getRange } from '@/helpers/parsing/field-schemas';
 import { useSensorField } from '@/hooks/use-sensor-field';
 
 import { CommandForm } from './CommandForm';
@@ -47,7 +50,7 @@ const CoolerControls = ({ status: { coolerOn, setPointC } }: Props) => {
         submitLabel="Cool"
         submitIcon="snowflake"
         command={coolCamera}
-        onSubmit={(value) => coolCamera.send({ setPointC: value })}
+        onSubmit={(value) => coolCamera.sendCommand({ setPointC: value })}
       />
       {(coolerOn || warmCamera.failure) && (
         <CommandRow
@@ -61,7 +64,7 @@ const CoolerControls = ({ status: { coolerOn, setPointC } }: Props) => {
               'N.I.N.A. lets the sensor warm up, then switches the cooler off.',
             confirmLabel: 'Warm up',
           }}
-          onActivate={() => warmCamera.send({})}
+          onActivate={() => warmCamera.sendCommand({})}
         />
       )}
     </DeviceActions>

@@ -4,13 +4,12 @@ import { Keyboard, View } from 'react-native';
 import type { CommandControl } from '@/actions/commands';
 import { Button } from '@/components/Button';
 import { CommandFailureCard } from '@/components/CommandFailureCard';
+import type { Confirmation } from '@/components/confirmation.types';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import type { IconName } from '@/components/Icon';
 import { NumberField } from '@/components/NumberField';
 import { clamp } from '@/helpers/clamp';
-import { createNumberSchema } from '@/helpers/parse-number';
-
-import type { Confirmation } from './confirmation';
+import { createNumberSchema } from '@/helpers/parsing/parse-number';
 
 type NumberRange = Parameters<typeof createNumberSchema>[0];
 
@@ -32,7 +31,7 @@ interface Props {
   presets: { label: string; getValue: (fieldValue: number) => number }[];
   submitLabel: string;
   submitIcon: IconName;
-  command: Omit<CommandControl, 'send'>;
+  command: Omit<CommandControl, 'sendCommand'>;
   getConfirmation?: (value: number) => Confirmation;
   onSubmit: (value: number) => void;
 }

@@ -2,18 +2,17 @@ import type { ComponentProps } from 'react';
 
 import type { CommandControl } from '@/actions/commands';
 import { CommandFailureCard } from '@/components/CommandFailureCard';
+import type { Confirmation } from '@/components/confirmation.types';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { Row } from '@/components/Row';
 import { Switch } from '@/components/Switch';
 import { useDisclosure } from '@/hooks/use-disclosure';
 
-import type { Confirmation } from './confirmation';
-
 interface Props extends Pick<
   ComponentProps<typeof Row>,
   'title' | 'subtitle' | 'icon'
 > {
-  command: Omit<CommandControl, 'send'>;
+  command: Omit<CommandControl, 'sendCommand'>;
   /** Asked before `onActivate`. */
   confirmation?: Confirmation;
   onActivate: () => void;

@@ -55,7 +55,7 @@ export const DeviceDetail = ({ device }: Props) => {
           icon: 'power-plug-outline',
           isBusy: connectDevice.isRunning,
           isDisabled: connectDevice.isDisabled,
-          onPress: () => connectDevice.send({}),
+          onPress: () => connectDevice.sendCommand({}),
         }}
       >
         <CommandFailureCard command={connectDevice} />
@@ -78,7 +78,7 @@ export const DeviceDetail = ({ device }: Props) => {
             confirmLabel: 'Disconnect',
             isDestructive: true,
           }}
-          onActivate={() => disconnectDevice.send({})}
+          onActivate={() => disconnectDevice.sendCommand({})}
         />
       </RowGroup>
     </>

@@ -9,8 +9,8 @@ import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
-import { describeCurrentFilter } from '@/helpers/describe-device';
-import { formatCount, formatNumber } from '@/helpers/format-number';
+import { describeCurrentFilter } from '@/helpers/descriptions/describe-device';
+import { formatCount, formatNumber } from '@/helpers/formatting/format-number';
 import { selectFilterPoints } from '@/helpers/frame-timeline';
 import { useDisclosure } from '@/hooks/use-disclosure';
 
@@ -99,7 +99,9 @@ const FilterList = ({ status: { filters, filterId } }: Props) => {
           title={`Change the filter to ${selectedFilter.name}?`}
           message={`The wheel turns until ${selectedFilter.name} is in the light path.`}
           confirmLabel="Change"
-          onConfirm={() => changeFilter.send({ filterId: selectedFilter.id })}
+          onConfirm={() =>
+            changeFilter.sendCommand({ filterId: selectedFilter.id })
+          }
           onClose={dialog.close}
         />
       )}

@@ -1,8 +1,11 @@
 import { useDeviceCommand } from '@/actions/devices';
 import type { FlatPanelStatus } from '@/api/types.gen';
 import { getAxisFraction } from '@/components/charts/plot-scale';
-import { describeCoverState } from '@/helpers/describe-device';
-import { formatNumber, formatPercent } from '@/helpers/format-number';
+import { describeCoverState } from '@/helpers/descriptions/describe-device';
+import {
+  formatNumber,
+  formatPercent,
+} from '@/helpers/formatting/format-number';
 
 import { CommandForm } from './CommandForm';
 import { CommandRow } from './CommandRow';
@@ -65,7 +68,7 @@ const FlatPanelActions = ({ status }: Props) => {
           icon="lightbulb-outline"
           switchValue={status.lightOn}
           command={setLight}
-          onActivate={() => setLight.send({ lightOn: !status.lightOn })}
+          onActivate={() => setLight.sendCommand({ lightOn: !status.lightOn })}
         />
       )}
       {status.canMoveCover && (
@@ -78,7 +81,7 @@ const FlatPanelActions = ({ status }: Props) => {
           }
           command={setCover}
 
-          onActivate={() => setCover.send({ cover: nextCover })}
+          onActivate={() => setCover.sendCommand({ cover: nextCover })}
         />
       )}
       {range && (
@@ -95,7 +98,7 @@ const FlatPanelActions = ({ status }: Props) => {
           submitLabel="Set brightness"
           submitIcon="brightness-6"
           command={setBrightness}
-          onSubmit={(brightness) => setBrightness.send({ brightness })}
+          onSubmit={(brightness) => setBrightness.sendCommand({ brightness })}
         />
       )}
     </DeviceActions>

@@ -7,9 +7,9 @@ import { AutofocusCurve } from '@/components/charts/AutofocusCurve';
 import { CHART_METRICS } from '@/components/frames/chart-metrics';
 import { InlineMessage } from '@/components/InlineMessage';
 import { Text } from '@/components/Text';
-import { describeFocuserActivity } from '@/helpers/describe-device';
-import { getRange } from '@/helpers/field-schemas';
-import { formatCount, formatNumber } from '@/helpers/format-number';
+import { describeFocuserActivity } from '@/helpers/descriptions/describe-device';
+import { formatCount, formatNumber } from '@/helpers/formatting/format-number';
+import { getRange } from '@/helpers/parsing/field-schemas';
 
 import { CommandForm } from './CommandForm';
 import { CommandRow } from './CommandRow';
@@ -102,7 +102,7 @@ export const FocuserDetail = ({ status }: Props) => {
               'The focuser steps through several positions and settles on the sharpest. This takes a few minutes.',
             confirmLabel: 'Run',
           }}
-          onActivate={() => runAutofocus.send({})}
+          onActivate={() => runAutofocus.sendCommand({})}
         />
         <CommandForm
           label="New position"
@@ -118,7 +118,7 @@ export const FocuserDetail = ({ status }: Props) => {
             message: describeMove(status.position, position),
             confirmLabel: 'Move',
           })}
-          onSubmit={(position) => moveFocuser.send({ position })}
+          onSubmit={(position) => moveFocuser.sendCommand({ position })}
         />
       </DeviceActions>
       <NightTrend metrics={[CHART_METRICS.hfr, CHART_METRICS.focus]} />

@@ -6,7 +6,7 @@ import { InlineMessage } from '@/components/InlineMessage';
 import {
   describeGuiderState,
   formatGuidingError,
-} from '@/helpers/describe-device';
+} from '@/helpers/descriptions/describe-device';
 import { findPeakErrorArcsec } from '@/helpers/guiding';
 
 import { CommandRow } from './CommandRow';
@@ -74,7 +74,7 @@ export const GuiderDetail = ({ status }: Props) => {
                 'The guider picks a star, calibrates if it has to, and starts correcting the mount.',
               confirmLabel: 'Start',
             }}
-            onActivate={() => startGuiding.send({})}
+            onActivate={() => startGuiding.sendCommand({})}
           />
         )}
         {ACTIVE_STATES.includes(status.state) && (
@@ -89,7 +89,7 @@ export const GuiderDetail = ({ status }: Props) => {
               confirmLabel: 'Stop',
               isDestructive: true,
             }}
-            onActivate={() => stopGuiding.send({})}
+            onActivate={() => stopGuiding.sendCommand({})}
           />
         )}
       </DeviceActions>

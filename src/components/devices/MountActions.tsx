@@ -46,7 +46,7 @@ const TrackingRow = ({ status }: Props) => {
       switchValue={status.tracking}
       command={setTracking}
       confirmation={describeTrackingChange(status)}
-      onActivate={() => setTracking.send(!status.tracking)}
+      onActivate={() => setTracking.sendCommand(!status.tracking)}
     />
   ) : (
     <Row {...rowProps} />
@@ -74,7 +74,7 @@ export const MountActions = ({ status }: Props) => {
         command={flip}
         isDeviceBusy={status.flipping}
         confirmation={describeFlip(status)}
-        onActivate={flip.send}
+        onActivate={flip.sendCommand}
       />
       {status.parked && (
         <CommandRow
@@ -82,7 +82,7 @@ export const MountActions = ({ status }: Props) => {
           icon="lock-open-variant-outline"
           command={unpark}
           confirmation={UNPARK_CONFIRMATION}
-          onActivate={unpark.send}
+          onActivate={unpark.sendCommand}
         />
       )}
       {status.canPark && !status.parked && (
@@ -91,7 +91,7 @@ export const MountActions = ({ status }: Props) => {
           icon="parking"
           command={park}
           confirmation={describePark(isSequenceRunning)}
-          onActivate={park.send}
+          onActivate={park.sendCommand}
         />
       )}
     </DeviceActions>

@@ -1,7 +1,10 @@
 import type { MountStatus } from '@/api/types.gen';
 import type { DotState } from '@/components/Dot';
 import { DotChip } from '@/components/DotChip';
-import { describeMountState, isMountMoving } from '@/helpers/describe-device';
+import {
+  describeMountState,
+  isMountMoving,
+} from '@/helpers/descriptions/describe-device';
 
 const getDotState = (status: MountStatus): DotState => {
   if (isMountMoving(status)) return 'warning';

@@ -1,15 +1,15 @@
 import type { MountStatus } from '@/api/types.gen';
 import { Metric } from '@/components/Metric';
 import { MetricRow } from '@/components/MetricRow';
-import { PIER_SIDE_NAMES } from '@/helpers/describe-device';
+import { PIER_SIDE_NAMES } from '@/helpers/descriptions/describe-device';
 import {
   formatDeclination,
   formatRightAscension,
-} from '@/helpers/format-coordinates';
-import { formatCountdown } from '@/helpers/format-duration';
-import { formatQuantity } from '@/helpers/format-number';
+} from '@/helpers/formatting/format-coordinates';
+import { formatCountdown } from '@/helpers/formatting/format-duration';
+import { formatQuantity } from '@/helpers/formatting/format-number';
 import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '@/helpers/time-units';
-import { useRemainingSec } from '@/hooks/use-remaining-sec';
+import { useRemainingSec } from '@/hooks/devices/use-remaining-sec';
 
 import { SkyDial } from './dials/SkyDial';
 import { MountActions } from './MountActions';

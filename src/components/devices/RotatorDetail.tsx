@@ -5,7 +5,10 @@ import type { RotatorStatus } from '@/api/types.gen';
 import { FULL_CIRCLE_DEG, normalizeDegrees } from '@/astronomy/angles';
 import { InlineMessage } from '@/components/InlineMessage';
 import { Row } from '@/components/Row';
-import { formatQuantity, type Reading } from '@/helpers/format-number';
+import {
+  formatQuantity,
+  type Reading,
+} from '@/helpers/formatting/format-number';
 
 import { CommandForm } from './CommandForm';
 import { DeviceActions } from './DeviceActions';
@@ -72,7 +75,7 @@ export const RotatorDetail = ({ status }: Props) => {
             confirmLabel: 'Rotate',
           })}
           onSubmit={(angleDeg) =>
-            moveRotator.send({ angleDeg: angleDeg % FULL_CIRCLE_DEG })
+            moveRotator.sendCommand({ angleDeg: angleDeg % FULL_CIRCLE_DEG })
           }
         />
         <Row

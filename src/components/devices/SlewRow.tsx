@@ -35,7 +35,7 @@ export const SlewRow = () => {
         <ConfirmDialog
           isOpen
           {...describeSlew(unconfirmedTarget)}
-          onConfirm={() => slew.send(unconfirmedTarget)}
+          onConfirm={() => slew.sendCommand(unconfirmedTarget)}
           onClose={() => setUnconfirmedTarget(null)}
         />
       )}

@@ -1,10 +1,9 @@
 import type { CatalogObject, MountStatus } from '@/api/types.gen';
+import type { Confirmation } from '@/components/confirmation.types';
 import {
   formatDeclination,
   formatRightAscension,
-} from '@/helpers/format-coordinates';
-
-import type { Confirmation } from './confirmation';
+} from '@/helpers/formatting/format-coordinates';
 
 const OPPOSITE_PIER_SIDES = { east: 'west', west: 'east', unknown: 'other' };
 

@@ -4,25 +4,25 @@ import type {
   NightEvent,
   PlateSolvePayload,
 } from '@/api/types.gen';
+import { FieldSkyImage } from '@/components/catalog/FieldSkyImage';
 import { AutofocusCurve } from '@/components/charts/AutofocusCurve';
 import { InsetPanel } from '@/components/InsetPanel';
 import { Metric } from '@/components/Metric';
 import { MetricGrid } from '@/components/MetricGrid';
 import { MetricRow } from '@/components/MetricRow';
 import { Text } from '@/components/Text';
-import { FieldSkyImage } from '@/components/tonight/FieldSkyImage';
-import { PIER_SIDE_NAMES } from '@/helpers/describe-device';
+import { PIER_SIDE_NAMES } from '@/helpers/descriptions/describe-device';
 import {
   formatDeclination,
   formatRightAscension,
-} from '@/helpers/format-coordinates';
-import { formatDuration } from '@/helpers/format-duration';
+} from '@/helpers/formatting/format-coordinates';
+import { formatDuration } from '@/helpers/formatting/format-duration';
 import {
   formatNumber,
   formatQuantity,
   isKnown,
   UNKNOWN_VALUE,
-} from '@/helpers/format-number';
+} from '@/helpers/formatting/format-number';
 
 const AutofocusDetail = ({
   position,

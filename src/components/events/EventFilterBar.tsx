@@ -1,7 +1,7 @@
 import type { EventFilter } from '@/actions/events';
 import { zEventType } from '@/api/zod.gen';
 import { FilterChips } from '@/components/FilterChips';
-import type { Option } from '@/components/option';
+import type { Option } from '@/components/option.types';
 import { SectionHeader } from '@/components/SectionHeader';
 
 import { EVENT_TYPES } from './event-types';

@@ -6,8 +6,11 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Thumbnail } from '@/components/Thumbnail';
 import { Touchable } from '@/components/Touchable';
-import { isFailureEvent, summarizePayload } from '@/helpers/describe-event';
-import { formatTime } from '@/helpers/format-time';
+import {
+  isFailureEvent,
+  summarizePayload,
+} from '@/helpers/descriptions/describe-event';
+import { formatTime } from '@/helpers/formatting/format-time';
 
 import { EVENT_TYPES } from './event-types';
 
@@ -32,7 +35,7 @@ const EventSymbol = ({ event }: Pick<Props, 'event'>) =>
     </View>
   );
 
-const EventRowContent = ({ event, timeZone, onOpen }: Props) => {
+const UnmemoizedEventRow = ({ event, timeZone, onOpen }: Props) => {
   const detail = summarizePayload(event);
   const isRejectedFrame =
     event.type === 'frame' && event.payload.qualityStatus === 'rejected';
@@ -66,4 +69,4 @@ const EventRowContent = ({ event, timeZone, onOpen }: Props) => {
   );
 };
 
-export const EventRow = memo(EventRowContent);
+export const EventRow = memo(UnmemoizedEventRow);

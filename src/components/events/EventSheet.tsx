@@ -2,9 +2,9 @@ import { useTimeZone } from '@/actions/site';
 import { Button } from '@/components/Button';
 import { RunImages } from '@/components/runs/RunImages';
 import { Sheet } from '@/components/Sheet';
-import { joinDetails } from '@/helpers/format-number';
-import { formatNightName, formatTime } from '@/helpers/format-time';
-import { openRun } from '@/helpers/gallery-routes';
+import { joinDetails } from '@/helpers/formatting/format-number';
+import { formatNightName, formatTime } from '@/helpers/formatting/format-time';
+import { openRun } from '@/helpers/navigation/gallery-routes';
 
 import { EventDetail, type SheetEvent } from './EventDetail';
 

@@ -10,7 +10,7 @@ import { PagedListFooter } from '@/components/PagedListFooter';
 import { RowGroupItem } from '@/components/RowGroupItem';
 import { ScreenList } from '@/components/ScreenList';
 import { Text } from '@/components/Text';
-import { formatNightName } from '@/helpers/format-time';
+import { formatNightName } from '@/helpers/formatting/format-time';
 import { useRefresh } from '@/hooks/use-refresh';
 import { mergeClasses } from '@/theme/merge-classes';
 
@@ -26,7 +26,7 @@ interface Props {
 
 /** The events grouped by night. An account that has none shows only `header`. */
 export const EventTimeline = ({ header, onOpenEvent }: Props) => {
-  const refresh = useRefresh();
+  const refreshData = useRefresh();
   const timeZone = useTimeZone();
   const [filter, setFilter] = useState<EventFilter>('all');
   const { data: allEvents } = useEvents('all');
@@ -97,7 +97,7 @@ export const EventTimeline = ({ header, onOpenEvent }: Props) => {
         />
       }
       pagedQuery={eventsQuery}
-      onRefresh={refresh}
+      onRefresh={refreshData}
     />
   );
 };

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { AxisRange } from '@/components/charts/plot-scale';
 import { AXIS_LABEL_WIDTH_PT } from '@/components/charts/PlotArea';
-import { formatFrameName } from '@/helpers/describe-frame';
+import { formatFrameName } from '@/helpers/descriptions/describe-frame';
 import { findNearestPoint, type TimelinePoint } from '@/helpers/frame-timeline';
 
 /** A drag that first covers this distance horizontally scrubs; vertically, it scrolls. */
@@ -28,7 +28,7 @@ export const ChartScrubber = ({
 }: Props) => {
   const [width, setWidth] = useState(0);
 
-  const selectAtPosition = ({ x }: { x: number }) => {
+  const selectNearestPoint = ({ x }: { x: number }) => {
     const fraction = (x - AXIS_LABEL_WIDTH_PT) / (width - AXIS_LABEL_WIDTH_PT);
     const point = findNearestPoint(
       points,
@@ -50,18 +50,19 @@ export const ChartScrubber = ({
     .runOnJS(true)
     .activeOffsetX([-DRAG_THRESHOLD_PT, DRAG_THRESHOLD_PT])
     .failOffsetY([-DRAG_THRESHOLD_PT, DRAG_THRESHOLD_PT])
-    .onUpdate(selectAtPosition);
+    .onUpdate(selectNearestPoint);
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(DRAG_THRESHOLD_PT)
-    .onStart(selectAtPosition);
+    .onStart(selectNearestPoint);
 
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <View
         collapsable={false}
         accessible
-        role="slider"
+        // iOS does not map role="slider" to its adjustable trait.
+        accessibilityRole="adjustable"
         aria-label="Frame shown in the charts"
         aria-valuetext={formatFrameName(activePoint)}
         accessibilityActions={STEP_ACTIONS}

@@ -6,13 +6,13 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { AxisLabels } from '@/components/charts/AxisLabels';
 import { IconButton } from '@/components/IconButton';
-import { formatFrameName } from '@/helpers/describe-frame';
-import { formatTime } from '@/helpers/format-time';
-import { openFrame } from '@/helpers/frame-routes';
+import { formatFrameName } from '@/helpers/descriptions/describe-frame';
+import { formatTime } from '@/helpers/formatting/format-time';
 import {
   type FrameTimeline,
   selectFilterPoints,
 } from '@/helpers/frame-timeline';
+import { openFrame } from '@/helpers/navigation/frame-routes';
 
 import type { ChartMetric } from './chart-metrics';
 import { createTimeAxis } from './chart-samples';

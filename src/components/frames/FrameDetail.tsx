@@ -5,8 +5,8 @@ import { Card } from '@/components/Card';
 import { DetailList } from '@/components/DetailList';
 import { MetricGrid } from '@/components/MetricGrid';
 import { PictureDetailLayout } from '@/components/PictureDetailLayout';
-import { formatResolution } from '@/helpers/describe-frame';
-import { formatFullDate, formatTime } from '@/helpers/format-time';
+import { formatResolution } from '@/helpers/descriptions/describe-frame';
+import { formatFullDate, formatTime } from '@/helpers/formatting/format-time';
 
 import { getFrameMetrics } from './frame-metrics';
 import { FrameStepper } from './FrameStepper';

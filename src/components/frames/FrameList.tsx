@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { useFrameList } from '@/actions/frames';
 import { useTimeZone } from '@/actions/site';
+import { NextPageButton } from '@/components/NextPageButton';
 import { NoticeCard } from '@/components/NoticeCard';
 import { QueryState } from '@/components/QueryState';
 import { RowGroupItem } from '@/components/RowGroupItem';
@@ -11,7 +12,6 @@ import { useRefresh } from '@/hooks/use-refresh';
 
 import { FrameListHeader } from './FrameListHeader';
 import { FrameRow } from './FrameRow';
-import { NextPageButton } from './NextPageButton';
 
 interface Props {
   nightId: string;
@@ -20,7 +20,7 @@ interface Props {
 
 /** The charts and the virtualised rows of one night. */
 export const FrameList = ({ nightId, nightPicker }: Props) => {
-  const refresh = useRefresh();
+  const refreshData = useRefresh();
   const timeZone = useTimeZone();
   const [filter, setFilter] = useState<string | null>(null);
   const framesQuery = useFrameList(nightId, filter);
@@ -65,7 +65,7 @@ export const FrameList = ({ nightId, nightPicker }: Props) => {
         </QueryState>
       }
       pagedQuery={framesQuery}
-      onRefresh={refresh}
+      onRefresh={refreshData}
     />
   );
 };

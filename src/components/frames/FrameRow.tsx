@@ -8,9 +8,9 @@ import { Thumbnail } from '@/components/Thumbnail';
 import {
   formatFrameTitle,
   summarizeFrameMetrics,
-} from '@/helpers/describe-frame';
-import { joinDetails } from '@/helpers/format-number';
-import { openFrame } from '@/helpers/frame-routes';
+} from '@/helpers/descriptions/describe-frame';
+import { joinDetails } from '@/helpers/formatting/format-number';
+import { openFrame } from '@/helpers/navigation/frame-routes';
 
 import { describeQuality } from './frame-quality';
 
@@ -21,7 +21,7 @@ interface Props {
   listFilter: string | null;
 }
 
-const FrameRowContent = ({ frame, timeZone, listFilter }: Props) => {
+const UnmemoizedFrameRow = ({ frame, timeZone, listFilter }: Props) => {
   const { label, icon, color } = describeQuality(frame);
   const isFlagged = frame.qualityStatus === 'rejected';
 
@@ -56,4 +56,4 @@ const FrameRowContent = ({ frame, timeZone, listFilter }: Props) => {
   );
 };
 
-export const FrameRow = memo(FrameRowContent);
+export const FrameRow = memo(UnmemoizedFrameRow);

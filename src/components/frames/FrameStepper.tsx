@@ -4,7 +4,7 @@ import { useFrameTimeline } from '@/actions/frames';
 import type { Frame } from '@/api/types.gen';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
-import { formatNumber, joinDetails } from '@/helpers/format-number';
+import { formatNumber, joinDetails } from '@/helpers/formatting/format-number';
 import { selectFilterPoints } from '@/helpers/frame-timeline';
 
 const BUTTON_CLASSES = 'w-20 rounded-control bg-surfaceRaised';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { Frame } from '@/api/types.gen';
 import { ZoomableImage } from '@/components/ZoomableImage';
-import { formatFrameName } from '@/helpers/describe-frame';
+import { formatFrameName } from '@/helpers/descriptions/describe-frame';
 
 interface Props {
   frame: Frame;
@@ -17,6 +17,8 @@ export const FrameViewer = ({ frame }: Props) => {
     <ZoomableImage
       url={showsFullResolution ? frame.fullUrl : frame.imageUrl}
       placeholderUrl={showsFullResolution ? frame.imageUrl : frame.thumbUrl}
+      widthPx={frame.widthPx}
+      heightPx={frame.heightPx}
       accessibilityLabel={`Picture of ${formatFrameName(frame).toLowerCase()}`}
       onZoomStart={() => setHasZoomed(true)}
     />

@@ -8,7 +8,7 @@ import {
 } from '@/components/charts/plot-scale';
 import { PlotArea } from '@/components/charts/PlotArea';
 import { Text } from '@/components/Text';
-import { formatCount, formatNumber } from '@/helpers/format-number';
+import { formatCount, formatNumber } from '@/helpers/formatting/format-number';
 import type { FrameTimeline, TimelinePoint } from '@/helpers/frame-timeline';
 
 import { type ChartMetric, formatAxisValue } from './chart-metrics';

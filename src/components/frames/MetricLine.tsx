@@ -33,7 +33,7 @@ interface Props extends PlotSize {
   range: AxisRange;
 }
 
-const MetricLinePlot = ({
+const UnmemoizedMetricLine = ({
   segments,
   markers,
   timeAxis,
@@ -108,4 +108,4 @@ const MetricLinePlot = ({
 };
 
 /** The parts of a chart that scrubbing does not change. */
-export const MetricLine = memo(MetricLinePlot);
+export const MetricLine = memo(UnmemoizedMetricLine);

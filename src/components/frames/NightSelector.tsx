@@ -1,15 +1,14 @@
 import { useNightList } from '@/actions/nights';
 import { Icon } from '@/components/Icon';
+import { NextPageButton } from '@/components/NextPageButton';
 import { QueryState } from '@/components/QueryState';
 import { RadioOption } from '@/components/RadioOption';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { formatCount, joinDetails } from '@/helpers/format-number';
-import { formatNightName } from '@/helpers/format-time';
+import { formatCount, joinDetails } from '@/helpers/formatting/format-number';
+import { formatNightName } from '@/helpers/formatting/format-time';
 import { useDisclosure } from '@/hooks/use-disclosure';
-
-import { NextPageButton } from './NextPageButton';
 
 interface Props {
   nightId: string;

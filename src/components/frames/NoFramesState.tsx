@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import { useIsSequenceRunning } from '@/actions/nights';
 import { EmptyState } from '@/components/EmptyState';
-import { NextFrameChip } from '@/components/telescope/NextFrameChip';
+
+import { NextFrameChip } from './NextFrameChip';
 
 export const NoFramesState = () => {
   const isSequenceRunning = useIsSequenceRunning();

@@ -1,6 +1,6 @@
 import { useRig } from '@/actions/rig';
 import { NoticeCard } from '@/components/NoticeCard';
-import { formatBytes, formatCount } from '@/helpers/format-number';
+import { formatBytes, formatCount } from '@/helpers/formatting/format-number';
 
 /** A smaller backlog is the ordinary upload of the latest frames. */
 const MIN_BACKLOG_FRAME_COUNT = 3;

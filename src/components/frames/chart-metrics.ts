@@ -1,4 +1,4 @@
-import { formatNumber } from '@/helpers/format-number';
+import { formatNumber } from '@/helpers/formatting/format-number';
 
 /** From here on, a label needs the "k" form to fit the axis. */
 const MIN_ABBREVIATED_VALUE = 10_000;

@@ -43,7 +43,7 @@ export const createTimeAxis = (points: TimelinePoint[]): TimeAxis => {
 };
 
 /** Groups consecutive items, starting a new group wherever `isBoundary` holds. */
-const splitAtBoundaries = <Item>(
+const splitItems = <Item>(
   items: Item[],
   isBoundary: (previous: Item, item: Item) => boolean,
 ) => {
@@ -70,7 +70,7 @@ const selectExtremes = (bucket: ChartSample[]) => [
 ];
 
 const downsampleSegment = (segment: ChartSample[]) => {
-  const buckets = splitAtBoundaries(
+  const buckets = splitItems(
     segment,
     (previous, sample) => getBucketIndex(previous) !== getBucketIndex(sample),
   );
@@ -104,7 +104,7 @@ export const createChartSegments = (
           },
   );
 
-  return splitAtBoundaries(samples, (previous, sample) => {
+  return splitItems(samples, (previous, sample) => {
     const hasGap =
       sample.index - previous.index > 1 ||
       sample.timeMs - previous.timeMs > axis.maxIntervalMs;

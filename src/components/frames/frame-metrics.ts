@@ -2,9 +2,9 @@ import type { ComponentProps } from 'react';
 
 import type { Frame } from '@/api/types.gen';
 import type { Metric } from '@/components/Metric';
-import { formatGuidingError } from '@/helpers/describe-device';
-import { formatExposure } from '@/helpers/format-duration';
-import { formatNumber, isKnown } from '@/helpers/format-number';
+import { formatGuidingError } from '@/helpers/descriptions/describe-device';
+import { formatExposure } from '@/helpers/formatting/format-duration';
+import { formatNumber, isKnown } from '@/helpers/formatting/format-number';
 
 /** The props of a Metric for each reading of a frame. */
 export const getFrameMetrics = (frame: Frame) =>

@@ -2,7 +2,7 @@ import type { FieldOfView } from '@/astronomy/field-of-view';
 import { DotChip } from '@/components/DotChip';
 import { OpticsSheet } from '@/components/plan/OpticsSheet';
 import { Touchable } from '@/components/Touchable';
-import { formatFieldOfView } from '@/helpers/describe-object';
+import { formatFieldOfView } from '@/helpers/descriptions/describe-object';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useSensorField } from '@/hooks/use-sensor-field';
 

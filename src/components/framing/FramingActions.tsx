@@ -14,9 +14,9 @@ import { AddToSequenceSheet } from '@/components/sequence/AddToSequenceSheet';
 import {
   formatDeclination,
   formatRightAscension,
-} from '@/helpers/format-coordinates';
-import { formatQuantity } from '@/helpers/format-number';
-import { finishReframing } from '@/helpers/planning-routes';
+} from '@/helpers/formatting/format-coordinates';
+import { formatQuantity } from '@/helpers/formatting/format-number';
+import { finishReframing } from '@/helpers/navigation/planning-routes';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import type { Framing } from '@/stores/reframing.store';
 import { showToast } from '@/stores/toast.store';
@@ -56,7 +56,7 @@ export const FramingActions = ({
   const progressLabel = isMountSlewing ? 'Slewing…' : 'Centring…';
 
   const sendFraming = () =>
-    slew.send({
+    slew.sendCommand({
       ...framing,
       objectId: object.id,
       fovWidthDeg: field.widthDeg,

@@ -11,6 +11,11 @@ import { IconButton } from '@/components/IconButton';
 import { PictureScrim } from '@/components/PictureScrim';
 import { SafeArea } from '@/components/SafeArea';
 import { clamp } from '@/helpers/clamp';
+import type { FrameRotation } from '@/hooks/framing/use-frame-rotation';
+import { useFramingCamera } from '@/hooks/framing/use-framing-camera';
+import { useFramingGesture } from '@/hooks/framing/use-framing-gesture';
+import type { GestureValue } from '@/hooks/framing/use-gesture-value';
+import { useSkyImageLayers } from '@/hooks/framing/use-sky-image-layers';
 
 import { createFrameAccessibilityProps } from './frame-accessibility';
 import { FramingCompass } from './FramingCompass';
@@ -19,11 +24,6 @@ import { ScaleBar } from './ScaleBar';
 import { SensorFrame } from './SensorFrame';
 import { SkyImageCaption } from './SkyImageCaption';
 import { SkyImageLayer } from './SkyImageLayer';
-import type { FrameRotation } from './use-frame-rotation';
-import { useFramingCamera } from './use-framing-camera';
-import { useFramingGesture } from './use-framing-gesture';
-import type { GestureValue } from './use-gesture-value';
-import { useSkyImageLayers } from './use-sky-image-layers';
 
 /** The shares of the viewport that the frame may fill at any rotation; the header and captions take height. */
 const WIDTH_SHARE = 0.96;

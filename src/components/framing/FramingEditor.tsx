@@ -2,11 +2,12 @@ import { View } from 'react-native';
 
 import type { CatalogObject } from '@/api/types.gen';
 import type { FieldOfView } from '@/astronomy/field-of-view';
-import { EdgeBackSwipe } from '@/components/EdgeBackSwipe';
 import { FloatingHeader } from '@/components/FloatingHeader';
 import { HeaderScrim } from '@/components/HeaderScrim';
 import { MeasuredView } from '@/components/MeasuredView';
-import { joinDetails } from '@/helpers/format-number';
+import { joinDetails } from '@/helpers/formatting/format-number';
+import { useFrameRotation } from '@/hooks/framing/use-frame-rotation';
+import { useGestureValue } from '@/hooks/framing/use-gesture-value';
 import { useIsLandscape } from '@/hooks/use-is-landscape';
 import type { Framing } from '@/stores/reframing.store';
 import { mergeClasses } from '@/theme/merge-classes';
@@ -17,8 +18,6 @@ import { FramingCanvas } from './FramingCanvas';
 import { FramingPanel } from './FramingPanel';
 import { FramingReadout } from './FramingReadout';
 import { RotationRuler } from './RotationRuler';
-import { useFrameRotation } from './use-frame-rotation';
-import { useGestureValue } from './use-gesture-value';
 
 interface Props {
   object: CatalogObject;
@@ -53,7 +52,6 @@ export const FramingEditor = ({
     <View
       className={mergeClasses('flex-1 bg-inset', isLandscape && 'flex-row')}
     >
-      <EdgeBackSwipe />
       <View className="flex-1 overflow-hidden">
         <MeasuredView testID="framing-viewport" className="flex-1">
           {(viewport) => (

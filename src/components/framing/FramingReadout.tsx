@@ -3,8 +3,8 @@ import { MetricRow } from '@/components/MetricRow';
 import {
   formatDeclination,
   formatRightAscension,
-} from '@/helpers/format-coordinates';
-import { formatQuantity } from '@/helpers/format-number';
+} from '@/helpers/formatting/format-coordinates';
+import { formatQuantity } from '@/helpers/formatting/format-number';
 import type { Framing } from '@/stores/reframing.store';
 
 /** Shows the seconds in the small type of a unit, so that the row fits a narrow phone. */

@@ -5,10 +5,9 @@ import Svg, { Path } from 'react-native-svg';
 
 import { FULL_CIRCLE_DEG } from '@/astronomy/angles';
 import { IconButton } from '@/components/IconButton';
-import { formatQuantity } from '@/helpers/format-number';
+import { formatQuantity } from '@/helpers/formatting/format-number';
+import type { FrameRotation } from '@/hooks/framing/use-frame-rotation';
 import { useColors } from '@/theme/use-colors';
-
-import type { FrameRotation } from './use-frame-rotation';
 
 const SCALE_PT_PER_DEG = 3.5;
 const MINOR_STEP_DEG = 2;
@@ -66,7 +65,8 @@ export const RotationRuler = ({
         <View
           collapsable={false}
           accessible
-          role="slider"
+          // iOS does not map role="slider" to its adjustable trait.
+          accessibilityRole="adjustable"
           aria-label="Rotation"
           aria-valuemin={0}
           aria-valuemax={FULL_CIRCLE_DEG}

@@ -3,9 +3,8 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { ARCMIN_PER_DEGREE } from '@/astronomy/angles';
 import { Text } from '@/components/Text';
-import { formatQuantity } from '@/helpers/format-number';
-
-import type { FramingCamera } from './use-framing-camera';
+import { formatQuantity } from '@/helpers/formatting/format-number';
+import type { FramingCamera } from '@/hooks/framing/use-framing-camera';
 
 const MAX_WIDTH_PT = 120;
 const LENGTHS_ARCMIN = [1200, 600, 300, 120, 60, 30, 15, 10, 5, 2];

@@ -6,9 +6,9 @@ import Animated, {
 
 import type { FieldOfView } from '@/astronomy/field-of-view';
 import { Icon } from '@/components/Icon';
+import type { FramingCamera } from '@/hooks/framing/use-framing-camera';
 
 import { createSkyTransform, HANDLE_OFFSET_PT } from './frame-geometry';
-import type { FramingCamera } from './use-framing-camera';
 
 const HANDLE_SIZE_PT = 26;
 

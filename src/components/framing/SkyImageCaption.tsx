@@ -1,9 +1,8 @@
 import { SkyImageCredit } from '@/components/catalog/SkyImageCredit';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import type { SkyImageLayers } from '@/hooks/framing/use-sky-image-layers';
 import { useIsOffline } from '@/stores/connection.store';
-
-import type { SkyImageLayers } from './use-sky-image-layers';
 
 interface Props {
   images: SkyImageLayers;

@@ -5,9 +5,9 @@ import Animated, {
 
 import type { FramingView } from '@/astronomy/framing-view';
 import { AuthenticatedImage } from '@/components/AuthenticatedImage';
+import type { ImageLayer } from '@/hooks/framing/use-sky-image-layers';
 
 import { createSkyTransform } from './frame-geometry';
-import type { ImageLayer } from './use-sky-image-layers';
 
 /** The layout size; a transform scales the image to the view. */
 const SIDE_PT = 1024;

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { TargetPickerSheet } from '@/components/catalog/TargetPickerSheet';
 import { EmptyState } from '@/components/EmptyState';
 import { StackScreen } from '@/components/StackScreen';
+import { useCurrentTarget } from '@/hooks/framing/use-current-target';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import type { Framing } from '@/stores/reframing.store';
 
 import { FramingSkeleton } from './FramingSkeleton';
 import { ObjectFraming } from './ObjectFraming';
-import { useCurrentTarget } from './use-current-target';
 
 /** Framing without a given object: it starts from the rig's current target, or from one that the user picks. */
 export const TargetSelection = () => {

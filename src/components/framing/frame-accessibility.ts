@@ -1,8 +1,7 @@
 import type { ViewProps } from 'react-native';
 
 import { unprojectPoint } from '@/astronomy/framing-view';
-
-import type { FramingCamera } from './use-framing-camera';
+import type { FramingCamera } from '@/hooks/framing/use-framing-camera';
 
 const MOVE_STEP_PT = 20;
 const ZOOM_STEP = 1.5;

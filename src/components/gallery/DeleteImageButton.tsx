@@ -3,12 +3,12 @@ import type { FinishedImage } from '@/api/types.gen';
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { MutationErrorCard } from '@/components/MutationErrorCard';
-import { navigateBack } from '@/helpers/navigation';
+import { navigateBack } from '@/helpers/navigation/navigate-back';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useIsOffline } from '@/stores/connection.store';
 import { showToast } from '@/stores/toast.store';
 
-const leaveDeletedImage = () => {
+const closeDeletedImage = () => {
   showToast('Image deleted');
   navigateBack();
 };
@@ -20,7 +20,7 @@ interface Props {
 export const DeleteImageButton = ({ image }: Props) => {
   const isOffline = useIsOffline();
   const dialog = useDisclosure();
-  const deleteImage = useDeleteImage(image.id, leaveDeletedImage);
+  const deleteImage = useDeleteImage(image.id, closeDeletedImage);
 
   return (
     <>

@@ -7,7 +7,7 @@ import { DevelopLevelPicker } from '@/components/DevelopLevelPicker';
 import { InlineMessage } from '@/components/InlineMessage';
 import { MutationErrorCard } from '@/components/MutationErrorCard';
 import { Sheet } from '@/components/Sheet';
-import { DEVELOP_LEVELS } from '@/helpers/develop-levels';
+import { DEVELOP_LEVELS } from '@/helpers/descriptions/develop-levels';
 import { useIsOffline } from '@/stores/connection.store';
 
 interface Props {

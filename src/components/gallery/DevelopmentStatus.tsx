@@ -4,7 +4,7 @@ import type { FinishedImage } from '@/api/types.gen';
 import { InlineMessage } from '@/components/InlineMessage';
 import { NoticeCard } from '@/components/NoticeCard';
 import { DevelopmentCard } from '@/components/runs/DevelopmentCard';
-import { openRun } from '@/helpers/gallery-routes';
+import { openRun } from '@/helpers/navigation/gallery-routes';
 import { findFailedProcessingStep } from '@/helpers/run-steps';
 
 interface Props {

@@ -4,13 +4,13 @@ import { PictureDetailLayout } from '@/components/PictureDetailLayout';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { ZoomableImage } from '@/components/ZoomableImage';
-import { openRun } from '@/helpers/gallery-routes';
+import { openRun } from '@/helpers/navigation/gallery-routes';
 
 import { DeleteImageButton } from './DeleteImageButton';
 import { DevelopmentStatus } from './DevelopmentStatus';
 import { ImageActions } from './ImageActions';
 import { ImageDownloads } from './ImageDownloads';
-import { ImageFacts } from './ImageFacts';
+import { ImageMetadata } from './ImageMetadata';
 
 interface Props {
   image: FinishedImage;
@@ -27,13 +27,15 @@ export const ImageDetail = ({ image }: Props) => {
         <ZoomableImage
           url={image.fullUrl}
           placeholderUrl={image.thumbUrl}
+          widthPx={image.widthPx}
+          heightPx={image.heightPx}
           accessibilityLabel={`Picture of ${image.target}`}
         />
       }
     >
       <ImageActions image={image} shareMedia={shareMedia} />
       <DevelopmentStatus image={image} />
-      <ImageFacts image={image} />
+      <ImageMetadata image={image} />
       <ImageDownloads image={image} shareMedia={shareMedia} />
       <RowGroup>
         <Row

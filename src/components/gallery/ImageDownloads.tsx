@@ -5,7 +5,7 @@ import { MutationErrorCard } from '@/components/MutationErrorCard';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
-import { formatBytes, joinDetails } from '@/helpers/format-number';
+import { formatBytes, joinDetails } from '@/helpers/formatting/format-number';
 import { useIsOffline } from '@/stores/connection.store';
 
 const describeDownload = ({ format, filter }: ImageDownload) =>

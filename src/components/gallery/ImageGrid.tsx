@@ -36,7 +36,7 @@ const GridSkeleton = () => (
 );
 
 export const ImageGrid = () => {
-  const refresh = useRefresh();
+  const refreshData = useRefresh();
   const imagesQuery = useImages();
   const images = imagesQuery.data ?? [];
   const columnCount =
@@ -74,7 +74,7 @@ export const ImageGrid = () => {
         />
       }
       pagedQuery={imagesQuery}
-      onRefresh={refresh}
+      onRefresh={refreshData}
     />
   );
 };

@@ -5,8 +5,8 @@ import { AuthenticatedImage } from '@/components/AuthenticatedImage';
 import { PictureScrim } from '@/components/PictureScrim';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { summarizeImage } from '@/helpers/describe-image';
-import { openImage } from '@/helpers/gallery-routes';
+import { summarizeImage } from '@/helpers/descriptions/describe-image';
+import { openImage } from '@/helpers/navigation/gallery-routes';
 
 interface Props {
   image: FinishedImage;

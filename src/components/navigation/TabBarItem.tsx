@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { formatCount } from '@/helpers/format-number';
+import { formatCount } from '@/helpers/formatting/format-number';
 import { mergeClasses } from '@/theme/merge-classes';
 import { useIsRedLight } from '@/theme/use-colors';
 

@@ -4,7 +4,7 @@ import { getUtcOffsetMs } from '@/astronomy/local-time';
 import type { NightEphemeris } from '@/astronomy/night-ephemeris';
 import { listSampleTimes } from '@/astronomy/time-spans';
 import { Text } from '@/components/Text';
-import { formatTime } from '@/helpers/format-time';
+import { formatTime } from '@/helpers/formatting/format-time';
 import { HOUR_MS } from '@/helpers/time-units';
 
 import { getAxisX } from './night-axis';

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import type { NightEphemeris } from '@/astronomy/night-ephemeris';
 import { Text } from '@/components/Text';
-import { formatTime } from '@/helpers/format-time';
+import { formatTime } from '@/helpers/formatting/format-time';
 import { mergeClasses } from '@/theme/merge-classes';
 
 const listEvents = (night: NightEphemeris, flipMs: number | null) =>

@@ -11,8 +11,11 @@ import { DotChip } from '@/components/DotChip';
 import { AXIS_SIZE, getAxisX, getAxisY } from '@/components/night/night-axis';
 import { NightAxis } from '@/components/night/NightAxis';
 import { Text } from '@/components/Text';
-import { formatQuantity, joinDetails } from '@/helpers/format-number';
-import { formatTime } from '@/helpers/format-time';
+import {
+  formatQuantity,
+  joinDetails,
+} from '@/helpers/formatting/format-number';
+import { formatTime } from '@/helpers/formatting/format-time';
 import { mergeClasses } from '@/theme/merge-classes';
 
 import { AltitudeLines, GRID_ALTITUDES_DEG } from './AltitudeLines';

@@ -2,7 +2,10 @@ import { Rect } from 'react-native-svg';
 
 import type { NightEphemeris } from '@/astronomy/night-ephemeris';
 import { AXIS_SIZE, getAxisExtent } from '@/components/night/night-axis';
-import { type CloudSpan, describeClouds } from '@/helpers/describe-clouds';
+import {
+  type CloudSpan,
+  describeClouds,
+} from '@/helpers/descriptions/describe-clouds';
 import { useColors } from '@/theme/use-colors';
 
 import { ConditionRow } from './ConditionRow';

@@ -2,13 +2,13 @@ import { Polygon } from 'react-native-svg';
 
 import type { NightEphemeris } from '@/astronomy/night-ephemeris';
 import { AXIS_SIZE, formatCurvePoints } from '@/components/night/night-axis';
-import { describeMoonCourse } from '@/helpers/describe-night';
+import { describeMoonCourse } from '@/helpers/descriptions/describe-night';
 import {
   formatPercent,
   formatQuantity,
   joinDetails,
-} from '@/helpers/format-number';
-import { preventWrapping } from '@/helpers/prevent-wrapping';
+} from '@/helpers/formatting/format-number';
+import { preventWrapping } from '@/helpers/formatting/prevent-wrapping';
 import { useColors } from '@/theme/use-colors';
 
 import { ConditionRow } from './ConditionRow';

@@ -4,7 +4,7 @@ import { addDays } from '@/astronomy/local-time';
 import { computeMoonPhaseDeg } from '@/astronomy/moon';
 import type { NightEphemeris } from '@/astronomy/night-ephemeris';
 import { FilterChips } from '@/components/FilterChips';
-import { formatNightDate } from '@/helpers/format-time';
+import { formatNightDate } from '@/helpers/formatting/format-time';
 import { DAY_MS } from '@/helpers/time-units';
 
 import { getMoonIcon } from './moon-icon';

@@ -7,9 +7,12 @@ import { Metric } from '@/components/Metric';
 import { MetricRow } from '@/components/MetricRow';
 import { MissingSiteState } from '@/components/site/MissingSiteState';
 import { Skeleton } from '@/components/Skeleton';
-import { formatObjectSize } from '@/helpers/describe-object';
-import { formatNumber, formatQuantity } from '@/helpers/format-number';
-import { formatNightDate, formatTime } from '@/helpers/format-time';
+import { formatObjectSize } from '@/helpers/descriptions/describe-object';
+import {
+  formatNumber,
+  formatQuantity,
+} from '@/helpers/formatting/format-number';
+import { formatNightDate, formatTime } from '@/helpers/formatting/format-time';
 import { usePlanningNight } from '@/hooks/use-planning-night';
 
 import { NightPicker } from './NightPicker';

@@ -9,8 +9,8 @@ import { SkyImageCredit } from '@/components/catalog/SkyImageCredit';
 import { PictureScrim } from '@/components/PictureScrim';
 import { Text } from '@/components/Text';
 import { clamp } from '@/helpers/clamp';
-import { listOtherDesignations } from '@/helpers/describe-object';
-import { joinDetails } from '@/helpers/format-number';
+import { listOtherDesignations } from '@/helpers/descriptions/describe-object';
+import { joinDetails } from '@/helpers/formatting/format-number';
 
 /** Below the status bar. */
 export const HERO_HEIGHT_PT = 220;

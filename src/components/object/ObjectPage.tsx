@@ -11,7 +11,7 @@ import {
 } from '@/components/ScreenScrollView';
 import { AddToSequenceSheet } from '@/components/sequence/AddToSequenceSheet';
 import { StackHeader } from '@/components/StackHeader';
-import { openFraming } from '@/helpers/planning-routes';
+import { openFraming } from '@/helpers/navigation/planning-routes';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { mergeClasses } from '@/theme/merge-classes';
 
@@ -66,13 +66,13 @@ export const ObjectPage = ({ object }: Props) => {
           icon="crop-rotate"
           variant="secondary"
           onPress={() => openFraming(object.id)}
-          className="flex-1"
+          className="shrink grow basis-[172px]"
         />
         <Button
           label="Add to sequence"
           icon="plus"
           onPress={addSheet.open}
-          className="min-w-[172px] flex-1"
+          className="grow basis-[172px]"
         />
       </View>
       <AddToSequenceSheet

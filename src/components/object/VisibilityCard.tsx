@@ -7,8 +7,11 @@ import { Card } from '@/components/Card';
 import { InlineMessage } from '@/components/InlineMessage';
 import { HourLabels } from '@/components/night/HourLabels';
 import { Text } from '@/components/Text';
-import { selectCloudSpans } from '@/helpers/describe-clouds';
-import { describeNight, summarizeVisibility } from '@/helpers/describe-night';
+import { selectCloudSpans } from '@/helpers/descriptions/describe-clouds';
+import {
+  describeNight,
+  summarizeVisibility,
+} from '@/helpers/descriptions/describe-night';
 import type { PlanningNight } from '@/hooks/use-planning-night';
 
 import { AltitudeChart } from './AltitudeChart';

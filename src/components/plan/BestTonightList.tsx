@@ -3,8 +3,11 @@ import { View } from 'react-native';
 import { RowGroupItem } from '@/components/RowGroupItem';
 import { ScreenList } from '@/components/ScreenList';
 import { COLUMN_CLASSES } from '@/components/ScreenScrollView';
+import {
+  type TargetFilter,
+  useTargetFilter,
+} from '@/hooks/plan/use-target-filter';
 import type { PlanningNight } from '@/hooks/use-planning-night';
-import { type TargetFilter, useTargetFilter } from '@/hooks/use-target-filter';
 import { mergeClasses } from '@/theme/merge-classes';
 
 import { NoTargetsState } from './NoTargetsState';

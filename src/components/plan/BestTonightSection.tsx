@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import { InlineMessage } from '@/components/InlineMessage';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
-import { describeNight } from '@/helpers/describe-night';
+import { describeNight } from '@/helpers/descriptions/describe-night';
+import { useTargetFilter } from '@/hooks/plan/use-target-filter';
 import type { PlanningNight } from '@/hooks/use-planning-night';
-import { useTargetFilter } from '@/hooks/use-target-filter';
 
 import { NoTargetsState } from './NoTargetsState';
 import { RankedTargetRow } from './RankedTargetRow';

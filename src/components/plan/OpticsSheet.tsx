@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { FilterChips } from '@/components/FilterChips';
 import { NumberField } from '@/components/NumberField';
 import { Sheet } from '@/components/Sheet';
-import { createNumberSchema } from '@/helpers/parse-number';
+import { createNumberSchema } from '@/helpers/parsing/parse-number';
 import { useForm } from '@/hooks/use-form';
 import { saveTypedGeometry, usePlanningStore } from '@/stores/planning.store';
 

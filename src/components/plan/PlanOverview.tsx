@@ -7,7 +7,10 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { SequenceLists } from '@/components/sequence/SequenceLists';
 import { SiteMismatchNotice } from '@/components/site/SiteMismatchNotice';
 import { SkeletonRows } from '@/components/SkeletonRows';
-import { NEW_SEQUENCE_ID, openSequence } from '@/helpers/planning-routes';
+import {
+  NEW_SEQUENCE_ID,
+  openSequence,
+} from '@/helpers/navigation/planning-routes';
 import type { PlanningNight } from '@/hooks/use-planning-night';
 
 import { BestTonightSection } from './BestTonightSection';

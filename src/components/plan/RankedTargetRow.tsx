@@ -2,9 +2,9 @@ import type { CatalogObject } from '@/api/types.gen';
 import { clipSpans, sumDurationsSec } from '@/astronomy/time-spans';
 import { computeVisibility } from '@/astronomy/visibility';
 import { ObjectRow } from '@/components/catalog/ObjectRow';
-import { formatDuration } from '@/helpers/format-duration';
-import { openObject } from '@/helpers/planning-routes';
-import { preventWrapping } from '@/helpers/prevent-wrapping';
+import { formatDuration } from '@/helpers/formatting/format-duration';
+import { preventWrapping } from '@/helpers/formatting/prevent-wrapping';
+import { openObject } from '@/helpers/navigation/planning-routes';
 import type { PlanningNight } from '@/hooks/use-planning-night';
 
 interface Props {

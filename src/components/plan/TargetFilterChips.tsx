@@ -1,10 +1,13 @@
 import { FilterChips } from '@/components/FilterChips';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
-import { formatFieldOfView } from '@/helpers/describe-object';
+import { formatFieldOfView } from '@/helpers/descriptions/describe-object';
+import {
+  TARGET_FILTERS,
+  type TargetFilter,
+} from '@/hooks/plan/use-target-filter';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useSensorField } from '@/hooks/use-sensor-field';
-import { TARGET_FILTERS, type TargetFilter } from '@/hooks/use-target-filter';
 
 import { OpticsSheet } from './OpticsSheet';
 

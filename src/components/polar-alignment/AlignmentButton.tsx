@@ -5,8 +5,8 @@ import {
 import type { PolarAlignment } from '@/api/types.gen';
 import { Button } from '@/components/Button';
 import { CommandFailureCard } from '@/components/CommandFailureCard';
+import type { Confirmation } from '@/components/confirmation.types';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
-import type { Confirmation } from '@/components/devices/confirmation';
 import { formatPolarError, isAlignmentActive } from '@/helpers/polar-alignment';
 import { useDisclosure } from '@/hooks/use-disclosure';
 
@@ -65,13 +65,13 @@ export const AlignmentButton = ({ alignment }: Props) => {
       <ConfirmDialog
         {...START_CONFIRMATION}
         isOpen={startDialog.isOpen}
-        onConfirm={startAlignment.send}
+        onConfirm={startAlignment.sendCommand}
         onClose={startDialog.close}
       />
       <ConfirmDialog
         {...describeStop(alignment)}
         isOpen={stopDialog.isOpen}
-        onConfirm={stopAlignment.send}
+        onConfirm={stopAlignment.sendCommand}
         onClose={stopDialog.close}
       />
     </>

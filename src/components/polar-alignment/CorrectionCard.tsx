@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { joinDetails } from '@/helpers/format-number';
+import { joinDetails } from '@/helpers/formatting/format-number';
 import { formatPolarError, isAxisAligned } from '@/helpers/polar-alignment';
 
 interface Props {
@@ -36,7 +36,7 @@ export const CorrectionCard = ({ axisName, errorArcmin, direction }: Props) => {
           isTabular
           numberOfLines={1}
           adjustsFontSizeToFit
-          className="font-inter-regular text-[54px] leading-[62px] tracking-[-1px]"
+          className="font-inter-regular text-[54px] tracking-[-1px]"
         >
           {errorText}
         </Text>

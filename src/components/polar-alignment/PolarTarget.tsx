@@ -3,7 +3,7 @@ import Svg, { Circle, Line, Path } from 'react-native-svg';
 
 import type { PolarCorrection } from '@/api/types.gen';
 import { DialLabel } from '@/components/devices/dials/Dial';
-import { formatQuantity } from '@/helpers/format-number';
+import { formatQuantity } from '@/helpers/formatting/format-number';
 import { isAligned, MAX_ALIGNED_ERROR_ARCMIN } from '@/helpers/polar-alignment';
 import { useColors } from '@/theme/use-colors';
 

@@ -2,7 +2,7 @@ import { useDevelopRun } from '@/actions/runs';
 import type { Run } from '@/api/types.gen';
 import { Button } from '@/components/Button';
 import { MutationErrorCard } from '@/components/MutationErrorCard';
-import { formatCount } from '@/helpers/format-number';
+import { formatCount } from '@/helpers/formatting/format-number';
 import { findFailedProcessingStep } from '@/helpers/run-steps';
 import { useIsOffline } from '@/stores/connection.store';
 

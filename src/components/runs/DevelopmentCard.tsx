@@ -6,8 +6,8 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Text } from '@/components/Text';
-import { formatDuration } from '@/helpers/format-duration';
-import { isKnown, joinDetails } from '@/helpers/format-number';
+import { formatDuration } from '@/helpers/formatting/format-duration';
+import { isKnown, joinDetails } from '@/helpers/formatting/format-number';
 import { useColors } from '@/theme/use-colors';
 
 const STAGE_LABELS: Record<Development['stage'], string> = {

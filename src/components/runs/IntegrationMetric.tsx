@@ -1,5 +1,5 @@
 import { Metric } from '@/components/Metric';
-import { formatDuration } from '@/helpers/format-duration';
+import { formatDuration } from '@/helpers/formatting/format-duration';
 
 interface Props {
   integrationSec: number;

@@ -9,7 +9,7 @@ import { useRefresh } from '@/hooks/use-refresh';
 import { RunRow } from './RunRow';
 
 export const RunList = () => {
-  const refresh = useRefresh();
+  const refreshData = useRefresh();
   const runsQuery = useRuns();
   const runs = runsQuery.data ?? [];
 
@@ -37,7 +37,7 @@ export const RunList = () => {
         />
       }
       pagedQuery={runsQuery}
-      onRefresh={refresh}
+      onRefresh={refreshData}
     />
   );
 };

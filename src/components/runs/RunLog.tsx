@@ -6,9 +6,9 @@ import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Text } from '@/components/Text';
-import { DEVELOP_LEVELS } from '@/helpers/develop-levels';
-import { joinDetails } from '@/helpers/format-number';
-import { formatNightName } from '@/helpers/format-time';
+import { DEVELOP_LEVELS } from '@/helpers/descriptions/develop-levels';
+import { joinDetails } from '@/helpers/formatting/format-number';
+import { formatNightName } from '@/helpers/formatting/format-time';
 import { findFailedRigStep } from '@/helpers/run-steps';
 
 import { ActiveDevelopments } from './ActiveDevelopments';

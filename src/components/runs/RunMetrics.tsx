@@ -1,7 +1,7 @@
 import type { Run } from '@/api/types.gen';
 import { Metric } from '@/components/Metric';
 import { MetricRow } from '@/components/MetricRow';
-import { formatNumber } from '@/helpers/format-number';
+import { formatNumber } from '@/helpers/formatting/format-number';
 
 import { IntegrationMetric } from './IntegrationMetric';
 

@@ -5,10 +5,10 @@ import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { Thumbnail } from '@/components/Thumbnail';
-import { formatDuration } from '@/helpers/format-duration';
-import { joinDetails } from '@/helpers/format-number';
-import { formatNightDate } from '@/helpers/format-time';
-import { openRun } from '@/helpers/gallery-routes';
+import { formatDuration } from '@/helpers/formatting/format-duration';
+import { joinDetails } from '@/helpers/formatting/format-number';
+import { formatNightDate } from '@/helpers/formatting/format-time';
+import { openRun } from '@/helpers/navigation/gallery-routes';
 
 import { RUN_STATES } from './run-states';
 

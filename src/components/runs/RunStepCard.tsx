@@ -3,8 +3,8 @@ import { Card } from '@/components/Card';
 import type { IconName } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { STEP_STATE_LABELS, StepStateIcon } from '@/components/StepStateIcon';
-import { formatDuration } from '@/helpers/format-duration';
-import { joinDetails } from '@/helpers/format-number';
+import { formatDuration } from '@/helpers/formatting/format-duration';
+import { joinDetails } from '@/helpers/formatting/format-number';
 import { getStepDurationSec } from '@/helpers/run-steps';
 
 const STEP_ICONS: Record<RunStep['kind'], IconName> = {

@@ -7,7 +7,7 @@ import { Button } from '@/components/Button';
 import { CommandFailureCard } from '@/components/CommandFailureCard';
 import { InlineMessage } from '@/components/InlineMessage';
 import { SendSheet } from '@/components/sequence/SendSheet';
-import { isSequenceActive } from '@/helpers/describe-sequence';
+import { isSequenceActive } from '@/helpers/descriptions/describe-sequence';
 
 interface Props {
   run: Run;
@@ -17,7 +17,7 @@ interface Props {
 export const SendAgainButton = ({ run }: Props) => {
   const { data: sequences = [] } = useSequences();
   const isSequenceRunning = useIsSequenceRunning();
-  const sendCommand = useSendSequence();
+  const sendControl = useSendSequence();
   const [selectedSequence, setSelectedSequence] = useState<Sequence | null>(
     null,
   );
@@ -38,17 +38,17 @@ export const SendAgainButton = ({ run }: Props) => {
         label="Send again"
         variant="secondary"
         icon="send"
-        isBusy={sendCommand.isRunning}
-        isDisabled={sendCommand.isDisabled || isSequenceRunning}
+        isBusy={sendControl.isRunning}
+        isDisabled={sendControl.isDisabled || isSequenceRunning}
         onPress={() => setSelectedSequence(sequence)}
       />
-      <CommandFailureCard command={sendCommand} />
+      <CommandFailureCard command={sendControl} />
       {selectedSequence && (
         <SendSheet
           key={selectedSequence.id}
           sequence={selectedSequence}
           savedSequences={sequences.filter(({ origin }) => origin === 'nina')}
-          sendCommand={sendCommand}
+          sendControl={sendControl}
           onSelectSequence={setSelectedSequence}
           onClose={() => setSelectedSequence(null)}
         />

@@ -6,11 +6,14 @@ import { IconButton } from '@/components/IconButton';
 import { InlineMessage } from '@/components/InlineMessage';
 import { NumberField } from '@/components/NumberField';
 import { Text } from '@/components/Text';
-import { UNKNOWN_VALUE } from '@/helpers/format-number';
+import { UNKNOWN_VALUE } from '@/helpers/formatting/format-number';
+import type {
+  SequenceForm,
+  TargetValues,
+} from '@/helpers/parsing/sequence-form';
 import { mergeClasses } from '@/theme/merge-classes';
 
 import { FilterField } from './FilterField';
-import type { SequenceForm, TargetValues } from './sequence-form';
 
 /** On a narrower screen, or with larger text, the filter gets a line of its own. */
 const MIN_SINGLE_LINE_WIDTH_PT = 360;

@@ -6,7 +6,7 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { Touchable } from '@/components/Touchable';
-import { MAX_NAME_LENGTH } from '@/helpers/field-schemas';
+import { MAX_NAME_LENGTH } from '@/helpers/parsing/field-schemas';
 import { useDisclosure } from '@/hooks/use-disclosure';
 
 const NO_FILTER_LABEL = 'No filter change';

@@ -6,8 +6,7 @@ import { InlineMessage } from '@/components/InlineMessage';
 import { NumberField } from '@/components/NumberField';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SwitchRow } from '@/components/SwitchRow';
-
-import type { SequenceForm } from './sequence-form';
+import type { SequenceForm } from '@/helpers/parsing/sequence-form';
 
 interface Props {
   form: SequenceForm;
@@ -46,6 +45,7 @@ export const OptionsSection = ({ form }: Props) => (
           />
           <NumberField
             label="End time"
+            kind="clockTime"
             placeholder="At dawn"
             className="flex-1"
             {...form.bindField('options.endTime')}

@@ -6,12 +6,12 @@ import { Card } from '@/components/Card';
 import { InlineMessage } from '@/components/InlineMessage';
 import { NightBar } from '@/components/night/NightBar';
 import { Text } from '@/components/Text';
-import { describeNight } from '@/helpers/describe-night';
+import { describeNight } from '@/helpers/descriptions/describe-night';
 import {
   describeScheduleEnd,
   describeScheduleShortfall,
   summarizeTargets,
-} from '@/helpers/describe-sequence';
+} from '@/helpers/descriptions/describe-sequence';
 import type { PlanningNight } from '@/hooks/use-planning-night';
 
 interface Props {

@@ -9,13 +9,16 @@ import { InlineMessage } from '@/components/InlineMessage';
 import { NoticeCard } from '@/components/NoticeCard';
 import { StackScreen } from '@/components/StackScreen';
 import { getErrorMessage } from '@/helpers/api-error';
-import { isSequenceActive } from '@/helpers/describe-sequence';
+import { isSequenceActive } from '@/helpers/descriptions/describe-sequence';
+import type { SequenceContent } from '@/helpers/parsing/sequence-form';
+import {
+  type SaveMode,
+  useSequenceEditor,
+} from '@/hooks/sequence-editor/use-sequence-editor';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useIsOffline } from '@/stores/connection.store';
 
-import type { SequenceContent } from './sequence-form';
 import { SequenceFields } from './SequenceFields';
-import { type SaveMode, useSequenceEditor } from './use-sequence-editor';
 
 interface Props {
   initialContent: SequenceContent;

@@ -2,18 +2,18 @@ import { useMemo, useState } from 'react';
 
 import { estimateSchedule } from '@/astronomy/schedule';
 import { TextField } from '@/components/TextField';
-import { formatSpan } from '@/helpers/describe-night';
-import { MAX_NAME_LENGTH } from '@/helpers/field-schemas';
-import { usePlanningNight } from '@/hooks/use-planning-night';
-
-import { OptionsSection } from './OptionsSection';
-import { ScheduleCard } from './ScheduleCard';
+import { formatSpan } from '@/helpers/descriptions/describe-night';
+import { MAX_NAME_LENGTH } from '@/helpers/parsing/field-schemas';
 import {
   getDefaultName,
   type SequenceForm,
   sequenceFormSchema,
   type SequenceFormValues,
-} from './sequence-form';
+} from '@/helpers/parsing/sequence-form';
+import { usePlanningNight } from '@/hooks/use-planning-night';
+
+import { OptionsSection } from './OptionsSection';
+import { ScheduleCard } from './ScheduleCard';
 import { TargetsSection } from './TargetsSection';
 
 /** Keeps the estimate on screen while a field is empty or half typed. */

@@ -10,21 +10,24 @@ import { Text } from '@/components/Text';
 import {
   formatDeclination,
   formatRightAscension,
-} from '@/helpers/format-coordinates';
-import { formatQuantity, joinDetails } from '@/helpers/format-number';
-import { startReframing } from '@/helpers/planning-routes';
-import { preventWrapping } from '@/helpers/prevent-wrapping';
+} from '@/helpers/formatting/format-coordinates';
+import {
+  formatQuantity,
+  joinDetails,
+} from '@/helpers/formatting/format-number';
+import { preventWrapping } from '@/helpers/formatting/prevent-wrapping';
+import { startReframing } from '@/helpers/navigation/planning-routes';
+import {
+  createExposureValues,
+  type SequenceForm,
+  type TargetValues,
+} from '@/helpers/parsing/sequence-form';
 import {
   MAX_EXPOSURE_ROW_COUNT,
   UNFILTERED_EXPOSURE,
 } from '@/helpers/sequence-defaults';
 
 import { ExposureTable } from './ExposureTable';
-import {
-  createExposureValues,
-  type SequenceForm,
-  type TargetValues,
-} from './sequence-form';
 
 interface Props {
   form: SequenceForm;

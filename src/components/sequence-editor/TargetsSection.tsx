@@ -8,16 +8,16 @@ import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { EmptyState } from '@/components/EmptyState';
 import { SectionHeader } from '@/components/SectionHeader';
 import {
+  createTargetValues,
+  type SequenceForm,
+  type TargetValues,
+} from '@/helpers/parsing/sequence-form';
+import {
   createDefaultTarget,
   MAX_TARGET_COUNT,
 } from '@/helpers/sequence-defaults';
 import { useDisclosure } from '@/hooks/use-disclosure';
 
-import {
-  createTargetValues,
-  type SequenceForm,
-  type TargetValues,
-} from './sequence-form';
 import { TargetCard } from './TargetCard';
 
 interface Props {

@@ -13,8 +13,8 @@ import { getErrorMessage } from '@/helpers/api-error';
 import {
   isSequenceActive,
   summarizeTargets,
-} from '@/helpers/describe-sequence';
-import { openSequence } from '@/helpers/planning-routes';
+} from '@/helpers/descriptions/describe-sequence';
+import { openSequence } from '@/helpers/navigation/planning-routes';
 import {
   createDefaultOptions,
   createDefaultTarget,

@@ -13,9 +13,9 @@ import {
   describeScheduleEnd,
   describeScheduleShortfall,
   formatFrames,
-} from '@/helpers/describe-sequence';
-import { DEVELOP_LEVELS } from '@/helpers/develop-levels';
-import { joinDetails } from '@/helpers/format-number';
+} from '@/helpers/descriptions/describe-sequence';
+import { DEVELOP_LEVELS } from '@/helpers/descriptions/develop-levels';
+import { joinDetails } from '@/helpers/formatting/format-number';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import {
   type PlanningNight,
@@ -63,7 +63,7 @@ interface Props {
   sequence: Sequence;
   /** Offered in place of a generated sequence when the rig has a dome. */
   savedSequences: Sequence[];
-  sendCommand: CommandControl<SendRequest>;
+  sendControl: CommandControl<SendRequest>;
   onSelectSequence: (sequence: Sequence) => void;
   onClose: () => void;
 }
@@ -71,7 +71,7 @@ interface Props {
 export const SendSheet = ({
   sequence,
   savedSequences,
-  sendCommand,
+  sendControl,
   onSelectSequence,
   onClose,
 }: Props) => {
@@ -94,7 +94,7 @@ export const SendSheet = ({
   const isBlocked = checks.some(({ status }) => status === 'blocked');
 
   const sendSequence = () => {
-    sendCommand.send({ id: sequence.id, developLevel, ignoreIssues });
+    sendControl.sendCommand({ id: sequence.id, developLevel, ignoreIssues });
     onClose();
   };
 
@@ -109,8 +109,8 @@ export const SendSheet = ({
           <Button
             label={ignoreIssues ? 'Send anyway' : 'Send to N.I.N.A.'}
             icon="send"
-            isDisabled={sendCommand.isDisabled || isFetching || isBlocked}
-            isBusy={sendCommand.isRunning}
+            isDisabled={sendControl.isDisabled || isFetching || isBlocked}
+            isBusy={sendControl.isRunning}
             onPress={confirmation.open}
           />
         }
@@ -124,7 +124,7 @@ export const SendSheet = ({
         )}
         <DevelopLevelPicker value={developLevel} onChange={setDevelopLevel} />
         {shortfall && <InlineMessage tone="warning" message={shortfall} />}
-        {sendCommand.isDisabled ? (
+        {sendControl.isDisabled ? (
           <InlineMessage
             tone="error"
             message="The rig cannot be reached at the moment."
@@ -139,7 +139,7 @@ export const SendSheet = ({
         )}
       </Sheet>
       <ConfirmDialog
-        isOpen={confirmation.isOpen && !sendCommand.isDisabled}
+        isOpen={confirmation.isOpen && !sendControl.isDisabled}
         title={`Start ${sequence.name}?`}
         message={describeEffect(sequence, developLevel, ignoreIssues)}
         confirmLabel="Start sequence"

@@ -7,10 +7,10 @@ import type { Sequence } from '@/api/types.gen';
 import { CommandFailureCard } from '@/components/CommandFailureCard';
 import { NoticeCard } from '@/components/NoticeCard';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { useSequenceGroups } from '@/hooks/sequence/use-sequence-groups';
 
 import { SendSheet } from './SendSheet';
 import { SequenceGroup } from './SequenceGroup';
-import { useSequenceGroups } from './use-sequence-groups';
 
 interface Props {
   sequences: Sequence[];
@@ -18,7 +18,7 @@ interface Props {
 
 export const SequenceLists = ({ sequences }: Props) => {
   const isRigUnpaired = useRig().data?.state === 'unpaired';
-  const sendCommand = useSendSequence();
+  const sendControl = useSendSequence();
   const [selectedSequence, setSelectedSequence] = useState<Sequence | null>(
     null,
   );
@@ -35,7 +35,7 @@ export const SequenceLists = ({ sequences }: Props) => {
           onChange={selectGroup}
         />
       )}
-      <CommandFailureCard command={sendCommand} />
+      <CommandFailureCard command={sendControl} />
       {listedSequences.length === 0 ? (
         <NoticeCard
           icon="playlist-star"
@@ -46,7 +46,7 @@ export const SequenceLists = ({ sequences }: Props) => {
         <SequenceGroup
           key={group}
           sequences={listedSequences}
-          isSendDisabled={sendCommand.isDisabled || sendCommand.isRunning}
+          isSendDisabled={sendControl.isDisabled || sendControl.isRunning}
           onSend={setSelectedSequence}
         />
       )}
@@ -63,7 +63,7 @@ export const SequenceLists = ({ sequences }: Props) => {
           key={selectedSequence.id}
           sequence={selectedSequence}
           savedSequences={listSequences('savedInNina')}
-          sendCommand={sendCommand}
+          sendControl={sendControl}
           onSelectSequence={setSelectedSequence}
           onClose={() => setSelectedSequence(null)}
         />

@@ -5,13 +5,13 @@ import { ObjectThumbnail } from '@/components/catalog/ObjectThumbnail';
 import { DotChip } from '@/components/DotChip';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Row } from '@/components/Row';
-import { summarizeTargets } from '@/helpers/describe-sequence';
+import { summarizeTargets } from '@/helpers/descriptions/describe-sequence';
 import {
   formatCount,
   formatNumber,
   joinDetails,
-} from '@/helpers/format-number';
-import { openSequence } from '@/helpers/planning-routes';
+} from '@/helpers/formatting/format-number';
+import { openSequence } from '@/helpers/navigation/planning-routes';
 
 const OUTCOME_LABELS: Partial<Record<Sequence['state'], string>> = {
   done: 'Done',

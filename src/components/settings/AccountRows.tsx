@@ -5,7 +5,7 @@ import { useSignOut } from '@/actions/auth';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
-import { joinDetails } from '@/helpers/format-number';
+import { joinDetails } from '@/helpers/formatting/format-number';
 import { formatServerAddress, SERVER_MODE_LABELS } from '@/helpers/server-url';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useSession } from '@/stores/session.store';

@@ -7,9 +7,9 @@ import {
   formatCalibrationSetName,
   formatCalibrationSettings,
   formatCalibrationTitle,
-} from '@/helpers/describe-calibration';
-import { joinDetails } from '@/helpers/format-number';
-import { formatFullDate } from '@/helpers/format-time';
+} from '@/helpers/descriptions/describe-calibration';
+import { joinDetails } from '@/helpers/formatting/format-number';
+import { formatFullDate } from '@/helpers/formatting/format-time';
 
 import { DeleteRowButton } from './DeleteRowButton';
 

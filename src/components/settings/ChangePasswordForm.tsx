@@ -10,7 +10,7 @@ import {
   NEW_PASSWORD_HINT,
   newPasswordSchema,
   passwordSchema,
-} from '@/helpers/account-schemas';
+} from '@/helpers/parsing/account-schemas';
 import { reportSubmitError, useForm } from '@/hooks/use-form';
 import { showToast } from '@/stores/toast.store';
 

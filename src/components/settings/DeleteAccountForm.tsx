@@ -5,7 +5,7 @@ import { useDeleteAccount } from '@/actions/account';
 import { Button } from '@/components/Button';
 import { InlineMessage } from '@/components/InlineMessage';
 import { PasswordField } from '@/components/PasswordField';
-import { passwordSchema } from '@/helpers/account-schemas';
+import { passwordSchema } from '@/helpers/parsing/account-schemas';
 import { reportSubmitError, useForm } from '@/hooks/use-form';
 import { showToast } from '@/stores/toast.store';
 

@@ -8,11 +8,11 @@ import type { Site } from '@/api/types.gen';
 import { Dot } from '@/components/Dot';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
-import { summarizeCalibrationLibrary } from '@/helpers/describe-calibration';
-import { describeRigState } from '@/helpers/describe-rig';
-import { summarizeStorage } from '@/helpers/describe-storage';
-import { formatLatLon } from '@/helpers/format-coordinates';
-import { joinDetails, UNKNOWN_VALUE } from '@/helpers/format-number';
+import { summarizeCalibrationLibrary } from '@/helpers/descriptions/describe-calibration';
+import { describeRigState } from '@/helpers/descriptions/describe-rig';
+import { summarizeStorage } from '@/helpers/descriptions/describe-storage';
+import { formatLatLon } from '@/helpers/formatting/format-coordinates';
+import { joinDetails, UNKNOWN_VALUE } from '@/helpers/formatting/format-number';
 import { useIsOffline } from '@/stores/connection.store';
 
 const summarizeSite = (site: Site | null) =>

@@ -7,7 +7,7 @@ import { Spinner } from '@/components/Spinner';
 import { Text } from '@/components/Text';
 import { getErrorMessage } from '@/helpers/api-error';
 import { formatPairCommand } from '@/helpers/connector-commands';
-import { formatCountdown } from '@/helpers/format-duration';
+import { formatCountdown } from '@/helpers/formatting/format-duration';
 import { SECOND_MS } from '@/helpers/time-units';
 import { useNowMs } from '@/hooks/use-now-ms';
 import { useIsOffline } from '@/stores/connection.store';

@@ -11,8 +11,11 @@ import {
   isKnown,
   joinDetails,
   UNKNOWN_VALUE,
-} from '@/helpers/format-number';
-import { formatFullDate, formatRecentTime } from '@/helpers/format-time';
+} from '@/helpers/formatting/format-number';
+import {
+  formatFullDate,
+  formatRecentTime,
+} from '@/helpers/formatting/format-time';
 import { getNowMs } from '@/stores/connection.store';
 
 const formatVersion = (version: string | null | undefined) =>

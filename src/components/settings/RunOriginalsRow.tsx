@@ -1,8 +1,8 @@
 import type { Run } from '@/api/types.gen';
 import { Row } from '@/components/Row';
 import { Thumbnail } from '@/components/Thumbnail';
-import { formatBytes, joinDetails } from '@/helpers/format-number';
-import { formatNightDate } from '@/helpers/format-time';
+import { formatBytes, joinDetails } from '@/helpers/formatting/format-number';
+import { formatNightDate } from '@/helpers/formatting/format-time';
 
 import { DeleteRowButton } from './DeleteRowButton';
 

@@ -5,7 +5,7 @@ import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { MutationErrorCard } from '@/components/MutationErrorCard';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
-import { formatBytes, joinDetails } from '@/helpers/format-number';
+import { formatBytes, joinDetails } from '@/helpers/formatting/format-number';
 import { showToast } from '@/stores/toast.store';
 
 import { DeleteRowButton } from './DeleteRowButton';

@@ -7,8 +7,8 @@ import { MetricRow } from '@/components/MetricRow';
 import { NoticeCard } from '@/components/NoticeCard';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
-import { getUsedBytes } from '@/helpers/describe-storage';
-import { formatBytes } from '@/helpers/format-number';
+import { getUsedBytes } from '@/helpers/descriptions/describe-storage';
+import { formatBytes } from '@/helpers/formatting/format-number';
 
 import { StandaloneOriginals } from './StandaloneOriginals';
 

@@ -4,8 +4,8 @@ import type { TextInput } from 'react-native';
 import { zAccessRequest } from '@/api/zod.gen';
 import { PasswordField } from '@/components/PasswordField';
 import { TextField } from '@/components/TextField';
-import { NEW_PASSWORD_HINT } from '@/helpers/account-schemas';
-import type { SignInFormState } from '@/hooks/use-sign-in-form';
+import { NEW_PASSWORD_HINT } from '@/helpers/parsing/account-schemas';
+import type { SignInFormState } from '@/hooks/sign-in/use-sign-in-form';
 
 const MAX_MESSAGE_LENGTH =
   zAccessRequest.shape.message.unwrap().unwrap().maxLength ?? undefined;

@@ -3,7 +3,10 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { InlineMessage } from '@/components/InlineMessage';
-import type { SignInFormState, SignInIntent } from '@/hooks/use-sign-in-form';
+import type {
+  SignInFormState,
+  SignInIntent,
+} from '@/hooks/sign-in/use-sign-in-form';
 import { useSessionStore } from '@/stores/session.store';
 
 import { SignInFields } from './SignInFields';

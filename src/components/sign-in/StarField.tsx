@@ -6,13 +6,14 @@ import { useColors } from '@/theme/use-colors';
 const STAR_COUNT = 90;
 
 /** A repeatable pseudo-random number from 0 to 1. */
-const hashToFraction = (seed: number) => Math.abs(Math.sin(seed) * 10_000) % 1;
+const computeHashFraction = (seed: number) =>
+  Math.abs(Math.sin(seed) * 10_000) % 1;
 
 const STARS = Array.from({ length: STAR_COUNT }, (_, index) => {
-  const y = hashToFraction(index * 3 + 1);
-  const brightness = hashToFraction(index * 3 + 2) ** 3;
+  const y = computeHashFraction(index * 3 + 1);
+  const brightness = computeHashFraction(index * 3 + 2) ** 3;
   return {
-    cx: `${hashToFraction(index * 3 + 3) * 100}%`,
+    cx: `${computeHashFraction(index * 3 + 3) * 100}%`,
     cy: `${y * 100}%`,
     r: 0.55 + brightness,
     // The stars fade out towards the form.

@@ -11,20 +11,20 @@ import { NumberField } from '@/components/NumberField';
 import { StackScreen } from '@/components/StackScreen';
 import { TextField, type TextFieldProps } from '@/components/TextField';
 import { getErrorMessage } from '@/helpers/api-error';
-import { MAX_NAME_LENGTH } from '@/helpers/field-schemas';
-import { navigateBack } from '@/helpers/navigation';
+import { navigateBack } from '@/helpers/navigation/navigate-back';
+import { MAX_NAME_LENGTH } from '@/helpers/parsing/field-schemas';
+import {
+  coordinatesSchema,
+  createSiteFormValues,
+  formatCoordinateField,
+  siteFormSchema,
+} from '@/helpers/parsing/site-form';
 import { useForm } from '@/hooks/use-form';
 import { useUnsavedChangesGuard } from '@/hooks/use-unsaved-changes-guard';
 import { useIsOffline } from '@/stores/connection.store';
 import { showToast } from '@/stores/toast.store';
 
 import { HorizonProfileCard } from './HorizonProfileCard';
-import {
-  coordinatesSchema,
-  createSiteFormValues,
-  formatCoordinateField,
-  siteFormSchema,
-} from './site-form';
 import { SiteMismatchNotice } from './SiteMismatchNotice';
 import { type SitePosition, SiteSources } from './SiteSources';
 

@@ -2,8 +2,8 @@ import { useRig } from '@/actions/rig';
 import type { Geographic } from '@/astronomy/astronomy.types';
 import { computeDistanceKm } from '@/astronomy/coordinates';
 import { NoticeCard } from '@/components/NoticeCard';
-import { formatLatLon } from '@/helpers/format-coordinates';
-import { formatQuantity } from '@/helpers/format-number';
+import { formatLatLon } from '@/helpers/formatting/format-coordinates';
+import { formatQuantity } from '@/helpers/formatting/format-number';
 
 /** Within this distance, altitudes differ by less than 0.1°. */
 const MAX_DISTANCE_KM = 10;

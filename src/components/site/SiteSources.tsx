@@ -7,7 +7,7 @@ import { NoticeCard } from '@/components/NoticeCard';
 import { PermissionNotice } from '@/components/PermissionNotice';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
-import { formatLatLon } from '@/helpers/format-coordinates';
+import { formatLatLon } from '@/helpers/formatting/format-coordinates';
 import { useAdapters } from '@/services/services-context';
 
 export interface SitePosition extends Geographic {

@@ -9,14 +9,17 @@ import { createSkyCamera } from '@/astronomy/sky-map/projection';
 import { projectSkyFrame } from '@/astronomy/sky-map/sky-frame';
 import type { Annotation, Rectangle } from '@/astronomy/sky-map/sky-map.types';
 import { createStarCatalog } from '@/astronomy/sky-map/star-catalog';
-import { openObject } from '@/helpers/planning-routes';
+import { openObject } from '@/helpers/navigation/planning-routes';
+import {
+  measureAnnotation,
+  useLabelFonts,
+} from '@/hooks/sky-map/use-label-fonts';
+import type { SkyContents } from '@/hooks/sky-map/use-sky-contents';
+import type { SkyView } from '@/hooks/sky-map/use-sky-view';
 import { useColors } from '@/theme/use-colors';
 
 import { createSkyGesture } from './create-sky-gesture';
 import { SkyPicture } from './SkyPicture';
-import { measureAnnotation, useLabelFonts } from './use-label-fonts';
-import type { SkyContents } from './use-sky-contents';
-import type { SkyView } from './use-sky-view';
 
 const MAX_ACCESSIBLE_TARGET_COUNT = 10;
 

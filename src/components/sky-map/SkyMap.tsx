@@ -10,15 +10,15 @@ import { FloatingHeader } from '@/components/FloatingHeader';
 import { HeaderScrim } from '@/components/HeaderScrim';
 import { SafeArea } from '@/components/SafeArea';
 import { WakeLock } from '@/components/WakeLock';
+import { useObstacle } from '@/hooks/sky-map/use-obstacle';
+import { useSkyContents } from '@/hooks/sky-map/use-sky-contents';
+import { useSkyView } from '@/hooks/sky-map/use-sky-view';
 import { useIsForeground } from '@/hooks/use-is-foreground';
 import type { PlanningNight } from '@/hooks/use-planning-night';
 
 import { FollowPhoneSwitch } from './FollowPhoneSwitch';
 import { SkyCanvas } from './SkyCanvas';
 import { SubjectCard } from './SubjectCard';
-import { useObstacle } from './use-obstacle';
-import { useSkyContents } from './use-sky-contents';
-import { useSkyView } from './use-sky-view';
 
 const DEFAULT_DIRECTION = { azDeg: 180, altDeg: 40 };
 

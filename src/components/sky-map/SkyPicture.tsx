@@ -3,11 +3,11 @@ import { type DerivedValue, useDerivedValue } from 'react-native-reanimated';
 
 import type { ViewportSize } from '@/astronomy/astronomy.types';
 import type { SkyFrame } from '@/astronomy/sky-map/sky-map.types';
+import type { LabelFonts } from '@/hooks/sky-map/use-label-fonts';
 import type { Palette } from '@/theme/tokens';
 
 import { drawAnnotations } from './draw-annotations';
 import { drawSky } from './draw-sky';
-import type { LabelFonts } from './use-label-fonts';
 
 interface Props {
   frame: DerivedValue<SkyFrame>;

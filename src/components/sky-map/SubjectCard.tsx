@@ -3,11 +3,13 @@ import { ObjectThumbnail } from '@/components/catalog/ObjectThumbnail';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
-import { formatQuantity, joinDetails } from '@/helpers/format-number';
-import { openObject } from '@/helpers/planning-routes';
-import { preventWrapping } from '@/helpers/prevent-wrapping';
-
-import type { SkySubject } from './use-telescope-pointing';
+import {
+  formatQuantity,
+  joinDetails,
+} from '@/helpers/formatting/format-number';
+import { preventWrapping } from '@/helpers/formatting/prevent-wrapping';
+import { openObject } from '@/helpers/navigation/planning-routes';
+import type { SkySubject } from '@/hooks/sky-map/use-telescope-pointing';
 
 interface Props {
   subject: SkySubject;

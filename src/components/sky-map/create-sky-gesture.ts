@@ -12,12 +12,11 @@ import { findTappedObjectId } from '@/astronomy/sky-map/annotation-layout';
 import { computeScalePtPerDeg } from '@/astronomy/sky-map/projection';
 import { MAX_SKY_ZOOM, MIN_SKY_ZOOM } from '@/astronomy/sky-map/sky-frame';
 import type { SkyFrame } from '@/astronomy/sky-map/sky-map.types';
-import { BACK_SWIPE_HIT_SLOP } from '@/components/EdgeBackSwipe';
+import { BACK_SWIPE_HIT_SLOP } from '@/helpers/navigation/back-swipe';
 import { clamp } from '@/helpers/clamp';
-import { openObject } from '@/helpers/planning-routes';
-
-import { stopFollowingPhone } from './use-follow-phone';
-import type { SkyView } from './use-sky-view';
+import { openObject } from '@/helpers/navigation/planning-routes';
+import { stopFollowingPhone } from '@/hooks/sky-map/use-follow-phone';
+import type { SkyView } from '@/hooks/sky-map/use-sky-view';
 
 /** Keeps some sky in view. */
 const MIN_ALT_DEG = -5;

@@ -7,6 +7,7 @@ import type {
   PlacedAnnotation,
   SkyFrame,
 } from '@/astronomy/sky-map/sky-map.types';
+import type { LabelFonts } from '@/hooks/sky-map/use-label-fonts';
 
 import {
   configurePaint,
@@ -17,7 +18,6 @@ import {
   drawPolygon,
 } from './drawing';
 import { LABEL_STYLES } from './label-styles';
-import type { LabelFonts } from './use-label-fonts';
 
 const ORIGIN = { x: 0, y: 0 };
 const MARKER_STROKE_PT = 1.5;

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { useDevice } from '@/actions/devices';
 import type { WeatherStatus } from '@/api/types.gen';
 import { Readings } from '@/components/devices/Readings';
@@ -6,7 +8,7 @@ import { MetricGrid } from '@/components/MetricGrid';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
-import { formatNumber } from '@/helpers/format-number';
+import { formatNumber } from '@/helpers/formatting/format-number';
 
 const WEATHER_READINGS: {
   key: keyof WeatherStatus;
@@ -59,10 +61,9 @@ export const Conditions = () => {
             />
           )}
           {weather && (
-            <MetricGrid
-              metrics={listWeatherMetrics(weather)}
-              className="p-3.5"
-            />
+            <View className="p-3.5">
+              <MetricGrid metrics={listWeatherMetrics(weather)} />
+            </View>
           )}
         </RowGroup>
       </Readings>

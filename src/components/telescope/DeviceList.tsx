@@ -13,7 +13,7 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SkeletonRows } from '@/components/SkeletonRows';
-import { summarizeDevice } from '@/helpers/describe-device';
+import { summarizeDevice } from '@/helpers/descriptions/describe-device';
 
 const listControllableDevices = (devices: Device[]) =>
   zDeviceKind.options.flatMap((kind) =>

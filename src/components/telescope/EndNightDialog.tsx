@@ -1,7 +1,7 @@
 import { useDevice } from '@/actions/devices';
 import { useIsSequenceRunning, useNight } from '@/actions/nights';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { describeEndNight } from '@/helpers/describe-night-end';
+import { describeEndNight } from '@/helpers/descriptions/describe-night-end';
 
 interface Props {
   isOpen: boolean;

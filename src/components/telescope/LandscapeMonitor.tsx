@@ -8,6 +8,7 @@ import { GuidingGraph } from '@/components/charts/GuidingGraph';
 import { ConnectionBanner } from '@/components/ConnectionBanner';
 import { Readings } from '@/components/devices/Readings';
 import { getFrameMetrics } from '@/components/frames/frame-metrics';
+import { NextFrameMetric } from '@/components/frames/NextFrameMetric';
 import { IconButton } from '@/components/IconButton';
 import { Metric } from '@/components/Metric';
 import { RedLightButton } from '@/components/RedLightButton';
@@ -16,7 +17,6 @@ import { Thumbnail } from '@/components/Thumbnail';
 import { Touchable } from '@/components/Touchable';
 
 import { LatestFrameImage } from './LatestFrameImage';
-import { NextFrameMetric } from './NextFrameMetric';
 import { RejectionChip } from './RejectionChip';
 import { RigChips } from './RigChips';
 

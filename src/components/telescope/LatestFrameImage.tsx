@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { Frame } from '@/api/types.gen';
 import { AuthenticatedImage } from '@/components/AuthenticatedImage';
 import { Touchable } from '@/components/Touchable';
-import { openFrame } from '@/helpers/frame-routes';
+import { openFrame } from '@/helpers/navigation/frame-routes';
 
 interface Props {
   frame: Frame;

@@ -5,16 +5,16 @@ import { useTimeZone } from '@/actions/site';
 import type { Frame } from '@/api/types.gen';
 import { DotChip } from '@/components/DotChip';
 import { FrameMetrics } from '@/components/frames/FrameMetrics';
+import { NextFrameChip } from '@/components/frames/NextFrameChip';
 import { NoFramesState } from '@/components/frames/NoFramesState';
 import { QueryState } from '@/components/QueryState';
 import { Skeleton } from '@/components/Skeleton';
-import { formatFrameName } from '@/helpers/describe-frame';
-import { joinDetails } from '@/helpers/format-number';
-import { formatRecentTime } from '@/helpers/format-time';
+import { formatFrameName } from '@/helpers/descriptions/describe-frame';
+import { joinDetails } from '@/helpers/formatting/format-number';
+import { formatRecentTime } from '@/helpers/formatting/format-time';
 import { getNowMs } from '@/stores/connection.store';
 
 import { LatestFrameImage } from './LatestFrameImage';
-import { NextFrameChip } from './NextFrameChip';
 import { RejectionChip } from './RejectionChip';
 
 const PANEL_CLASSES = '-mx-4 aspect-[29/20] rounded-none';

@@ -12,7 +12,7 @@ import { Button } from '@/components/Button';
 import { CommandFailureCard } from '@/components/CommandFailureCard';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { NoticeCard } from '@/components/NoticeCard';
-import { describeStop } from '@/helpers/describe-night-end';
+import { describeStop } from '@/helpers/descriptions/describe-night-end';
 import { useDisclosure } from '@/hooks/use-disclosure';
 
 import { EndNightDialog } from './EndNightDialog';
@@ -47,7 +47,7 @@ export const NightControls = () => {
               isBusy={stopCapture.isRunning}
               isDisabled={stopCapture.isDisabled}
               onPress={stopDialog.open}
-              className="min-w-[160px] flex-1"
+              className="grow basis-40"
             />
           )}
           <Button
@@ -57,7 +57,7 @@ export const NightControls = () => {
             isBusy={endNight.isRunning}
             isDisabled={endNight.isDisabled}
             onPress={endDialog.open}
-            className="flex-1"
+            className="shrink grow basis-40"
           />
         </View>
       )}
@@ -76,12 +76,12 @@ export const NightControls = () => {
         {...describeStop(night)}
         confirmLabel="Stop"
         isDestructive
-        onConfirm={stopCapture.send}
+        onConfirm={stopCapture.sendCommand}
         onClose={stopDialog.close}
       />
       <EndNightDialog
         isOpen={endDialog.isOpen}
-        onConfirm={endNight.send}
+        onConfirm={endNight.sendCommand}
         onClose={endDialog.close}
       />
     </>

@@ -9,8 +9,8 @@ import { DotChip } from '@/components/DotChip';
 import {
   describeGuiderState,
   formatTemperature,
-} from '@/helpers/describe-device';
-import { isKnown } from '@/helpers/format-number';
+} from '@/helpers/descriptions/describe-device';
+import { isKnown } from '@/helpers/formatting/format-number';
 
 const getGuiderChip = (
   status: GuiderStatus,

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import type { Night } from '@/api/types.gen';
 import { Text } from '@/components/Text';
-import { formatCount, formatNumber } from '@/helpers/format-number';
+import { formatCount, formatNumber } from '@/helpers/formatting/format-number';
 
 interface Props {
   night: Night;

@@ -7,9 +7,9 @@ import type { Night } from '@/api/types.gen';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { InlineMessage } from '@/components/InlineMessage';
-import { openImage, openRun } from '@/helpers/gallery-routes';
+import { openImage, openRun } from '@/helpers/navigation/gallery-routes';
+import { useIsCaptureUnconfirmed } from '@/hooks/tonight/use-is-capture-unconfirmed';
 
-import { useIsCaptureUnconfirmed } from './night-hooks';
 import { NightHero } from './NightHero';
 import { SessionBar } from './SessionBar';
 

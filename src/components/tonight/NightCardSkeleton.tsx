@@ -1,7 +1,6 @@
 import { Card } from '@/components/Card';
 import { Skeleton } from '@/components/Skeleton';
-
-import { useHeroHeight } from './NightHero';
+import { useHeroHeight } from '@/hooks/tonight/use-hero-height';
 
 export const NightCardSkeleton = () => (
   <Card accessible aria-label="Loading" aria-busy className="p-0 pb-4">

@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useLatestFrame } from '@/actions/frames';
 import { useTimeZone } from '@/actions/site';
@@ -8,21 +8,13 @@ import { DotChip } from '@/components/DotChip';
 import { PictureScrim } from '@/components/PictureScrim';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { summarizeCapture } from '@/helpers/describe-capture';
+import { summarizeCapture } from '@/helpers/descriptions/describe-capture';
+import { useHeroHeight } from '@/hooks/tonight/use-hero-height';
 
 import { FrameCounter } from './FrameCounter';
 import { selectNightPicture } from './night-picture';
 import { NightStateChip } from './NightStateChip';
 import { TargetSkyImage } from './TargetSkyImage';
-
-const MIN_HEIGHT_PT = 160;
-const WINDOW_HEIGHT_FRACTION = 0.23;
-
-export const useHeroHeight = () =>
-  Math.max(
-    Math.round(useWindowDimensions().height * WINDOW_HEIGHT_FRACTION),
-    MIN_HEIGHT_PT,
-  );
 
 interface Props {
   night: Night;

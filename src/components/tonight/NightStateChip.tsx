@@ -2,8 +2,7 @@ import type { ComponentProps } from 'react';
 
 import type { NightState } from '@/api/types.gen';
 import { DotChip } from '@/components/DotChip';
-
-import { useIsCaptureUnconfirmed } from './night-hooks';
+import { useIsCaptureUnconfirmed } from '@/hooks/tonight/use-is-capture-unconfirmed';
 
 const STATE_CHIPS: Record<NightState, ComponentProps<typeof DotChip>> = {
   idle: { label: 'Stopped', dot: 'off' },

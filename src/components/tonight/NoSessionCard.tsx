@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { NightBar } from '@/components/night/NightBar';
 import { PLAN_ACTION } from '@/components/plan-action';
-import { describeNight } from '@/helpers/describe-night';
+import { describeNight } from '@/helpers/descriptions/describe-night';
 import { usePlanningNight } from '@/hooks/use-planning-night';
 
 export const NoSessionCard = () => {

@@ -1,10 +1,9 @@
 import { type DeviceOfKind, useDevice } from '@/actions/devices';
 import type { Night } from '@/api/types.gen';
 import { NightBar } from '@/components/night/NightBar';
-import { isKnown } from '@/helpers/format-number';
+import { isKnown } from '@/helpers/formatting/format-number';
 import { SECOND_MS } from '@/helpers/time-units';
-
-import { useSessionNight } from './night-hooks';
+import { useSessionNight } from '@/hooks/tonight/use-session-night';
 
 const getFlipMs = ({ status, updatedAt }: DeviceOfKind<'mount'>) =>
   status?.tracking && isKnown(status.timeToFlipSec)

@@ -8,8 +8,8 @@ import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
-import { formatLatLon } from '@/helpers/format-coordinates';
-import { joinDetails } from '@/helpers/format-number';
+import { formatLatLon } from '@/helpers/formatting/format-coordinates';
+import { joinDetails } from '@/helpers/formatting/format-number';
 
 const listSetupSteps = (site: Site | null, rig: Rig, hasRun: boolean) => [
   {

@@ -1,15 +1,14 @@
 import type { Night } from '@/api/types.gen';
 import { AuthenticatedImage } from '@/components/AuthenticatedImage';
-
-import { FieldSkyImage } from './FieldSkyImage';
-import { useNightSequence } from './night-hooks';
+import { FieldSkyImage } from '@/components/catalog/FieldSkyImage';
+import { useNightSequence } from '@/hooks/tonight/use-night-sequence';
 
 interface Props {
   night: Night;
   className: string;
 }
 
-/** Only a sequence made in the app tells where its target is; others get an empty image well. */
+/** Only a sequence made in the app tells where its target is; others get the placeholder icon. */
 export const TargetSkyImage = ({ night, className }: Props) => {
   const sequence = useNightSequence(night);
   const target = sequence?.targets.find(

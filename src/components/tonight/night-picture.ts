@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 
 import type { FinishedImage, Frame, Night } from '@/api/types.gen';
 import type { IconName } from '@/components/Icon';
-import { formatFrameName } from '@/helpers/describe-frame';
-import { formatDuration } from '@/helpers/format-duration';
-import { joinDetails } from '@/helpers/format-number';
-import { openFrame } from '@/helpers/frame-routes';
-import { openImage } from '@/helpers/gallery-routes';
+import { formatFrameName } from '@/helpers/descriptions/describe-frame';
+import { formatDuration } from '@/helpers/formatting/format-duration';
+import { joinDetails } from '@/helpers/formatting/format-number';
+import { openFrame } from '@/helpers/navigation/frame-routes';
+import { openImage } from '@/helpers/navigation/gallery-routes';
 
 interface NightPicture {
   url: string | null;

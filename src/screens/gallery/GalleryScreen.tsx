@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { useGallerySummary } from '@/actions/images';
 import { ImageGrid } from '@/components/gallery/ImageGrid';
-import type { Option } from '@/components/option';
+import type { Option } from '@/components/option.types';
 import { RunList } from '@/components/runs/RunList';
 import { COLUMN_CLASSES } from '@/components/ScreenScrollView';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { TabScreen } from '@/components/TabScreen';
-import { summarizeGallery } from '@/helpers/describe-image';
+import { summarizeGallery } from '@/helpers/descriptions/describe-image';
 import { mergeClasses } from '@/theme/merge-classes';
 
 type Section = 'images' | 'runs';

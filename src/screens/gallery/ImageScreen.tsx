@@ -7,7 +7,7 @@ import { QueryState } from '@/components/QueryState';
 import { Skeleton } from '@/components/Skeleton';
 import { SkeletonRows } from '@/components/SkeletonRows';
 import { StackScreen } from '@/components/StackScreen';
-import { navigateBack } from '@/helpers/navigation';
+import { navigateBack } from '@/helpers/navigation/navigate-back';
 
 const ImageSkeleton = () => (
   <>

@@ -19,7 +19,7 @@ const RunSkeleton = () => (
 
 export const RunScreen = () => {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const refresh = useRefresh();
+  const refreshData = useRefresh();
   const runQuery = useRun(id);
   const runState = runQuery.data?.state;
 
@@ -28,7 +28,7 @@ export const RunScreen = () => {
       title="Run log"
       headerTrailing={runState && <DotChip {...RUN_STATES[runState]} />}
       dependsOnRig={runState === 'running'}
-      onRefresh={refresh}
+      onRefresh={refreshData}
     >
       <QueryState query={runQuery} subject="the run" skeleton={<RunSkeleton />}>
         {(run) => <RunLog run={run} />}

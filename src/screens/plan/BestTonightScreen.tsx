@@ -3,8 +3,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { BestTonightList } from '@/components/plan/BestTonightList';
 import { MissingRankingState } from '@/components/plan/MissingRankingState';
 import { StackScreen } from '@/components/StackScreen';
+import { TARGET_FILTERS } from '@/hooks/plan/use-target-filter';
 import { usePlanningNight } from '@/hooks/use-planning-night';
-import { TARGET_FILTERS } from '@/hooks/use-target-filter';
 
 export const BestTonightScreen = () => {
   const { filter } = useLocalSearchParams();

@@ -31,7 +31,7 @@ const renderFraming = async (
   return app;
 };
 
-const dragFrom = (x, y, translationX, translationY) =>
+const dragFrame = (x, y, translationX, translationY) =>
   performGesture(
     'framing-drag',
     { x, y, translationX: 0, translationY: 0 },
@@ -62,7 +62,7 @@ describe('the frame', () => {
   it('moves by the drag times the image scale', async () => {
     await renderFraming();
 
-    await dragFrom(195, 300, 0, -92.5);
+    await dragFrame(195, 300, 0, -92.5);
 
     expect(screen.getByLabelText(/^Dec: \+42° 16′/)).toBeOnTheScreen();
   });
@@ -77,7 +77,7 @@ describe('the frame', () => {
 
   it('returns to the object', async () => {
     await renderFraming();
-    await dragFrom(195, 300, 60, 60);
+    await dragFrame(195, 300, 60, 60);
 
     await pressButton('Centre on Andromeda Galaxy');
 
@@ -85,7 +85,7 @@ describe('the frame', () => {
   });
 
   it.each([
-    ['its handle', () => dragFrom(195, 160, -140, 140), '90°'],
+    ['its handle', () => dragFrame(195, 160, -140, 140), '90°'],
     [
       'two fingers',
       () =>
@@ -138,7 +138,7 @@ describe('the sky image', () => {
   it('is requested anew when the view leaves it', async () => {
     const { api } = await renderFraming();
 
-    await dragFrom(195, 300, 0, 185);
+    await dragFrame(195, 300, 0, 185);
 
     expect(
       api
@@ -180,7 +180,7 @@ describe('the sky image', () => {
 describe('Slew & centre', () => {
   it('sends the centre, and a rotation of −30° as 330°', async () => {
     const { api } = await renderFraming();
-    await dragFrom(195, 300, 0, -92.5);
+    await dragFrame(195, 300, 0, -92.5);
     await performGesture(
       'rotation-ruler',
       { translationX: 0 },
@@ -263,7 +263,7 @@ describe('Save to sequence', () => {
     const { api } = await renderFraming(
       createApi({ 'POST /api/sequences': buildSequence() }),
     );
-    await dragFrom(195, 300, 0, -92.5);
+    await dragFrame(195, 300, 0, -92.5);
     await pressButton('Increase rotation');
 
     await pressButton('Save to sequence');

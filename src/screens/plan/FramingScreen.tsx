@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { ObjectFraming } from '@/components/framing/ObjectFraming';
 import { TargetSelection } from '@/components/framing/TargetSelection';
-import { parseReframingParams } from '@/helpers/planning-routes';
+import { parseReframingParams } from '@/helpers/navigation/planning-routes';
 
 export const FramingScreen = () => {
   const params = useLocalSearchParams<{ objectId?: string }>();

@@ -12,15 +12,15 @@ import {
   ScreenScrollView,
 } from '@/components/ScreenScrollView';
 import { TabScreen } from '@/components/TabScreen';
-import { summarizeNight } from '@/helpers/describe-night';
-import { openObject } from '@/helpers/planning-routes';
+import { summarizeNight } from '@/helpers/descriptions/describe-night';
+import { openObject } from '@/helpers/navigation/planning-routes';
 import { usePlanningNight } from '@/hooks/use-planning-night';
 import { useRefresh } from '@/hooks/use-refresh';
 import { mergeClasses } from '@/theme/merge-classes';
 
 export const PlanScreen = () => {
   const planning = usePlanningNight();
-  const refresh = useRefresh();
+  const refreshData = useRefresh();
   // Null while the user is not searching.
   const [query, setQuery] = useState<string | null>(null);
   const isSearching = query !== null;
@@ -90,7 +90,7 @@ export const PlanScreen = () => {
         className={isSearching ? 'hidden' : 'flex-1'}
         aria-hidden={isSearching}
       >
-        <ScreenScrollView onRefresh={refresh}>
+        <ScreenScrollView onRefresh={refreshData}>
           <PlanOverview planning={planning} />
         </ScreenScrollView>
       </View>

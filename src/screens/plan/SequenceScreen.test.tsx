@@ -25,7 +25,7 @@ const renderEditor = (sequence = buildSequence()) =>
     responses: { ...SAVE_RESPONSES, 'GET /api/sequences': [sequence] },
   });
 
-const saveAsReady = async (api, route = UPDATE_ROUTE) => {
+const saveReadySequence = async (api, route = UPDATE_ROUTE) => {
   await pressButton('Save as ready');
   return api.listRequests(route)[0]?.body;
 };
@@ -39,7 +39,7 @@ describe('SequenceScreen', () => {
 
     await pressButton('Add a target');
     await pressButton(/Heart Nebula/);
-    const body = await saveAsReady(api, CREATE_ROUTE);
+    const body = await saveReadySequence(api, CREATE_ROUTE);
 
     expect(body).toMatchObject({
       name: 'Heart Nebula',
@@ -64,7 +64,7 @@ describe('SequenceScreen', () => {
     await fillField(`Seconds, ${FIRST_ROW}`, '0,5');
     await fillField('Cool to', '−5');
     await fillField('End time', '4.30');
-    const body = await saveAsReady(api);
+    const body = await saveReadySequence(api);
 
     expect(body).toMatchObject({
       targets: [{ exposures: [{ exposureSec: 0.5 }] }],
@@ -82,7 +82,7 @@ describe('SequenceScreen', () => {
 
       await fillField('Cool to', text);
       await fillField(`Gain, ${FIRST_ROW}`, text);
-      const body = await saveAsReady(api);
+      const body = await saveReadySequence(api);
 
       expect(body).toMatchObject({
         targets: [{ exposures: [{ gain: expectedValue }] }],
@@ -95,7 +95,7 @@ describe('SequenceScreen', () => {
     const { api } = await renderEditor();
 
     await fillField(`Frames, ${FIRST_ROW}`, '0');
-    const body = await saveAsReady(api);
+    const body = await saveReadySequence(api);
 
     expect(
       screen.getByText('Frames: Enter a whole number from 1 to 9,999'),
@@ -109,7 +109,7 @@ describe('SequenceScreen', () => {
     await pressButton('Add exposures to Andromeda Galaxy');
     await pressButton(/^Filter, row 2/);
     await pressButton('Ha', 'radio');
-    const body = await saveAsReady(api);
+    const body = await saveReadySequence(api);
 
     expect(body.targets[0].exposures).toMatchObject([
       { filter: 'L' },
@@ -124,7 +124,7 @@ describe('SequenceScreen', () => {
     await pressButton('Frame Andromeda Galaxy');
     await pressButton('Increase rotation');
     await pressButton('Save to sequence');
-    const body = await saveAsReady(api);
+    const body = await saveReadySequence(api);
 
     expect(body.targets).toMatchObject([
       { rotationDeg: 51, exposures: [{ count: 7 }] },
@@ -135,7 +135,7 @@ describe('SequenceScreen', () => {
     const { api } = await renderEditor(buildSequence({ targets: TWO_TARGETS }));
 
     await pressButton('Capture Orion Nebula earlier');
-    const body = await saveAsReady(api);
+    const body = await saveReadySequence(api);
 
     expect(body.targets).toEqual([TWO_TARGETS[1], TWO_TARGETS[0]]);
   });
@@ -145,7 +145,7 @@ describe('SequenceScreen', () => {
 
     await pressButton('Remove Andromeda Galaxy');
     await pressButton('Remove');
-    const body = await saveAsReady(api);
+    const body = await saveReadySequence(api);
 
     expect(body.targets).toEqual([TWO_TARGETS[1]]);
   });
@@ -229,7 +229,7 @@ describe('SequenceScreen', () => {
 
     api.emitEvent({ type: 'deleted', recordType: 'sequence', id: sequence.id });
     await advanceTime();
-    const body = await saveAsReady(api, CREATE_ROUTE);
+    const body = await saveReadySequence(api, CREATE_ROUTE);
 
     expect(body.targets).toEqual(sequence.targets);
   });

@@ -5,11 +5,11 @@ import { useSequences } from '@/actions/sequences';
 import { useSite } from '@/actions/site';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryState } from '@/components/QueryState';
-import type { SequenceContent } from '@/components/sequence-editor/sequence-form';
 import { SequenceEditor } from '@/components/sequence-editor/SequenceEditor';
 import { SkeletonRows } from '@/components/SkeletonRows';
 import { StackScreen } from '@/components/StackScreen';
-import { NEW_SEQUENCE_ID } from '@/helpers/planning-routes';
+import { NEW_SEQUENCE_ID } from '@/helpers/navigation/planning-routes';
+import type { SequenceContent } from '@/helpers/parsing/sequence-form';
 import { createDefaultOptions } from '@/helpers/sequence-defaults';
 
 export const SequenceScreen = () => {

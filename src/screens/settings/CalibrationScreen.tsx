@@ -21,8 +21,8 @@ import { IMPORT_CALIBRATION_COMMAND } from '@/helpers/connector-commands';
 import {
   formatCalibrationSetName,
   groupCalibrationSets,
-} from '@/helpers/describe-calibration';
-import { formatBytes } from '@/helpers/format-number';
+} from '@/helpers/descriptions/describe-calibration';
+import { formatBytes } from '@/helpers/formatting/format-number';
 import { sumBy } from '@/helpers/sum-by';
 import { useRefresh } from '@/hooks/use-refresh';
 import { showToast } from '@/stores/toast.store';

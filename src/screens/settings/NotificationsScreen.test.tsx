@@ -1,7 +1,7 @@
 import { buildHealth } from '@dev/fixtures/account';
 import { createFakePushGateway } from '@dev/stand-ins/fake-push-gateway';
-import { changeAppState, pressButton } from '@dev/testing/user-actions';
 import { renderApp } from '@dev/testing/render-app';
+import { changeAppState, pressButton } from '@dev/testing/user-actions';
 import { screen } from '@testing-library/react-native';
 
 import { usePreferencesStore } from '@/stores/preferences.store';
@@ -9,7 +9,7 @@ import { usePreferencesStore } from '@/stores/preferences.store';
 const renderNotifications = async (gatewayOptions) => {
   const gateway = createFakePushGateway(gatewayOptions);
   const app = await renderApp('/notifications', {
-    adapters: { createPushGateway: gateway.connect },
+    adapters: { createPushGateway: gateway.createGateway },
     preferences: { hasRequestedNotifications: true },
   });
   return { ...app, gateway };

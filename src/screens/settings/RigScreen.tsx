@@ -7,7 +7,7 @@ import { RigProblemCard } from '@/components/settings/RigProblemCard';
 import { UnpairButton } from '@/components/settings/UnpairButton';
 import { SkeletonRows } from '@/components/SkeletonRows';
 import { StackScreen } from '@/components/StackScreen';
-import { describeRigState } from '@/helpers/describe-rig';
+import { describeRigState } from '@/helpers/descriptions/describe-rig';
 import { useRefresh } from '@/hooks/use-refresh';
 import { useIsOffline } from '@/stores/connection.store';
 

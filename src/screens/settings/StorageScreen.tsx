@@ -16,7 +16,7 @@ import { StorageSummary } from '@/components/settings/StorageSummary';
 import { Skeleton } from '@/components/Skeleton';
 import { SkeletonRows } from '@/components/SkeletonRows';
 import { StackScreen } from '@/components/StackScreen';
-import { formatBytes } from '@/helpers/format-number';
+import { formatBytes } from '@/helpers/formatting/format-number';
 import { useRefresh } from '@/hooks/use-refresh';
 import { showToast } from '@/stores/toast.store';
 

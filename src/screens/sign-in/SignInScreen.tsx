@@ -10,8 +10,8 @@ import { StarField } from '@/components/sign-in/StarField';
 import { Text } from '@/components/Text';
 import { Wordmark } from '@/components/Wordmark';
 import { SERVER_MODE_LABELS } from '@/helpers/server-url';
+import { useSignInForm } from '@/hooks/sign-in/use-sign-in-form';
 import { useBackButton } from '@/hooks/use-back-button';
-import { useSignInForm } from '@/hooks/use-sign-in-form';
 
 const MODE_OPTIONS = [
   { value: 'hosted', label: SERVER_MODE_LABELS.hosted },

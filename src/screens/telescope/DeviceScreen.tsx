@@ -4,10 +4,7 @@ import { useDevice, useDevices } from '@/actions/devices';
 import { useRig } from '@/actions/rig';
 import type { Device, DeviceKind } from '@/api/types.gen';
 import { zDeviceKind } from '@/api/zod.gen';
-import {
-  AbortSlewButton,
-  useAbortControl,
-} from '@/components/devices/AbortSlewButton';
+import { AbortSlewButton } from '@/components/devices/AbortSlewButton';
 import { DEVICE_KINDS } from '@/components/devices/device-kinds';
 import { DeviceDetail } from '@/components/devices/DeviceDetail';
 import { MountChip } from '@/components/devices/MountChip';
@@ -19,7 +16,8 @@ import { QueryState } from '@/components/QueryState';
 import { Skeleton } from '@/components/Skeleton';
 import { SkeletonRows } from '@/components/SkeletonRows';
 import { StackScreen } from '@/components/StackScreen';
-import { isMountMoving } from '@/helpers/describe-device';
+import { isMountMoving } from '@/helpers/descriptions/describe-device';
+import { useAbortControl } from '@/hooks/devices/use-abort-control';
 import { useRefresh } from '@/hooks/use-refresh';
 
 const DeviceSkeleton = () => (
@@ -46,7 +44,7 @@ interface Props {
 }
 
 const DevicePage = ({ kind }: Props) => {
-  const refresh = useRefresh();
+  const refreshData = useRefresh();
   const isRigUnpaired = useRig().data?.state === 'unpaired';
   const devicesQuery = useDevices();
   const device = useDevice(kind);
@@ -68,7 +66,7 @@ const DevicePage = ({ kind }: Props) => {
       footer={
         kind === 'mount' && (isMoving || abort.failure) && <AbortSlewButton />
       }
-      onRefresh={refresh}
+      onRefresh={refreshData}
       dependsOnRig
     >
       <QueryState

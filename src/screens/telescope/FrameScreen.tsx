@@ -8,9 +8,9 @@ import { Skeleton } from '@/components/Skeleton';
 import { SkeletonRows } from '@/components/SkeletonRows';
 import { StackScreen } from '@/components/StackScreen';
 import { Text } from '@/components/Text';
-import { formatFrameName } from '@/helpers/describe-frame';
-import { joinDetails } from '@/helpers/format-number';
-import { formatTime } from '@/helpers/format-time';
+import { formatFrameName } from '@/helpers/descriptions/describe-frame';
+import { joinDetails } from '@/helpers/formatting/format-number';
+import { formatTime } from '@/helpers/formatting/format-time';
 
 const FrameSkeleton = () => (
   <>

@@ -9,7 +9,7 @@ import { NoFramesState } from '@/components/frames/NoFramesState';
 import { QueryState } from '@/components/QueryState';
 import { StackScreen } from '@/components/StackScreen';
 import { Text } from '@/components/Text';
-import { formatNumber, joinDetails } from '@/helpers/format-number';
+import { formatNumber, joinDetails } from '@/helpers/formatting/format-number';
 import { countPoints, type TimelinePoint } from '@/helpers/frame-timeline';
 
 const summarizeQuality = (points: TimelinePoint[]) => {

@@ -11,14 +11,14 @@ import { useIsLandscape } from '@/hooks/use-is-landscape';
 import { useRefresh } from '@/hooks/use-refresh';
 
 export const TelescopeScreen = () => {
-  const refresh = useRefresh();
+  const refreshData = useRefresh();
   const isLandscape = useIsLandscape();
   const isRigUnpaired = useRig().data?.state === 'unpaired';
   const { data: latestFrame } = useLatestFrame();
 
   if (isRigUnpaired) {
     return (
-      <TabScreen title="Telescope" onRefresh={refresh}>
+      <TabScreen title="Telescope" onRefresh={refreshData}>
         <UnpairedRigState />
         <Shortcuts />
       </TabScreen>
@@ -29,7 +29,7 @@ export const TelescopeScreen = () => {
     return <LandscapeLayout frame={latestFrame} />;
 
   return (
-    <TabScreen title="Telescope" onRefresh={refresh} dependsOnRig>
+    <TabScreen title="Telescope" onRefresh={refreshData} dependsOnRig>
       <RigChips className="-mx-4" />
       <LatestFramePanel />
       <RigControls />

@@ -10,8 +10,8 @@ import { IntegrationMetric } from '@/components/runs/IntegrationMetric';
 import { Skeleton } from '@/components/Skeleton';
 import { StackScreen } from '@/components/StackScreen';
 import { ZoomableImage } from '@/components/ZoomableImage';
-import { formatNumber } from '@/helpers/format-number';
-import { navigateBack } from '@/helpers/navigation';
+import { formatNumber } from '@/helpers/formatting/format-number';
+import { navigateBack } from '@/helpers/navigation/navigate-back';
 
 const LiveStackViewer = ({
   imageUrl,

@@ -6,11 +6,6 @@ import { useEvents } from '@/actions/events';
 import { useNight } from '@/actions/nights';
 import { useSite } from '@/actions/site';
 import type { NightEvent } from '@/api/types.gen';
-import {
-  closeApproval,
-  openApproval,
-  useOpenApprovalId,
-} from '@/components/approvals/approval-params';
 import { ApprovalSheet } from '@/components/approvals/ApprovalSheet';
 import type { SheetEvent } from '@/components/events/EventDetail';
 import { EventSheet } from '@/components/events/EventSheet';
@@ -21,9 +16,14 @@ import {
 } from '@/components/ScreenScrollView';
 import { TabScreen } from '@/components/TabScreen';
 import { NightOverview } from '@/components/tonight/NightOverview';
-import { joinDetails } from '@/helpers/format-number';
-import { formatNightDate } from '@/helpers/format-time';
-import { openFrame } from '@/helpers/frame-routes';
+import { joinDetails } from '@/helpers/formatting/format-number';
+import { formatNightDate } from '@/helpers/formatting/format-time';
+import {
+  closeApproval,
+  openApproval,
+  useOpenApprovalId,
+} from '@/helpers/navigation/approval-routes';
+import { openFrame } from '@/helpers/navigation/frame-routes';
 import { useIsLandscape } from '@/hooks/use-is-landscape';
 import { usePlanningNight } from '@/hooks/use-planning-night';
 import { useRefresh } from '@/hooks/use-refresh';
@@ -40,7 +40,7 @@ const useSubtitle = () => {
 
 export const TonightScreen = () => {
   const subtitle = useSubtitle();
-  const refresh = useRefresh();
+  const refreshData = useRefresh();
   const isFocused = useIsFocused();
   const approvalId = useOpenApprovalId();
   const { data: events } = useEvents('all');
@@ -63,7 +63,7 @@ export const TonightScreen = () => {
       {hasTwoColumns ? (
         <View className={mergeClasses(COLUMN_CLASSES, 'flex-1 flex-row')}>
           <ScreenScrollView
-            onRefresh={refresh}
+            onRefresh={refreshData}
             className="flex-1"
             contentContainerClassName="pr-0"
           >

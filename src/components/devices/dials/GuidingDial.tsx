@@ -1,7 +1,7 @@
 import { Circle, Path } from 'react-native-svg';
 
 import type { GuideStep } from '@/api/types.gen';
-import { formatQuantity } from '@/helpers/format-number';
+import { formatQuantity } from '@/helpers/formatting/format-number';
 import { computeGuidingLimitArcsec } from '@/helpers/guiding';
 import { useColors } from '@/theme/use-colors';
 

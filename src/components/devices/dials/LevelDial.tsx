@@ -4,7 +4,7 @@ import { Path } from 'react-native-svg';
 import { RADIANS_PER_DEGREE } from '@/astronomy/angles';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { formatPercent } from '@/helpers/format-number';
+import { formatPercent } from '@/helpers/formatting/format-number';
 import { useColors } from '@/theme/use-colors';
 
 import { Dial, getDialPoint } from './Dial';

@@ -1,9 +1,0 @@
-import type { ComponentProps } from 'react';
-
-import type { ConfirmDialog } from '@/components/ConfirmDialog';
-
-/** What a command's dialog says. */
-export type Confirmation = Pick<
-  ComponentProps<typeof ConfirmDialog>,
-  'title' | 'message' | 'confirmLabel' | 'isDestructive'
->;
