@@ -99,10 +99,10 @@ export async function createTestObserver(
 }
 
 /** Resolves once the account has no waiting or running job. */
-export function waitForJobs({
-  server,
-  id,
-}: Pick<TestObserver, 'server' | 'id'>): Promise<void> {
+export function waitForJobs(
+  { server, id }: Pick<TestObserver, 'server' | 'id'>,
+  timeoutMs?: number,
+): Promise<void> {
   return waitUntil(async () => {
     const jobs = await queryRows(
       server.context.database,
@@ -110,7 +110,7 @@ export function waitForJobs({
       [id],
     );
     return jobs.length === 0;
-  });
+  }, timeoutMs);
 }
 
 export async function listNotificationCauses(
