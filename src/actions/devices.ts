@@ -8,7 +8,7 @@ import { updateQueries } from '@/services/query-cache.service';
 import type { CacheUpdates } from './cache-updates.types';
 import { useCommand } from './commands';
 
-export type DeviceOfKind<Kind extends Device['kind']> = Extract<
+type DeviceOfKind<Kind extends Device['kind']> = Extract<
   Device,
   { kind: Kind }
 >;
@@ -16,6 +16,7 @@ export type DeviceOfKind<Kind extends Device['kind']> = Extract<
 const devicesQuery = queryOptions({
   queryKey: ['devices'],
   queryFn: ({ signal }) => unwrapResponse(listDevices({ signal })),
+  meta: { isVolatile: true },
 });
 
 const removeDevice = (devices: Device[], kind: string) =>

@@ -1,5 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
-
 import { usePolarAlignment } from '@/actions/polar-alignment';
 import { useRig } from '@/actions/rig';
 import type { PolarAlignment } from '@/api/types.gen';
@@ -15,6 +13,7 @@ import { ReadinessChecks } from '@/components/polar-alignment/ReadinessChecks';
 import { QueryState } from '@/components/QueryState';
 import { Skeleton } from '@/components/Skeleton';
 import { StackScreen } from '@/components/StackScreen';
+import { WakeLock } from '@/components/WakeLock';
 import { isAlignmentActive } from '@/helpers/polar-alignment';
 
 const TITLE = 'Polar alignment';
@@ -57,7 +56,6 @@ const AlignmentContent = ({ alignment }: Props) =>
   );
 
 export const PolarAlignmentScreen = () => {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { data: rig } = useRig();
   const alignmentQuery = usePolarAlignment();
   const alignment = alignmentQuery.data;
@@ -89,6 +87,7 @@ export const PolarAlignmentScreen = () => {
       footer={alignment && <AlignmentButton alignment={alignment} />}
       dependsOnRig
     >
+      <WakeLock />
       <QueryState
         query={alignmentQuery}
         subject="polar alignment"
