@@ -43,11 +43,11 @@ export const configurePaint = (
   paint.setStyle(strokeWidthPt > 0 ? PaintStyle.Stroke : PaintStyle.Fill);
   paint.setStrokeWidth(strokeWidthPt);
   paint.setStrokeCap(StrokeCap.Round);
+  // Despite its type, a native mask filter has no dispose method.
   const blur = blurSigmaPt
     ? Skia.MaskFilter.MakeBlur(BlurStyle.Normal, blurSigmaPt, true)
     : null;
   paint.setMaskFilter(blur);
-  blur?.dispose();
   return paint;
 };
 
