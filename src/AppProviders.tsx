@@ -8,6 +8,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 
+import { AccessibilityLayer } from '@/components/AccessibilityLayer';
 import { Toast } from '@/components/Toast';
 import type { Services } from '@/services/create-services';
 import { ServicesContext } from '@/services/services-context';
@@ -42,7 +43,7 @@ export const AppProviders = ({ services, children }: Props) => {
         <ServicesContext value={services}>
           <QueryClientProvider client={services.queryClient}>
             <AppThemeProvider>
-              {children}
+              <AccessibilityLayer>{children}</AccessibilityLayer>
               <Toast />
             </AppThemeProvider>
           </QueryClientProvider>

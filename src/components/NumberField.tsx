@@ -3,13 +3,14 @@ import { type KeyboardTypeOptions, Platform } from 'react-native';
 import { Text } from './Text';
 import { TextField, type TextFieldProps } from './TextField';
 
-type NumberKind = 'integer' | 'decimal' | 'signed';
+type NumberKind = 'integer' | 'decimal' | 'signed' | 'clockTime';
 
 const KEYBOARD_TYPES: Record<NumberKind, KeyboardTypeOptions> = {
   integer: 'number-pad',
   decimal: 'decimal-pad',
-  // The number pads of iOS have no minus key.
+  // The number pads of iOS have no minus key, and no number pad has a colon.
   signed: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric',
+  clockTime: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default',
 };
 
 interface Props extends TextFieldProps {

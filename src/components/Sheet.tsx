@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
-import { Portal } from 'react-native-paper';
 
+import { ModalPortal } from './ModalPortal';
 import { SheetPanel } from './SheetPanel';
 
 interface Props extends ComponentProps<typeof SheetPanel> {
@@ -13,7 +13,7 @@ interface Props extends ComponentProps<typeof SheetPanel> {
  */
 export const Sheet = ({ isOpen, ...panelProps }: Props) =>
   isOpen && (
-    <Portal>
+    <ModalPortal>
       <SheetPanel {...panelProps} />
-    </Portal>
+    </ModalPortal>
   );

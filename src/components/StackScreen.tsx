@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
+import { useIsLandscape } from '@/hooks/use-is-landscape';
 import { mergeClasses } from '@/theme/merge-classes';
 
 import { ConnectionBanner } from './ConnectionBanner';
@@ -30,23 +32,29 @@ export const StackScreen = ({
   isScrollable = true,
   dependsOnRig,
   children,
-}: Props) => (
-  <KeyboardAvoidingArea>
-    <SafeArea className="flex-1">
-      <View className={COLUMN_CLASSES}>
-        <StackHeader title={title} trailing={headerTrailing} />
-        <ConnectionBanner dependsOnRig={dependsOnRig} />
-      </View>
-      {isScrollable ? (
-        <ScreenScrollView onRefresh={onRefresh}>{children}</ScreenScrollView>
-      ) : (
-        <View className="flex-1">{children}</View>
-      )}
-      {footer && (
-        <View className={mergeClasses(COLUMN_CLASSES, 'gap-3 px-4 py-3')}>
-          {footer}
+}: Props) => {
+  const isLandscape = useIsLandscape();
+  // In landscape, the header and the footer would fill the height above the keyboard.
+  const isFooterHidden = useIsKeyboardVisible() && isLandscape;
+
+  return (
+    <KeyboardAvoidingArea>
+      <SafeArea className="flex-1">
+        <View className={COLUMN_CLASSES}>
+          <StackHeader title={title} trailing={headerTrailing} />
+          <ConnectionBanner dependsOnRig={dependsOnRig} />
         </View>
-      )}
-    </SafeArea>
-  </KeyboardAvoidingArea>
-);
+        {isScrollable ? (
+          <ScreenScrollView onRefresh={onRefresh}>{children}</ScreenScrollView>
+        ) : (
+          <View className="flex-1">{children}</View>
+        )}
+        {footer && !isFooterHidden && (
+          <View className={mergeClasses(COLUMN_CLASSES, 'gap-3 px-4 py-3')}>
+            {footer}
+          </View>
+        )}
+      </SafeArea>
+    </KeyboardAvoidingArea>
+  );
+};

@@ -1,17 +1,15 @@
 import { Zoomable } from '@likashefqet/react-native-image-zoom';
+import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 
 import { mergeClasses } from '@/theme/merge-classes';
 
-import { AuthenticatedImage } from './AuthenticatedImage';
+import { FullResolutionImage } from './FullResolutionImage';
 
 const MAX_SCALE = 12;
 const DOUBLE_TAP_SCALE = 4;
 
-interface Props {
-  url: string | null;
-  placeholderUrl?: string | null;
-  accessibilityLabel: string;
+interface Props extends ComponentProps<typeof FullResolutionImage> {
   onPress?: () => void;
   /** Called when a pinch or double tap begins, for example to load a larger picture. */
   onZoomStart?: () => void;
@@ -35,12 +33,7 @@ export const ZoomableImage = ({
       onPinchStart={() => onZoomStart?.()}
       onDoubleTap={() => onZoomStart?.()}
     >
-      <AuthenticatedImage
-        {...imageProps}
-        contentFit="contain"
-        allowDownscaling={false}
-        className="flex-1"
-      />
+      <FullResolutionImage {...imageProps} />
     </Zoomable>
   </View>
 );

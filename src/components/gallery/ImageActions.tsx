@@ -28,7 +28,7 @@ export const ImageActions = ({ image, shareMedia }: Props) => {
           icon="auto-fix"
           isDisabled={isOffline || !image.canDevelop}
           onPress={developSheet.open}
-          className="min-w-[160px] flex-1"
+          className="grow basis-40"
         />
         {jpegDownload && (
           <Button
@@ -37,7 +37,7 @@ export const ImageActions = ({ image, shareMedia }: Props) => {
             isBusy={shareMedia.isPending}
             isDisabled={isOffline}
             onPress={() => shareMedia.mutate(jpegDownload)}
-            className="flex-1"
+            className="shrink grow basis-40"
           />
         )}
       </View>

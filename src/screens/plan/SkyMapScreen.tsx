@@ -1,4 +1,3 @@
-import { EdgeBackSwipe } from '@/components/EdgeBackSwipe';
 import { MeasuredView } from '@/components/MeasuredView';
 import { MissingSiteState } from '@/components/site/MissingSiteState';
 import { Skeleton } from '@/components/Skeleton';
@@ -23,14 +22,11 @@ export const SkyMapScreen = () => {
   }
 
   return (
-    <>
-      <EdgeBackSwipe />
-      <MeasuredView
-        testID="sky-map-viewport"
-        className="flex-1 overflow-hidden bg-sky"
-      >
-        {(viewport) => <SkyMap planning={planning} viewport={viewport} />}
-      </MeasuredView>
-    </>
+    <MeasuredView
+      testID="sky-map-viewport"
+      className="flex-1 overflow-hidden bg-sky"
+    >
+      {(viewport) => <SkyMap planning={planning} viewport={viewport} />}
+    </MeasuredView>
   );
 };

@@ -1,0 +1,18 @@
+import { fetch } from 'expo/fetch';
+import { Linking } from 'react-native';
+
+import { nativeAdapters } from './native-adapters';
+
+jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
+
+describe('nativeAdapters', () => {
+  it('reads the event stream with the fetch that streams its body', () => {
+    expect(nativeAdapters.fetchStream).toBe(fetch);
+  });
+
+  it('opens the system settings of the app', () => {
+    nativeAdapters.openSystemSettings();
+
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  });
+});
