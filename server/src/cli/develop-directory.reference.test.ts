@@ -28,22 +28,24 @@ async function developSeries(name) {
 
 describe('developDirectory on real series', () => {
   it.each([
-    ['arp186_mono', 'mono'],
-    ['j0813_calibration', 'mono'],
-    ['m27_bayer', 'colour'],
-    ['m8_lrgb', 'LRGB'],
-    ['m94_seestar', 'colour'],
+    ['arp186_mono', 'mono', ['lights/L_13.fit']],
+    ['j0813_calibration', 'mono', []],
+    ['m27_bayer', 'colour', []],
+    ['m8_lrgb', 'LRGB', []],
+    ['m94_seestar', 'colour', []],
   ])(
-    'stacks every light of %s, as sharply and as deep as Siril',
-    async (name, expectedPalette) => {
+    'stacks every untrailed light of %s, as sharply and as deep as Siril',
+    async (name, expectedPalette, trailedFiles) => {
       const sirilStacks = series[name].siril_stacks;
 
       const { frames, masters, palette, directory } = await developSeries(name);
 
       expect(palette).toBe(expectedPalette);
       expect(
-        frames.filter(({ qualityStatus }) => qualityStatus === 'rejected'),
-      ).toEqual([]);
+        frames
+          .filter(({ qualityStatus }) => qualityStatus === 'rejected')
+          .map(({ file }) => file),
+      ).toEqual(trailedFiles);
       expect(masters).toHaveLength(Object.keys(sirilStacks).length);
       for (const { filter, fileName } of masters) {
         const { measurement } = await engine.inspectFrame(

@@ -23,6 +23,8 @@ describe('findFrames', () => {
     ['Darks/1.FIT', 'dark', null],
     ['biases/1.fts', 'bias', null],
     ['lights/Ha/1.fits', 'light', 'Ha'],
+    ['lights/OIII_300s/1.fits', 'light', 'OIII'],
+    ['2026-04-23 Ha/1.fits', 'light', 'Ha'],
     ['OIII/flats/1.fits', 'flat', 'OIII'],
     ['flats_R/1.fits', 'flat', 'R'],
     ['L/2026-04-23/1.fits', 'light', 'L'],
@@ -64,6 +66,7 @@ describe('findFrames', () => {
       await findWrittenFrames([
         '._1.fits',
         '.trash/1.fits',
+        '@eaDir/1.fits/info',
         'notes.txt',
         'output/master-L.fits',
       ]),

@@ -16,6 +16,8 @@ interface UnreadableFile {
 }
 
 const FRAME_FILE_PATTERN = /\.(fits?|fts|fz|xisf)$/i;
+/** A Synology NAS keeps a directory named after each file in "@eaDir". */
+const HIDDEN_NAME_PATTERN = /^(\.|@eaDir$)/;
 const WORD_SEPARATOR = /[\s_.-]+/;
 /** "2026-04-23", "night1" and "300s" sort frames by something other than the filter. */
 const SESSION_PATTERN = /^\d|\d{3}|night|session|day|east|west/i;
@@ -51,15 +53,16 @@ function findFilterWord(name: string): string | null {
   );
 }
 
-/** Accepts "Ha/lights", "lights/Ha", "lights_Ha" and, for other filters, "lights/L-eXtreme". */
+/** Accepts "Ha/lights", "lights/Ha_300s", "lights_Ha" and, for other filters, "lights/L-eXtreme". */
 function inferDirectoryFilter(file: string): string | null {
   const names = listDirectoryNames(file);
   for (const name of names) {
-    const isTypeName = parseFrameType(name) !== null;
-    const word = isTypeName ? findFilterWord(name) : null;
-    if (word) return word;
-    if (!isTypeName && !SESSION_PATTERN.test(name) && isKnownFilter(name))
+    if (parseFrameType(name) || SESSION_PATTERN.test(name)) {
+      const word = findFilterWord(name);
+      if (word) return word;
+    } else if (isKnownFilter(name)) {
       return name;
+    }
   }
   const [name = '', parentName = ''] = names;
   const isFilterName =
@@ -71,13 +74,13 @@ function inferDirectoryFilter(file: string): string | null {
 
 /** File names count only if they give a filter to every mono light that still lacks one. */
 function applyFileNameFilters(frames: FrameFile[]): FrameFile[] {
-  const lacksFilter = ({ header }: FrameFile) =>
+  const isUnfilteredMono = ({ header }: FrameFile) =>
     !header.filter && !header.bayerPattern && header.channelCount === 1;
   const inferFilter = ({ id }: FrameFile) => findFilterWord(parse(id).name);
   const lights = frames.filter(({ header }) => header.frameType === 'light');
-  if (!lights.filter(lacksFilter).every(inferFilter)) return frames;
+  if (!lights.filter(isUnfilteredMono).every(inferFilter)) return frames;
   return frames.map((frame) =>
-    lacksFilter(frame)
+    isUnfilteredMono(frame)
       ? { ...frame, header: { ...frame.header, filter: inferFilter(frame) } }
       : frame,
   );
@@ -86,7 +89,7 @@ function applyFileNameFilters(frames: FrameFile[]): FrameFile[] {
 function isVisibleFrameFile(file: string): boolean {
   return (
     FRAME_FILE_PATTERN.test(file) &&
-    !file.split(sep).some((name) => name.startsWith('.'))
+    !file.split(sep).some((name) => HIDDEN_NAME_PATTERN.test(name))
   );
 }
 

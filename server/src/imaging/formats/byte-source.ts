@@ -22,8 +22,10 @@ export async function withByteSource<Result>(
 ): Promise<Result> {
   const handle = await openFile(path);
   try {
-    const { size } = await handle.stat();
-    return await consumeSource({ handle, sizeBytes: size });
+    const stats = await handle.stat();
+    if (stats.isDirectory())
+      throw new UnreadableFrameError('This is a folder, not a file.');
+    return await consumeSource({ handle, sizeBytes: stats.size });
   } finally {
     await handle.close();
   }

@@ -1,3 +1,4 @@
+import { dirname } from 'node:path';
 import { deflateSync } from 'node:zlib';
 
 import fc from 'fast-check';
@@ -195,6 +196,12 @@ describe('readFrame', () => {
     await expect(readFrame(path, allocatePlane)).rejects.toThrow(cause);
 
     expect(allocatePlane).not.toHaveBeenCalled();
+  });
+
+  it('refuses a directory', async () => {
+    const directory = dirname(await writeFrameBytes(Buffer.alloc(0)));
+
+    await expect(readFrame(directory)).rejects.toThrow(UnreadableFrameError);
   });
 
   it('reports a missing file without its path', async () => {

@@ -22,13 +22,14 @@ interface Baseline {
 
 /** Frames within this factor of the best one define a baseline. */
 const BASELINE_RANGE_FACTOR = 1.35;
-/** Below this share of the highest star count, too few stars remain to define a good shape. */
-const MIN_SHAPE_STAR_RATIO = 0.3;
+
 const STARLESS_STAR_RATIO = 0.02;
 const CLOUD_STAR_RATIO = 0.5;
 const CLOUD_FLUX_RATIO = 0.45;
 const MAX_HFR_RATIO = 1.5;
-const MAX_ELONGATION_RATIO = 1.35;
+const MAX_ELONGATION_RATIO = 1.25;
+/** Stars below this elongation are never trailed, however round the best frame's are. */
+const MIN_TRAILED_ELONGATION = 1.4;
 
 function getGroupKey({ header }: AssessedFrame): string {
   return JSON.stringify([
@@ -37,6 +38,8 @@ function getGroupKey({ header }: AssessedFrame): string {
     header.cameraName,
     header.gain,
     header.binning,
+    header.width,
+    header.height,
   ]);
 }
 
@@ -64,8 +67,9 @@ function computeBaseline(frames: AssessedFrame[]): Baseline {
     measurements.map((measurement) => measurement.starCount),
     Math.max,
   );
+  // In a clouded frame, noise and clusters of hot pixels dominate the shape.
   const shapes = measurements.filter(
-    (measurement) => measurement.starCount >= MIN_SHAPE_STAR_RATIO * starCount,
+    (measurement) => measurement.starCount >= CLOUD_STAR_RATIO * starCount,
   );
   const hfr = computeTypicalBest(
     shapes.flatMap((shape) => shape.hfr ?? []),
@@ -98,7 +102,10 @@ function assessShape(
   const hfrRatio = hfr / baseline.hfr;
   const elongationRatio = elongation / baseline.elongation;
   // Strong defocus merges neighboring stars, which makes them look a little elongated too.
-  if (elongationRatio > Math.max(MAX_ELONGATION_RATIO, Math.sqrt(hfrRatio))) {
+  if (
+    elongation >= MIN_TRAILED_ELONGATION &&
+    elongationRatio > Math.max(MAX_ELONGATION_RATIO, Math.sqrt(hfrRatio))
+  ) {
     return {
       cause: 'trailed',
       reason: `Trailed: stars ${elongation.toFixed(1)} times as long as wide`,
@@ -156,8 +163,7 @@ function assessMeasurement(
 
 /**
  * Judges each light of one target against the best ones of the same filter, exposure and camera
- * settings.
- * The result has the order of `frames`, with null for an accepted frame.
+ * settings. The result has the order of `frames`, with null for an accepted frame.
  */
 export function assessFrames(frames: AssessedFrame[]): (Rejection | null)[] {
   const rejections = new Map<AssessedFrame, Rejection | null>();

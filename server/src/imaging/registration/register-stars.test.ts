@@ -6,6 +6,7 @@ import {
   moveStars,
   WIDTH,
 } from '../../../test/star-frames.ts';
+import { createRandomGenerator } from '../../sky-image/render/random.ts';
 import { registerStars } from './register-stars.ts';
 import { applyTransform, computeDistance } from './transform.ts';
 
@@ -18,6 +19,15 @@ function measureLargestError({ transform }, expectedStars) {
       computeDistance(applyTransform(transform, STARS[index]), expected),
     ),
   );
+}
+
+function createDenseField(seed) {
+  const getRandom = createRandomGenerator(seed);
+  const stars = Array.from({ length: 65 }, () => ({
+    x: 320 * getRandom(),
+    y: 240 * getRandom(),
+  }));
+  return { width: 320, height: 240, stars };
 }
 
 describe('registerStars', () => {
@@ -76,6 +86,15 @@ describe('registerStars', () => {
   it.each([2, 3, 4, 5, 6])('refuses unrelated field %i', (seed) => {
     expect(registerStars(REFERENCE, createStars(seed))).toBeNull();
   });
+
+  it.each([9, 33])(
+    'refuses dense field %i, in which nine stars match by chance',
+    (seed) => {
+      expect(
+        registerStars(createDenseField(1), createDenseField(seed).stars),
+      ).toBeNull();
+    },
+  );
 
   it.each([0, 1, 3])('refuses %i stars against a rich field', (starCount) => {
     expect(registerStars(REFERENCE, STARS.slice(0, starCount))).toBeNull();

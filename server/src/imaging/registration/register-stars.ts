@@ -40,7 +40,8 @@ const MAX_AREA_RATIO = 17;
 const MIN_MATCH_COUNT = 4;
 const MIN_MATCH_SHARE = 0.08;
 const CONCLUSIVE_MATCH_SHARE = 0.6;
-const CHANCE_MATCH_SIGMA = 5;
+/** High, because the best of hundreds of trial transforms is tested. */
+const CHANCE_MATCH_SIGMA = 8;
 const MIN_AFFINE_MATCH_COUNT = 40;
 const OUTLIER_RESIDUAL_RATIO = 3;
 const MAX_SPARSE_STAR_COUNT = 5;

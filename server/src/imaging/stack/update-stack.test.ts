@@ -157,6 +157,31 @@ describe('updateStack', () => {
     },
   );
 
+  it('moves to the field that most lights show as they arrive', async () => {
+    const { stack, lights } = await createStackWithLights();
+    const otherLights = await stack.saveFrames([
+      OTHER_FIELD_IMAGE,
+      OTHER_FIELD_IMAGE,
+    ]);
+    await stack.updateStack([...otherLights, ...lights.slice(0, 2)]);
+
+    const summary = await stack.updateStack([...otherLights, ...lights]);
+
+    expect(summary.stackedFrameIds.toSorted()).toEqual(listIds(lights));
+  });
+
+  it('keeps its reference when the unaligned lights do not match each other', async () => {
+    const stack = await createTestStack(engine);
+    const lights = await stack.saveFrames(IMAGES.slice(0, 2));
+    const otherLights = await stack.saveFrames(
+      [2, 3, 4].map((seed) => renderFrame({ stars: createStars(seed) })),
+    );
+
+    const summary = await stack.updateStack([...lights, ...otherLights]);
+
+    expect(summary.stackedFrameIds).toEqual(listIds(lights));
+  });
+
   it('goes on without a truncated light', async () => {
     const { stack, lights } = await createStackWithLights();
     await truncate(lights[0].path, 10_000);

@@ -68,21 +68,30 @@ async function executePlan(
   };
 }
 
-/** A reference that none of several other lights matches shows another field, as after a late slew. */
+function countStackedFrames({ manifest }: UpdateResult): number {
+  return manifest.filterStacks.flatMap(({ frames }) => frames).length;
+}
+
+/**
+ * A reference that most lights do not match shows another field, as after a late slew.
+ * Only a light that `plan` adds can replace it, so each light is tried at most once.
+ */
 function findReplacementReference(
-  { filterStacks }: Manifest,
-  lights: PlannedLight[],
+  result: UpdateResult,
+  plan: UpdatePlan,
 ): PlannedLight | undefined {
-  const stackedCount = filterStacks.flatMap(({ frames }) => frames).length;
   const unalignedIds = new Set(
-    filterStacks.flatMap(({ unalignedFrames }) =>
+    result.manifest.filterStacks.flatMap(({ unalignedFrames }) =>
       unalignedFrames.map(({ id }) => id),
     ),
   );
-  const candidates = lights.filter(
-    ({ id, measurement }) => unalignedIds.has(id) && measurement.starCount > 0,
-  );
-  return stackedCount === 1 && candidates.length > 1
+  const candidates = plan.filters
+    .flatMap(({ pendingLights }) => pendingLights)
+    .filter(
+      ({ id, measurement }) =>
+        unalignedIds.has(id) && measurement.starCount > 0,
+    );
+  return unalignedIds.size > countStackedFrames(result)
     ? selectReferenceLight(candidates)
     : undefined;
 }
@@ -95,9 +104,15 @@ async function stackLights(
   await mkdir(context.stackDirectory, { recursive: true });
   try {
     let result = await executePlan(context, plan);
-    const replacement = findReplacementReference(result.manifest, lights);
-    if (replacement)
-      result = await executePlan(context, planRestack(lights, replacement));
+    const replacement = findReplacementReference(result, plan);
+    if (replacement) {
+      const restacked = await executePlan(
+        context,
+        planRestack(lights, replacement),
+      );
+      if (countStackedFrames(restacked) > countStackedFrames(result))
+        result = restacked;
+    }
     await writeManifest(context.stackDirectory, result.manifest);
     return result;
   } finally {
