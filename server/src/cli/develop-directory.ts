@@ -118,15 +118,18 @@ export async function developDirectory(
     scaleProgress(STAGE_FRACTIONS.quality, onProgress),
   );
   const stackDirectory = join(workDirectory, 'stack');
-  const stack = await engine.updateStack({
-    stackDirectory,
-    masterDirectory: join(workDirectory, 'masters'),
-    lights: acceptedLights,
-    calibrationFrames: frames.filter(
-      ({ header }) => header.frameType !== 'light',
-    ),
-    onProgress: scaleProgress(STAGE_FRACTIONS.stack, onProgress),
-  });
+  const [stack] = await Promise.all([
+    engine.updateStack({
+      stackDirectory,
+      masterDirectory: join(workDirectory, 'masters'),
+      lights: acceptedLights,
+      calibrationFrames: frames.filter(
+        ({ header }) => header.frameType !== 'light',
+      ),
+      onProgress: scaleProgress(STAGE_FRACTIONS.stack, onProgress),
+    }),
+    engine.prepareDevelopment(),
+  ]);
   for (const { id, reason } of [...unreadableFiles, ...stack.skippedFrames])
     rejectionReasons.set(id, reason);
 

@@ -1,4 +1,9 @@
-import type { FrameFile, FrameHeader, FrameMeasurement, MeasuredFrame } from './frame.types.ts';
+import type {
+  FrameFile,
+  FrameHeader,
+  FrameMeasurement,
+  MeasuredFrame,
+} from './frame.types.ts';
 
 export type DevelopLevel = 'quick' | 'standard' | 'full';
 
@@ -81,6 +86,8 @@ export interface ImagingEngine {
   updateStack: (request: StackRequest) => Promise<StackSummary>;
   /** Writes the stored stack as a screen-sized JPEG. */
   renderLiveStack: (request: LiveStackRequest) => Promise<void>;
+  /** Starts the thread of `developStack` in advance, so that its start-up overlaps other work. */
+  prepareDevelopment: () => Promise<void>;
   developStack: (request: DevelopRequest) => Promise<DevelopResult>;
   close: () => Promise<void>;
 }

@@ -40,6 +40,7 @@ export function createOutputThreads(): Omit<
       runTask(previewThread, 'renderFramePreview', request),
     renderLiveStack: (request) =>
       runTask(stackThread, 'renderStoredStack', request),
+    prepareDevelopment: () => runTask(stackThread, 'loadModules', undefined),
     developStack: async ({ onProgress, ...request }) => {
       const { port1: receivingPort, port2: progressPort } =
         new MessageChannel();

@@ -4,3 +4,6 @@ export {
   developStoredStack,
   renderStoredStack,
 } from './stack/stack-outputs.ts';
+
+/** Importing this file to run the task is all of its work. */
+export function loadModules(): void {}

@@ -39,6 +39,8 @@ export interface WorkerPool {
 const IDLE_TIMEOUT_MS = 60_000;
 /** Five frames of 26 megapixels. The system commits only the pages that are written. */
 const SHARED_MEMORY_BYTES = 530_000_000;
+/** Pixels are outside the heap, but V8 forces a collection when they grow by half of this limit. */
+const MAX_HEAP_MB = 512;
 const MAX_BATCH_SIZE = 8;
 
 const EXTENSION = extname(import.meta.url);
@@ -55,6 +57,7 @@ export function createPiscina(threadCount: number): Piscina {
     idleTimeout: IDLE_TIMEOUT_MS,
     // A thread that blocks in Atomics.wait between tasks never collects its garbage.
     atomics: 'disabled',
+    resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB },
   });
   // Emitted for a thread that dies while idle. The next task starts another.
   piscina.on('error', (error: Error) => process.emitWarning(error));

@@ -224,6 +224,19 @@ describe('developMasters', () => {
     ).toBeGreaterThan(0.9);
   });
 
+  it('reports progress in small steps during noise reduction', async () => {
+    const fractions = [];
+
+    await developImage([createColorMaster()], 'full', {
+      onProgress: ({ fraction }) => fractions.push(fraction),
+    });
+
+    const increments = fractions
+      .slice(1)
+      .map((fraction, index) => fraction - fractions[index]);
+    expect(Math.max(...increments)).toBeLessThan(0.1);
+  });
+
   it('reports progress that rises to 1', async () => {
     const fractions = [];
 

@@ -41,10 +41,15 @@ export async function developMasters({
     ENCODING_COST_PER_BAND * composite.bands.size,
   );
   let completedCost = 0;
-  for (const step of steps) {
-    onProgress?.({ label: step.label, fraction: completedCost / totalCost });
-    step.apply(composite);
-    completedCost += step.cost;
+  for (const { label, cost, applyStep } of steps) {
+    const reportStep = (fraction: number) =>
+      onProgress?.({
+        label,
+        fraction: (completedCost + fraction * cost) / totalCost,
+      });
+    reportStep(0);
+    applyStep(composite, reportStep);
+    completedCost += cost;
   }
 
   const label = 'Saving image';

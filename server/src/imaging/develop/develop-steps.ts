@@ -2,7 +2,7 @@ import type { DevelopLevel, Palette } from '../engine.types.ts';
 import { balanceColors } from './balance-colors.ts';
 import { combineBroadband, combineNarrowband } from './combine-channels.ts';
 import { COLOR_BANDS } from './composite.ts';
-import type { Band, Composite } from './develop.types.ts';
+import type { Composite } from './develop.types.ts';
 import { neutralizeBackground } from './neutralize-background.ts';
 import { reduceNoise } from './reduce-noise.ts';
 import { removeGradient } from './remove-gradient.ts';
@@ -37,7 +37,11 @@ export interface DevelopStep {
   label: string;
   /** Profiled run time, relative to the other steps. */
   cost: number;
-  apply: (composite: Composite) => void;
+  /** A long step reports its own completed share to `onProgress`. */
+  applyStep: (
+    composite: Composite,
+    onProgress?: (fraction: number) => void,
+  ) => void;
 }
 
 /** Lists the steps that turn `bandCount` linear bands into display values. */
@@ -51,7 +55,7 @@ export function planSteps(
     {
       label: 'Neutralising background',
       cost: bandCount,
-      apply: neutralizeBackground,
+      applyStep: neutralizeBackground,
     },
     ...(isColor ? planColorSteps(palette, bandCount) : []),
   ];
@@ -61,22 +65,33 @@ export function planSteps(
       {
         label: 'Stretching',
         cost: 4 * bandCount,
-        apply: (composite) => stretchChannels(composite, QUICK_STRENGTH),
+        applyStep: (composite) => stretchChannels(composite, QUICK_STRENGTH),
       },
     ];
   }
   return [
-    { label: 'Removing gradient', cost: 5 * bandCount, apply: removeGradient },
-    { label: 'Removing gradient', cost: 1, apply: trimCorners },
+    {
+      label: 'Removing gradient',
+      cost: 5 * bandCount,
+      applyStep: removeGradient,
+    },
+    { label: 'Removing gradient', cost: 1, applyStep: trimCorners },
     ...linearSteps,
     ...(isColor
-      ? [{ label: 'Combining channels', cost: 30, apply: separateLuminance }]
+      ? [
+          {
+            label: 'Combining channels',
+            cost: 30,
+            applyStep: separateLuminance,
+          },
+        ]
       : []),
-    ...(level === 'full' ? planNoiseSteps(isColor) : []),
+    ...(level === 'full' ? [planNoiseStep(isColor)] : []),
     {
       label: 'Stretching',
       cost: 10 * bandCount,
-      apply: (composite) => stretchLuminance(composite, STRETCH_STYLES[level]),
+      applyStep: (composite) =>
+        stretchLuminance(composite, STRETCH_STYLES[level]),
     },
   ];
 }
@@ -86,21 +101,21 @@ function planColorSteps(palette: Palette, bandCount: number): DevelopStep[] {
     {
       label: 'Balancing colour on stars',
       cost: 2 * bandCount,
-      apply: balanceColors,
+      applyStep: balanceColors,
     },
     {
       label: 'Combining channels',
       cost: bandCount,
-      apply: isNarrowband(palette) ? combineNarrowband : combineBroadband,
+      applyStep: isNarrowband(palette) ? combineNarrowband : combineBroadband,
     },
   ];
 }
 
-function planNoiseSteps(isColor: boolean): DevelopStep[] {
-  const bands: Band[] = isColor ? ['L', ...COLOR_BANDS] : ['L'];
-  return bands.map((band) => ({
+function planNoiseStep(isColor: boolean): DevelopStep {
+  const bandCount = isColor ? 1 + COLOR_BANDS.length : 1;
+  return {
     label: 'Reducing noise',
-    cost: 70,
-    apply: (composite) => reduceNoise(composite, band),
-  }));
+    cost: 70 * bandCount,
+    applyStep: reduceNoise,
+  };
 }

@@ -38,12 +38,13 @@ export function measureStarlessMesh(plane: Plane): Plane {
   return dilateMesh(erodeMesh(measureMesh(plane, STARLESS_LAYOUT)));
 }
 
-/** Returns the pixels less the starless mesh, which is blurred by `scaleCount` scales. */
+/** Returns `plane` less its starless mesh blurred by `scaleCount` scales, in `pixels` if given. */
 export function subtractStarless(
   plane: Plane,
   scaleCount: number,
+  pixels: Float32Array = new Float32Array(plane.pixels.length),
 ): Float32Array {
-  const pixels = plane.pixels.slice();
+  pixels.set(plane.pixels);
   subtractMesh(
     { ...plane, pixels },
     blurPlane(measureStarlessMesh(plane), scaleCount),

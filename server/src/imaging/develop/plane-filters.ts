@@ -3,43 +3,68 @@ import { selectQuantile } from '../statistics.ts';
 
 /**
  * Convolves with [1 2 1] / 4 on both axes, with taps `stepPx` apart (one à trous scale).
- * Taps outside the plane use the center pixel. `target` must not be the source's memory.
+ * Taps outside the plane use the center pixel. `target` may be the source's memory.
  */
 export function blurInto(
   { pixels, width, height }: Plane,
   target: Float32Array,
   stepPx: number,
 ): void {
-  const columnSums = new Float32Array(width);
+  const ringBuffer = Array.from(
+    { length: 2 * stepPx + 1 },
+    () => new Float32Array(width),
+  );
+  const getBlurredRow = (y: number) => ringBuffer[y % ringBuffer.length]!;
+  let nextY = 0;
   for (let y = 0; y < height; y++) {
-    const rowStart = y * width;
-    const upperStart = y >= stepPx ? rowStart - stepPx * width : rowStart;
-    const lowerStart =
-      y + stepPx < height ? rowStart + stepPx * width : rowStart;
-    for (let x = 0; x < width; x++) {
-      columnSums[x] =
-        pixels[upperStart + x]! +
-        2 * pixels[rowStart + x]! +
-        pixels[lowerStart + x]!;
+    for (; nextY <= Math.min(y + stepPx, height - 1); nextY++) {
+      blurRow(pixels.subarray(nextY * width), getBlurredRow(nextY), stepPx);
     }
-    for (let x = 0; x < width; x++) {
-      const left = x >= stepPx ? x - stepPx : x;
-      const right = x + stepPx < width ? x + stepPx : x;
-      target[rowStart + x] =
-        (columnSums[left]! + 2 * columnSums[x]! + columnSums[right]!) / 16;
-    }
+    combineRows(
+      getBlurredRow(y >= stepPx ? y - stepPx : y),
+      getBlurredRow(y),
+      getBlurredRow(y + stepPx < height ? y + stepPx : y),
+      target.subarray(y * width),
+    );
   }
 }
 
-/** Returns a blurred copy; each further scale doubles the radius. */
-export function blurPlane(source: Plane, scaleCount: number): Plane {
-  let plane = source;
-  for (let scale = 0; scale < scaleCount; scale++) {
-    const pixels = new Float32Array(plane.pixels.length);
-    blurInto(plane, pixels, 2 ** scale);
-    plane = { ...plane, pixels };
+function blurRow(
+  source: Float32Array,
+  target: Float32Array,
+  stepPx: number,
+): void {
+  const width = target.length;
+  for (let x = 0; x < width; x++) {
+    const left = x >= stepPx ? x - stepPx : x;
+    const right = x + stepPx < width ? x + stepPx : x;
+    target[x] = (source[left]! + 2 * source[x]! + source[right]!) / 4;
   }
-  return plane;
+}
+
+function combineRows(
+  upper: Float32Array,
+  middle: Float32Array,
+  lower: Float32Array,
+  target: Float32Array,
+): void {
+  for (let x = 0; x < middle.length; x++) {
+    target[x] = (upper[x]! + 2 * middle[x]! + lower[x]!) / 4;
+  }
+}
+
+/** Returns a blurred copy, in `pixels` if given. Each further scale doubles the radius. */
+export function blurPlane(
+  source: Plane,
+  scaleCount: number,
+  pixels: Float32Array = new Float32Array(source.pixels.length),
+): Plane {
+  const blurred = { ...source, pixels };
+  pixels.set(source.pixels);
+  for (let scale = 0; scale < scaleCount; scale++) {
+    blurInto(blurred, pixels, 2 ** scale);
+  }
+  return blurred;
 }
 
 /** Replaces each cell of a mesh with a statistic of its 3 × 3 neighborhood. */

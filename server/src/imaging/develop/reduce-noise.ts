@@ -13,6 +13,9 @@ interface NoiseScale {
   minGain: number;
 }
 
+/** Planes of the composite's size that all bands and scales reuse. */
+type WorkPlanes = Record<'finer' | 'coarser' | 'energy', Float32Array>;
+
 const LUMINANCE_NOISE_SCALES: NoiseScale[] = [
   { threshold: 4, minGain: 0.25 },
   { threshold: 3.5, minGain: 0.25 },
@@ -40,22 +43,50 @@ const MAX_OUTLIER_SIGMA = 2.5;
 const OUTLIER_SURROUND_SCALE_COUNT = 2;
 
 /** Color is smoothed far more than luminance, which carries the detail. */
-export function reduceNoise(composite: Composite, band: Band): void {
-  const plane = getPlane(composite, band);
-  if (band === 'L') {
-    composite.originalNoise = measureNoise(plane);
-    attenuateScales(plane, LUMINANCE_NOISE_SCALES);
-    raiseDarkOutliers(plane, composite.originalNoise);
-  } else {
-    attenuateScales(plane, COLOR_NOISE_SCALES);
+function getNoiseScales(band: Band): NoiseScale[] {
+  return band === 'L' ? LUMINANCE_NOISE_SCALES : COLOR_NOISE_SCALES;
+}
+
+/** Reduces the noise of every band. `composite` must have the band L. */
+export function reduceNoise(
+  composite: Composite,
+  onProgress?: (fraction: number) => void,
+): void {
+  const luminance = getPlane(composite, 'L');
+  const workPlanes = {
+    finer: new Float32Array(luminance.pixels.length),
+    coarser: new Float32Array(luminance.pixels.length),
+    energy: new Float32Array(luminance.pixels.length),
+  };
+  const bands = [...composite.bands.keys()];
+  const scaleCount = bands.flatMap(getNoiseScales).length;
+  let completedCount = 0;
+
+  composite.originalNoise = measureNoise(luminance);
+  for (const band of bands) {
+    attenuateScales(
+      getPlane(composite, band),
+      getNoiseScales(band),
+      workPlanes,
+      () => onProgress?.(++completedCount / scaleCount),
+    );
   }
+  raiseDarkOutliers(luminance, composite.originalNoise, workPlanes);
 }
 
 /** Noise survives beside stars, where its dark pixels would look like a ring on a smooth sky. */
-function raiseDarkOutliers(plane: Plane, noise: number): void {
+function raiseDarkOutliers(
+  plane: Plane,
+  noise: number,
+  { finer, coarser }: WorkPlanes,
+): void {
   const { pixels } = plane;
-  const surround = blurPlane(plane, OUTLIER_SURROUND_SCALE_COUNT).pixels;
-  const details = subtractStarless(plane, 1);
+  const surround = blurPlane(
+    plane,
+    OUTLIER_SURROUND_SCALE_COUNT,
+    coarser,
+  ).pixels;
+  const details = subtractStarless(plane, 1, finer);
   for (let index = 0; index < pixels.length; index++) {
     const depth = Math.min(-details[index]!, surround[index]! - pixels[index]!);
     const correction = depth - MIN_OUTLIER_SIGMA * noise;
@@ -72,18 +103,19 @@ function raiseDarkOutliers(plane: Plane, noise: number): void {
 function attenuateScales(
   { width, height, pixels }: Plane,
   scales: NoiseScale[],
+  workPlanes: WorkPlanes,
+  onScaleDone: () => void,
 ): void {
-  let finer = pixels.slice();
-  let coarser = new Float32Array(pixels.length);
-  const energy = new Float32Array(pixels.length);
-  const scratch = new Float32Array(pixels.length);
+  const { energy } = workPlanes;
+  let { finer, coarser } = workPlanes;
+  finer.set(pixels);
   let noiseEnergy = Infinity;
   scales.forEach(({ threshold, minGain }, scale) => {
     const stepPx = 2 ** scale;
     blurInto({ width, height, pixels: finer }, coarser, stepPx);
     squareDifferences(finer, coarser, energy);
-    blurInto({ width, height, pixels: energy }, scratch, stepPx);
-    blurInto({ width, height, pixels: scratch }, energy, stepPx + 1);
+    blurInto({ width, height, pixels: energy }, energy, stepPx);
+    blurInto({ width, height, pixels: energy }, energy, stepPx + 1);
 
     const maxNoiseEnergy =
       scale >= FIRST_LIMITED_SCALE
@@ -100,6 +132,7 @@ function attenuateScales(
       minGain,
     );
     [finer, coarser] = [coarser, finer];
+    onScaleDone();
   });
 }
 
@@ -116,11 +149,7 @@ function squareDifferences(
 
 function attenuateDetail(
   pixels: Float32Array,
-  {
-    finer,
-    coarser,
-    energy,
-  }: Record<'finer' | 'coarser' | 'energy', Float32Array>,
+  { finer, coarser, energy }: WorkPlanes,
   thresholdEnergy: number,
   minGain: number,
 ): void {

@@ -23,7 +23,7 @@ export async function renderLiveStack({
   const { palette, sources } = selectPalette(masters);
   const composite = buildComposite(sources, MAX_SIZE_PX);
   for (const step of planSteps('standard', palette, composite.bands.size)) {
-    step.apply(composite);
+    step.applyStep(composite);
   }
   await writeJpeg(createRaster(composite, isBottomUp), outputPath, {
     quality: JPEG_QUALITY,

@@ -13,7 +13,7 @@ import type { Composite } from './develop.types.ts';
 import { enhanceLocalContrast } from './local-contrast.ts';
 import { measureNoise } from './measure-plane.ts';
 import { averagePixels } from './pixel-math.ts';
-import { blurInto } from './plane-filters.ts';
+import { blurPlane } from './plane-filters.ts';
 import {
   applyToneCurve,
   fitToneCurve,
@@ -23,6 +23,7 @@ import {
 
 /** Gray that is added before colors are compared; less of it gives faint signal more color. */
 const COLOR_PEDESTAL_SHARE = 0.6;
+const COLOR_BLUR_SCALE_COUNT = 2;
 
 export interface StretchStyle extends StretchStrength {
   saturation: Saturation;
@@ -46,15 +47,13 @@ export function stretchChannels(
 
 /** Gives a color image a luminance, and blurs its colors slightly to even out star fringes. */
 export function separateLuminance(composite: Composite): void {
-  const { width, height, bands } = composite;
+  const { bands } = composite;
   if (!bands.has('L')) {
     bands.set('L', averagePixels(getColorPixels(composite)));
   }
-  const scratch = { width, height, pixels: new Float32Array(width * height) };
   for (const band of COLOR_BANDS) {
     const plane = getPlane(composite, band);
-    blurInto(plane, scratch.pixels, 1);
-    blurInto(scratch, plane.pixels, 2);
+    blurPlane(plane, COLOR_BLUR_SCALE_COUNT, plane.pixels);
   }
 }
 

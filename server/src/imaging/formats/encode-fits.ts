@@ -1,3 +1,4 @@
+import { splitRange } from '../split-range.ts';
 import { FITS_CARD_BYTES, padToFitsBlock } from './fits-header.ts';
 import { convertByteOrder } from './sample-formats.ts';
 
@@ -8,6 +9,7 @@ const FIXED_VALUE_LENGTH = 20;
 const MIN_TEXT_LENGTH = 8;
 const MAX_TEXT_LENGTH = 68;
 const UINT16_ZERO = 0x8000;
+const CHUNK_SAMPLE_COUNT = 2 ** 17;
 
 type KeywordValue = string | number | boolean | null;
 
@@ -21,6 +23,11 @@ interface FitsImage {
 }
 
 export function encodeFits(image: FitsImage): Buffer {
+  return Buffer.concat([...encodeFitsChunks(image)]);
+}
+
+/** Yields the file in parts, so that a large image is written without a second copy in memory. */
+export function* encodeFitsChunks(image: FitsImage): Generator<Buffer> {
   const { width, height, planes } = image;
   if (
     planes.length === 0 ||
@@ -31,38 +38,32 @@ export function encodeFits(image: FitsImage): Buffer {
       `Expected planes of ${width} × ${height} samples, received lengths [${lengths}]`,
     );
   }
-  const { byteLength: planeBytes, BYTES_PER_ELEMENT: sampleBytes } = planes[0]!;
-  const header = formatHeader(image);
-  const file = Buffer.alloc(
-    header.length + padToFitsBlock(planes.length * planeBytes),
-  );
-  file.write(header, 'ascii');
-  planes.forEach((plane, channelIndex) =>
-    writePlane(plane, file, header.length + channelIndex * planeBytes),
-  );
-  convertByteOrder(file.subarray(header.length), sampleBytes, 'BE');
-  return file;
+  yield Buffer.from(formatHeader(image), 'ascii');
+  for (const plane of planes) {
+    for (const { start, end } of splitRange(plane.length, CHUNK_SAMPLE_COUNT)) {
+      yield encodeSamples(plane.subarray(start, end));
+    }
+  }
+  const dataBytes = planes.length * planes[0]!.byteLength;
+  yield Buffer.alloc(padToFitsBlock(dataBytes) - dataBytes);
 }
 
-function writePlane(
-  plane: Uint16Array | Float32Array,
-  file: Buffer,
-  offset: number,
-): void {
-  if (plane instanceof Float32Array) {
-    new Float32Array(file.buffer, file.byteOffset + offset, plane.length).set(
-      plane,
-    );
-    return;
+function encodeSamples(samples: Uint16Array | Float32Array): Buffer {
+  const storedSamples =
+    samples instanceof Float32Array
+      ? samples.slice()
+      : toSignedSamples(samples);
+  const bytes = Buffer.from(storedSamples.buffer);
+  convertByteOrder(bytes, samples.BYTES_PER_ELEMENT, 'BE');
+  return bytes;
+}
+
+function toSignedSamples(samples: Uint16Array): Int16Array {
+  const signedSamples = new Int16Array(samples.length);
+  for (let index = 0; index < samples.length; index++) {
+    signedSamples[index] = samples[index]! - UINT16_ZERO;
   }
-  const storedSamples = new Int16Array(
-    file.buffer,
-    file.byteOffset + offset,
-    plane.length,
-  );
-  for (let index = 0; index < plane.length; index++) {
-    storedSamples[index] = plane[index]! - UINT16_ZERO;
-  }
+  return signedSamples;
 }
 
 function formatHeader({ width, height, planes, keywords }: FitsImage): string {

@@ -4,7 +4,6 @@ import { openFits } from './fits-reader.ts';
 import type { FrameDecoder } from './formats.types.ts';
 import { buildFrameHeader } from './frame-keywords.ts';
 import { UnreadableFrameError } from './unreadable-frame-error.ts';
-import { openXisf } from './xisf-reader.ts';
 
 const SIGNATURE_BYTES = 8;
 
@@ -62,6 +61,8 @@ async function openDecoder(source: ByteSource): Promise<FrameDecoder> {
     return openFits(source);
   }
   if (signature === 'XISF0100') {
+    // Loaded on demand: its XML, schema and codec libraries would slow the start of every thread.
+    const { openXisf } = await import('./xisf-reader.ts');
     return openXisf(source);
   }
   throw new UnreadableFrameError('The file is not a FITS or XISF image.');

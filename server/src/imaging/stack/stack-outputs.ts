@@ -10,7 +10,7 @@ import type {
   LiveStackRequest,
   Progress,
 } from '../engine.types.ts';
-import { encodeFits } from '../formats/encode-fits.ts';
+import { encodeFitsChunks } from '../formats/encode-fits.ts';
 import { createMasterFileNames } from './master-file-names.ts';
 import { readMasters, type StackedMaster } from './read-masters.ts';
 
@@ -24,8 +24,8 @@ const MASTER_WORK_SHARE = 0.2;
 function encodeMaster(
   { image, filter, integrationSec, frameCount }: StackedMaster,
   isBottomUp: boolean,
-): Buffer {
-  return encodeFits({
+): Iterable<Buffer> {
+  return encodeFitsChunks({
     ...image,
     keywords: {
       IMAGETYP: 'Master Light',
