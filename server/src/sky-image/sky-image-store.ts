@@ -2,7 +2,7 @@ import path from 'node:path';
 import { crc32 } from 'node:zlib';
 
 import { LRUCache } from 'lru-cache';
-import createLimit, { type LimitFunction } from 'p-limit';
+import pLimit, { type LimitFunction } from 'p-limit';
 
 import { createPiscina } from '../imaging/worker-pool.ts';
 import type { Clock } from '../rig-protocol/clock.ts';
@@ -36,7 +36,7 @@ interface ImageRequest {
 export interface SkyImageStore {
   /** Changes with the server version and with the set of photographs. */
   revision: string;
-  /** Returns the path of the JPEG, or null if the request was cancelled before rendering started. */
+  /** Returns the path of the JPEG; null if the request was cancelled while queued, or the store was closed. */
   getImagePath: (request: ImageRequest) => Promise<string | null>;
   close: () => Promise<void>;
 }
@@ -64,8 +64,10 @@ export async function createSkyImageStore(
   // Each account waits in its own queue, so that its backlog does not delay other accounts.
   const accountQueues = new LRUCache<string, LimitFunction>({
     max: 1000,
-    memoMethod: () => createLimit(threadCount),
+    memoMethod: () => pLimit(threadCount),
   });
+
+  let isClosed = false;
 
   const getCacheKey = ({ raHours, decDeg, fieldDeg, sizePx }: SkyField) =>
     [revision, raHours, decDeg, fieldDeg, sizePx].join(' ');
@@ -77,8 +79,14 @@ export async function createSkyImageStore(
     return cache.saveFile(getCacheKey(field), Buffer.from(jpeg));
   };
   const runQueuedRequest = async ({ field, isCancelled }: ImageRequest) => {
-    if (isCancelled()) return null;
-    return (await cache.findFile(getCacheKey(field))) ?? renderIntoCache(field);
+    const cachedPath = await cache.findFile(getCacheKey(field));
+    if (cachedPath !== null || isClosed || isCancelled()) return cachedPath;
+    try {
+      return await renderIntoCache(field);
+    } catch (error) {
+      if (isClosed) return null;
+      throw error;
+    }
   };
 
   return {
@@ -86,7 +94,10 @@ export async function createSkyImageStore(
     getImagePath: async (request) =>
       (await cache.findFile(getCacheKey(request.field))) ??
       accountQueues.memo(request.accountId)(runQueuedRequest, request),
-    close: () => threadPool.destroy(),
+    close: () => {
+      isClosed = true;
+      return threadPool.destroy();
+    },
   };
 }
 

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -96,6 +97,23 @@ it('does not render a request that was cancelled while it waited', async () => {
   };
 
   expect(await store.getImagePath(request)).toBeNull();
+});
+
+it('ends a render without an error when the store closes', async () => {
+  const ownStore = await createSkyImageStore(
+    server.context.settings,
+    server.clock,
+  );
+  const imagePath = ownStore.getImagePath({
+    accountId: 'any',
+    field: { ...PHOTOGRAPHED_FIELD, raHours: 5 },
+    isCancelled: () => false,
+  });
+  await once(process, 'worker');
+
+  await ownStore.close();
+
+  expect(await imagePath).toBeNull();
 });
 
 it("serves an object's thumbnail", async () => {
