@@ -50,7 +50,12 @@ export const StackScreen = ({
           <View className="flex-1">{children}</View>
         )}
         {footer && !isFooterHidden && (
-          <View className={mergeClasses(COLUMN_CLASSES, 'gap-3 px-4 py-3')}>
+          <View
+            className={mergeClasses(
+              COLUMN_CLASSES,
+              'gap-3 border-t border-border px-4 py-3',
+            )}
+          >
             {footer}
           </View>
         )}

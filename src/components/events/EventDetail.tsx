@@ -6,6 +6,7 @@ import type {
 } from '@/api/types.gen';
 import { FieldSkyImage } from '@/components/catalog/FieldSkyImage';
 import { AutofocusCurve } from '@/components/charts/AutofocusCurve';
+import { CoordinateMetric } from '@/components/CoordinateMetric';
 import { InsetPanel } from '@/components/InsetPanel';
 import { Metric } from '@/components/Metric';
 import { MetricGrid } from '@/components/MetricGrid';
@@ -79,9 +80,15 @@ const PlateSolveDetail = ({
         />
       )}
       <InsetPanel>
-        <MetricRow>
-          <Metric label="RA" value={formatRightAscension(raHours)} />
-          <Metric label="Dec" value={formatDeclination(decDeg)} />
+        <MetricRow className="gap-x-1">
+          <CoordinateMetric
+            label="RA"
+            coordinate={formatRightAscension(raHours)}
+          />
+          <CoordinateMetric
+            label="Dec"
+            coordinate={formatDeclination(decDeg)}
+          />
           <Metric
             label="Rotation"
             value={formatQuantity(rotationDeg, '°', 1)}

@@ -30,7 +30,7 @@ const describeMotion = (
     hasRotator
       ? `The rotator turns to ${formatQuantity(rotationDeg, '°')}.`
       : 'The camera keeps its angle.',
-    'Make sure nothing is in the way.',
+    'Make sure nothing is in its way.',
   ].join(' ');
 
 interface Props {

@@ -1,3 +1,4 @@
+import { CoordinateMetric } from '@/components/CoordinateMetric';
 import { Metric } from '@/components/Metric';
 import { MetricRow } from '@/components/MetricRow';
 import {
@@ -7,15 +8,6 @@ import {
 import { formatQuantity } from '@/helpers/formatting/format-number';
 import type { Framing } from '@/stores/reframing.store';
 
-/** Shows the seconds in the small type of a unit, so that the row fits a narrow phone. */
-const splitSeconds = (coordinate: string) => {
-  const spaceIndex = coordinate.lastIndexOf(' ');
-  return {
-    value: coordinate.slice(0, spaceIndex),
-    unit: coordinate.slice(spaceIndex + 1),
-  };
-};
-
 interface Props {
   framing: Framing;
 }
@@ -24,11 +16,11 @@ export const FramingReadout = ({
   framing: { centerRa, centerDec, rotationDeg },
 }: Props) => (
   <MetricRow className="gap-x-1">
-    <Metric
+    <CoordinateMetric
       label="Centre RA"
-      {...splitSeconds(formatRightAscension(centerRa))}
+      coordinate={formatRightAscension(centerRa)}
     />
-    <Metric label="Dec" {...splitSeconds(formatDeclination(centerDec))} />
+    <CoordinateMetric label="Dec" coordinate={formatDeclination(centerDec)} />
     <Metric
       label="Rotation"
       value={formatQuantity(rotationDeg, '°')}

@@ -20,7 +20,7 @@ interface Props extends Omit<
 /** Shows the editor once the object and the field of view are known. */
 export const ObjectFraming = ({ objectId, ...editorProps }: Props) => {
   const objectQuery = useCatalogObject(objectId);
-  const { isLoading: isRigLoading } = useRig();
+  const rigQuery = useRig();
   const { field } = useSensorField();
   if (objectQuery.data && field)
     return (
@@ -34,7 +34,15 @@ export const ObjectFraming = ({ objectId, ...editorProps }: Props) => {
         subject="this object"
         skeleton={<FramingSkeleton />}
       >
-        {() => (isRigLoading ? <FramingSkeleton /> : <MissingOpticsState />)}
+        {() => (
+          <QueryState
+            query={rigQuery}
+            subject="your optics"
+            skeleton={<FramingSkeleton />}
+          >
+            {() => <MissingOpticsState />}
+          </QueryState>
+        )}
       </QueryState>
     </StackScreen>
   );

@@ -31,7 +31,7 @@ export const DeleteImageButton = ({ image }: Props) => {
       <Button
         label="Delete image"
         variant="destructiveOutline"
-        icon="delete-outline"
+        icon="trash-can-outline"
         isBusy={deleteImage.isPending}
         isDisabled={isOffline}
         onPress={dialog.open}

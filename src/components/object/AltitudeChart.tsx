@@ -25,14 +25,18 @@ const LABEL_SAMPLE_COUNT = 8;
 const LABEL_HEIGHT_DEG = 10;
 
 const HORIZON_LABEL_FRACTIONS = [0.3, 0.5, 0.7];
+const HORIZON_LABEL_WIDTH_FRACTION = 0.36;
 
-/** The label goes where the altitude curve is farthest from the horizon line. */
-const findHorizonLabelAnchor = (curve: CurveSample[]) => {
+/** The label goes clear of the "now" line, where the altitude curve is farthest from the horizon line. */
+const findHorizonLabelAnchor = (curve: CurveSample[], nowFraction: number) => {
   const getGapDeg = ({ altDeg, horizonAltDeg }: CurveSample) =>
     Math.abs(altDeg - horizonAltDeg);
-  return HORIZON_LABEL_FRACTIONS.flatMap(
-    (fraction) => curve[Math.floor(fraction * curve.length)] ?? [],
-  ).sort((first, second) => getGapDeg(second) - getGapDeg(first))[0];
+  return HORIZON_LABEL_FRACTIONS.filter(
+    (fraction) =>
+      Math.abs(fraction - nowFraction) > HORIZON_LABEL_WIDTH_FRACTION / 2,
+  )
+    .flatMap((fraction) => curve[Math.floor(fraction * curve.length)] ?? [])
+    .sort((first, second) => getGapDeg(second) - getGapDeg(first))[0];
 };
 
 const crossesLeftLabel = (curve: AltitudeSample[], labelAltDeg: number) =>
@@ -64,7 +68,10 @@ export const AltitudeChart = ({
   const [size, setSize] = useState<{ width: number; height: number }>();
   const [selection, setSelection] = useState<AltitudeSample>();
   const { timeZone } = night.site;
-  const horizonAnchor = findHorizonLabelAnchor(curve);
+  const horizonAnchor = findHorizonLabelAnchor(
+    curve,
+    getAxisX(night, nowMs) / AXIS_SIZE,
+  );
 
   return (
     <NightAxis

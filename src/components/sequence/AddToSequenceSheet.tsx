@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { useRig } from '@/actions/rig';
 import { useSaveSequence, useSequences } from '@/actions/sequences';
 import { useSite } from '@/actions/site';
@@ -9,6 +11,7 @@ import { QueryState } from '@/components/QueryState';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Sheet } from '@/components/Sheet';
+import { SkeletonRows } from '@/components/SkeletonRows';
 import { getErrorMessage } from '@/helpers/api-error';
 import {
   isSequenceActive,
@@ -50,6 +53,7 @@ export const AddToSequenceSheet = ({
   const sequencesQuery = useSequences();
   const saveSequence = useSaveSequence();
   const isDisabled = isOffline || saveSequence.isPending;
+  const hasNoChoice = sequencesQuery.data?.some(canAddTarget) === false;
 
   const isSaving = (id?: string) =>
     saveSequence.isPending && saveSequence.variables.id === id;
@@ -78,14 +82,14 @@ export const AddToSequenceSheet = ({
     <Sheet
       isOpen={isOpen}
       title={`Add ${object.name}`}
-      subtitle="Choose a sequence. You can set the exposures next."
+      subtitle={`${hasNoChoice ? 'Start' : 'Choose'} a sequence. You can set the exposures next.`}
       onClose={onClose}
       footer={
         <>
           {isOffline && (
             <InlineMessage
-              icon="cloud-off-outline"
-              message="You are offline. Sequences are saved on the server."
+              tone="warning"
+              message="You can add it once you are back online."
             />
           )}
           {saveSequence.error && (
@@ -104,7 +108,15 @@ export const AddToSequenceSheet = ({
         </>
       }
     >
-      <QueryState query={sequencesQuery} subject="your sequences">
+      <QueryState
+        query={sequencesQuery}
+        subject="your sequences"
+        skeleton={
+          <View className="-mx-3.5">
+            <SkeletonRows rowCount={2} hasThumbnail />
+          </View>
+        }
+      >
         {(sequences) => (
           <RowGroup className="-mx-3.5">
             {sequences

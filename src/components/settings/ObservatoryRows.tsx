@@ -1,3 +1,4 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
 import { useCalibrationSets } from '@/actions/calibration';
@@ -18,11 +19,19 @@ import { useIsOffline } from '@/stores/connection.store';
 const summarizeSite = (site: Site | null) =>
   site ? joinDetails(site.name, formatLatLon(site)) : 'Not set';
 
+const summarizeQuery = <Data,>(
+  { data, isError }: UseQueryResult<Data>,
+  summarizeData: (data: Data) => string,
+) => {
+  if (data !== undefined) return summarizeData(data);
+  return isError ? 'Couldn’t load' : UNKNOWN_VALUE;
+};
+
 export const ObservatoryRows = () => {
-  const { data: site } = useSite();
-  const { data: rig } = useRig();
-  const { data: calibrationSets } = useCalibrationSets();
-  const { data: usage } = useStorageUsage();
+  const siteQuery = useSite();
+  const rigQuery = useRig();
+  const calibrationQuery = useCalibrationSets();
+  const usageQuery = useStorageUsage();
   const isOffline = useIsOffline();
   const isRigReachable = useIsRigReachable();
 
@@ -31,38 +40,32 @@ export const ObservatoryRows = () => {
       <Row
         icon="map-marker-outline"
         title="Observing site"
-        subtitle={site === undefined ? UNKNOWN_VALUE : summarizeSite(site)}
+        subtitle={summarizeQuery(siteQuery, summarizeSite)}
         onPress={() => router.push('/site')}
       />
       <Row
         icon="telescope"
         title="Rig"
-        subtitle={
-          rig
-            ? joinDetails(
-                rig.connector?.computerName,
-                describeRigState(rig, isOffline),
-              )
-            : UNKNOWN_VALUE
-        }
+        subtitle={summarizeQuery(rigQuery, (rig) =>
+          joinDetails(
+            rig.connector?.computerName,
+            describeRigState(rig, isOffline),
+          ),
+        )}
         trailing={<Dot state={isRigReachable ? 'on' : 'off'} />}
         onPress={() => router.push('/rig')}
       />
       <Row
         icon="image-filter-black-white"
         title="Calibration library"
-        subtitle={
-          calibrationSets
-            ? summarizeCalibrationLibrary(calibrationSets)
-            : UNKNOWN_VALUE
-        }
+        subtitle={summarizeQuery(calibrationQuery, summarizeCalibrationLibrary)}
         onPress={() => router.push('/calibration')}
       />
       <Row
         icon="harddisk"
         title="Storage"
-        subtitle={usage ? summarizeStorage(usage) : UNKNOWN_VALUE}
-        subtitleColor={usage?.blockedBy ? 'warning' : undefined}
+        subtitle={summarizeQuery(usageQuery, summarizeStorage)}
+        subtitleColor={usageQuery.data?.blockedBy ? 'warning' : undefined}
         onPress={() => router.push('/storage')}
       />
     </RowGroup>

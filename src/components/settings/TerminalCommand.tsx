@@ -8,6 +8,28 @@ import { mergeClasses } from '@/theme/merge-classes';
 
 const MONOSPACE_FONT_FAMILY = Platform.OS === 'ios' ? 'Menlo' : 'monospace';
 
+const PATH_SEGMENT_PATTERN = /\/*[^/]+\/*/g;
+
+interface CommandArgumentProps {
+  argument: string;
+}
+
+/** Wraps only after a slash. A single Text would also wrap at the hyphens of "--code". */
+const CommandArgument = ({ argument }: CommandArgumentProps) => (
+  <View className="max-w-full flex-row flex-wrap">
+    {argument.match(PATH_SEGMENT_PATTERN)?.map((segment, index) => (
+      <Text
+        key={index}
+        variant="small"
+        className="leading-[18px]"
+        style={{ fontFamily: MONOSPACE_FONT_FAMILY }}
+      >
+        {segment}
+      </Text>
+    ))}
+  </View>
+);
+
 interface Props {
   command: string;
   /** Completes the label "Copy …". */
@@ -28,13 +50,15 @@ export const TerminalCommand = ({ command, name, className }: Props) => {
         className,
       )}
     >
-      <Text
-        variant="small"
-        className="flex-1 py-2.5 leading-[18px]"
-        style={{ fontFamily: MONOSPACE_FONT_FAMILY }}
+      <View
+        accessible
+        aria-label={command}
+        className="flex-1 flex-row flex-wrap gap-x-2 py-2.5"
       >
-        {command}
-      </Text>
+        {command.split(' ').map((argument, index) => (
+          <CommandArgument key={index} argument={argument} />
+        ))}
+      </View>
       <IconButton
         icon="content-copy"
         iconSize={18}

@@ -26,6 +26,7 @@ import { showToast } from '@/stores/toast.store';
 
 import { HorizonProfileCard } from './HorizonProfileCard';
 import { SiteMismatchNotice } from './SiteMismatchNotice';
+import { SiteNightCard } from './SiteNightCard';
 import { type SitePosition, SiteSources } from './SiteSources';
 
 const COORDINATE_FIELD_PROPS: Partial<TextFieldProps> = {
@@ -54,6 +55,9 @@ export const SiteForm = ({ site }: Props) => {
       saveSite.mutate(siteInput, { onSuccess: closeSavedForm }),
   });
   const guard = useUnsavedChangesGuard(form.dirty);
+  const hasSavedCoordinates =
+    form.values.lat === form.initialValues.lat &&
+    form.values.lon === form.initialValues.lon;
   const typedCoordinates = coordinatesSchema.safeParse(form.values).data;
 
   function closeSavedForm() {
@@ -147,6 +151,7 @@ export const SiteForm = ({ site }: Props) => {
         {...form.bindField('name')}
       />
       {typedCoordinates && <SiteMismatchNotice site={typedCoordinates} />}
+      {hasSavedCoordinates && <SiteNightCard />}
       {horizonProfile.length > 0 && (
         <HorizonProfileCard profile={horizonProfile} />
       )}

@@ -49,8 +49,12 @@ export const LiveStackScreen = () => {
 
   return (
     <StackScreen
-      title={night?.targetName ?? 'Tonight'}
-      headerTrailing={<DotChip label="Live stack" icon="layers" />}
+      title={night?.targetName ?? 'Live stack'}
+      headerTrailing={
+        Boolean(night?.targetName) && (
+          <DotChip label="Live stack" icon="layers" />
+        )
+      }
       isScrollable={!night?.liveStack}
     >
       <QueryState
