@@ -13,7 +13,7 @@ import {
   createRandomGenerator,
   sampleGaussian,
   sampleRange,
-} from '../src/sky-image/render/random.ts';
+} from '../src/math/random.ts';
 
 // Small frames of Gaussian stars, whose every position, size and level is known exactly.
 

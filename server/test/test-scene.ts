@@ -4,10 +4,7 @@ import type {
   Master,
 } from '../src/imaging/develop/develop.types.ts';
 import { computeMedian } from '../src/imaging/statistics.ts';
-import {
-  createRandomGenerator,
-  sampleGaussian,
-} from '../src/sky-image/render/random.ts';
+import { createRandomGenerator, sampleGaussian } from '../src/math/random.ts';
 
 export const SCENE_SIZE_PX = 240;
 export const SCENE_CENTER_PX = SCENE_SIZE_PX / 2;

@@ -1,6 +1,6 @@
 import sharp, { type Sharp } from 'sharp';
 
-import { computeSmoothstep } from '../../src/imaging/develop/pixel-math.ts';
+import { computeSmoothstep } from '../../src/math/interpolation.ts';
 import type { Photograph } from '../../src/sky-image/photographs/analyze-photograph.ts';
 import { toPhotographView } from '../../src/sky-image/photographs/find-photographs.ts';
 import {
@@ -15,7 +15,7 @@ import {
   type Point,
   toRegionCoordinate,
 } from '../../src/sky-image/render/projection.ts';
-import { createRandomGenerator } from '../../src/sky-image/render/random.ts';
+import { createRandomGenerator } from '../../src/math/random.ts';
 import {
   decodeImage,
   encodeImage,

@@ -54,6 +54,8 @@ const ROTATION_STEP_DEG = 3;
 const MAX_FIELD_PIXEL_COUNT = 2_000_000;
 /** Stars this much fainter than the reference magnitude are drawn too, and emerge in a stack. */
 const STACK_DEPTH_MAG = 2.5;
+const STAR_COUNT_FACTOR = 1.1;
+const STAR_COUNT_AREA_EXPONENT = 0.42;
 
 const renderedFields = new LRUCache<
   string,
@@ -84,7 +86,8 @@ export function getRenderedField({
 export function getReferenceMag(sensorView: SkyView): number {
   return getLimitingMag(
     sensorView,
-    1.1 * (sensorView.widthPx * sensorView.heightPx) ** 0.42,
+    STAR_COUNT_FACTOR *
+      (sensorView.widthPx * sensorView.heightPx) ** STAR_COUNT_AREA_EXPONENT,
   );
 }
 

@@ -1,13 +1,13 @@
 import { LRUCache } from 'lru-cache';
 
-import { computeSmoothstep } from '../../src/imaging/develop/pixel-math.ts';
-import { clampValue } from '../../src/sky-image/render/interpolation.ts';
+import { computeSmoothstep } from '../../src/math/interpolation.ts';
+import { clampValue } from '../../src/math/interpolation.ts';
 import {
   createRandomGenerator,
   type RandomGenerator,
   sampleGaussian,
   sampleRange,
-} from '../../src/sky-image/render/random.ts';
+} from '../../src/math/random.ts';
 import type {
   SyntheticFrameRequest,
   SyntheticSensor,

@@ -5,7 +5,7 @@ import lookUpTimeZone from '@photostructure/tz-lookup';
 import {
   createRandomGenerator,
   type RandomGenerator,
-} from '../../src/sky-image/render/random.ts';
+} from '../../src/math/random.ts';
 import type { PathOverride } from './api/create-api.ts';
 import { type CameraState, createCameraState } from './devices/camera.ts';
 import type { FilterWheelState } from './devices/filter-wheel.ts';

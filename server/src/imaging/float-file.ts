@@ -8,13 +8,13 @@ type Transfer = (
   position: number,
 ) => number;
 
-function transferFloats(transfer: Transfer, flags: string) {
+function createFloatTransfer(transferBytes: Transfer, flags: string) {
   return (path: string, array: Float32Array, firstIndex: number): void => {
     const descriptor = openSync(path, flags);
     try {
       for (let offset = 0; offset < array.byteLength;) {
         const position = firstIndex * array.BYTES_PER_ELEMENT + offset;
-        const byteCount = transfer(
+        const byteCount = transferBytes(
           descriptor,
           array,
           offset,
@@ -32,7 +32,7 @@ function transferFloats(transfer: Transfer, flags: string) {
 }
 
 /** Fills `array` from a file of raw 32-bit floats, starting at `firstIndex`. Blocks the thread. */
-export const readFloats = transferFloats(readSync, 'r');
+export const readFloats = createFloatTransfer(readSync, 'r');
 
 /** Writes `array` into an existing file of raw 32-bit floats at `firstIndex`. Blocks the thread. */
-export const writeFloats = transferFloats(writeSync, 'r+');
+export const writeFloats = createFloatTransfer(writeSync, 'r+');

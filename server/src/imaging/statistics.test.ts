@@ -9,7 +9,7 @@ import {
 } from '../../test/star-frames.ts';
 import {
   computeMedian,
-  computeRobustStatistics,
+  computeRobustSigma,
   estimateNoise,
   samplePlane,
 } from './statistics.ts';
@@ -31,12 +31,9 @@ describe('computeMedian', () => {
   });
 });
 
-describe('computeRobustStatistics', () => {
+describe('computeRobustSigma', () => {
   it('ignores an outlier', () => {
-    expect(computeRobustStatistics([1, 2, 3, 4, 1000])).toEqual({
-      median: 3,
-      sigma: 1.4826,
-    });
+    expect(computeRobustSigma([1, 2, 3, 4, 1000])).toBe(1.4826);
   });
 });
 

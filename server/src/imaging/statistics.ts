@@ -59,7 +59,7 @@ export function computeMedian(values: ArrayLike<number>): number {
   return computeQuantile(values, 0.5);
 }
 
-/** The median, and the median absolute deviation scaled to a Gaussian standard deviation. */
+/** The median absolute deviation, scaled to a Gaussian standard deviation. */
 export function computeRobustStatistics(values: ArrayLike<number>): {
   median: number;
   sigma: number;
@@ -67,7 +67,7 @@ export function computeRobustStatistics(values: ArrayLike<number>): {
   const copy = new Float64Array(values);
   const median = selectQuantile(copy, 0.5);
   const deviations = copy.map((value) => Math.abs(value - median));
-  return { median, sigma: MAD_TO_SIGMA * selectQuantile(deviations, 0.5) };
+  return MAD_TO_SIGMA * selectQuantile(deviations, 0.5);
 }
 
 /** One index in each interval of `step`, jittered so that it cannot alias with rows or Bayer cells. */
@@ -93,7 +93,7 @@ export function samplePlane(
  * Standard deviation of one pixel, from absolute differences of pixel pairs. A clipped
  * root mean square is used because the MAD of integer data moves in whole steps.
  */
-export function estimateNoiseFromDifferences(differences: number[]): number {
+function estimateNoiseFromDifferences(differences: number[]): number {
   const limit =
     NOISE_CLIP_FACTOR * computeQuantile(differences, NOISE_CLIP_QUANTILE);
   let squareSum = 0;

@@ -6,6 +6,6 @@ export {
 export { loadCalibrationFrame } from './calibration/load-calibration-frame.ts';
 export { planCalibration } from './calibration/plan-calibration.ts';
 export { inspectFrame } from './quality/inspect-frame.ts';
-export { accumulateBand } from './stack/accumulate-band.ts';
+export { accumulateStrip } from './stack/accumulate-strip.ts';
 export { alignLight } from './stack/align-light.ts';
 export { loadLight } from './stack/load-light.ts';

@@ -4,7 +4,7 @@ import {
   isInPhotograph,
   toPhotographView,
 } from './photographs/find-photographs.ts';
-import { clampValue } from './render/interpolation.ts';
+import { clampValue } from '../math/interpolation.ts';
 import {
   createRegion,
   getPixelScaleRad,

@@ -2,7 +2,7 @@ import {
   createRandomGenerator,
   type RandomGenerator,
   sampleGaussian,
-} from '../../../src/sky-image/render/random.ts';
+} from '../../../src/math/random.ts';
 import { emitEvent, writeLog } from '../nina-process.ts';
 import type { Rig } from '../rig.ts';
 import { waitSimulatedTime } from '../time/simulated-time.ts';

@@ -10,26 +10,37 @@ const getChunkArray = createScratchArray();
 
 /** Streams the master through the CPU cache, so that no thread holds a whole one in memory. */
 function applyMaster(
+  samples: Float32Array,
+  masterPath: string,
   applyChunk: (samples: Float32Array, master: Float32Array) => void,
-) {
-  return (samples: Float32Array, masterPath: string): void => {
-    for (const { start, end } of splitRange(samples.length, CHUNK_LENGTH)) {
-      const master = getChunkArray(end - start);
-      readFloats(masterPath, master, start);
-      applyChunk(samples.subarray(start, end), master);
-    }
-  };
+): void {
+  for (const { start, end } of splitRange(samples.length, CHUNK_LENGTH)) {
+    const master = getChunkArray(end - start);
+    readFloats(masterPath, master, start);
+    applyChunk(samples.subarray(start, end), master);
+  }
 }
 
-/** Subtracts a dark or bias master in place. Negative results are kept, so that noise averages out. */
-export const subtractOffset = applyMaster((samples, offset) => {
+function subtractChunk(samples: Float32Array, offset: Float32Array): void {
   for (let index = 0; index < samples.length; index++)
     samples[index]! -= offset[index]!;
-});
+}
 
-export const divideByFlat = applyMaster((samples, flat) => {
+function divideChunk(samples: Float32Array, flat: Float32Array): void {
   for (let index = 0; index < samples.length; index++) {
     const response = flat[index]!;
     if (response > MIN_FLAT_RESPONSE) samples[index]! /= response;
   }
-});
+}
+
+/** Subtracts a dark or bias master in place. Negative results are kept, so that noise averages out. */
+export function subtractOffset(
+  samples: Float32Array,
+  masterPath: string,
+): void {
+  applyMaster(samples, masterPath, subtractChunk);
+}
+
+export function divideByFlat(samples: Float32Array, masterPath: string): void {
+  applyMaster(samples, masterPath, divideChunk);
+}

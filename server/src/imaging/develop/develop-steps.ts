@@ -15,6 +15,7 @@ import {
 } from './stretch.ts';
 import { trimCorners } from './trim-corners.ts';
 
+const NOISE_COST_PER_BAND = 70;
 const QUICK_STRENGTH = { displayNoise: 0.011, objectGain: 1.6 };
 
 const STRETCH_STYLES: Record<'standard' | 'full', StretchStyle> = {
@@ -115,7 +116,7 @@ function planNoiseStep(isColor: boolean): DevelopStep {
   const bandCount = isColor ? 1 + COLOR_BANDS.length : 1;
   return {
     label: 'Reducing noise',
-    cost: 70 * bandCount,
+    cost: NOISE_COST_PER_BAND * bandCount,
     applyStep: reduceNoise,
   };
 }

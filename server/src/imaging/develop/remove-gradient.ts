@@ -1,11 +1,11 @@
 import type { Plane } from '../frame.types.ts';
 import { subtractMesh } from '../mesh.ts';
-import { computeRobustStatistics } from '../statistics.ts';
+import { computeRobustSigma } from '../statistics.ts';
 import { listPlanes } from './composite.ts';
 import type { Composite } from './develop.types.ts';
 import type { SkyMesh } from './fit-sky-surface.ts';
 import { measureNoise, measureSkyMesh } from './measure-plane.ts';
-import { subtractPixels } from './pixel-math.ts';
+import { subtractPixels } from '../pixel-math.ts';
 import { blurPlane } from './plane-filters.ts';
 import { modelSky } from './sky-model.ts';
 
@@ -28,7 +28,7 @@ export function removeGradient(composite: Composite): void {
 function measureMeshWithNoise(plane: Plane): SkyMesh {
   const mesh = measureSkyMesh(plane);
   const pixelNoise = measureNoise(plane);
-  const { sigma } = computeRobustStatistics(
+  const sigma = computeRobustSigma(
     subtractPixels(mesh.pixels, blurPlane(mesh, 1).pixels),
   );
   const noiseShare = sigma / HIGH_PASS_NOISE_GAIN / pixelNoise;

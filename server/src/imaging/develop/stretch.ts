@@ -12,7 +12,7 @@ import {
 import type { Composite } from './develop.types.ts';
 import { enhanceLocalContrast } from './local-contrast.ts';
 import { measureNoise } from './measure-plane.ts';
-import { averagePixels } from './pixel-math.ts';
+import { averagePixels } from '../pixel-math.ts';
 import { blurPlane } from './plane-filters.ts';
 import {
   applyToneCurve,

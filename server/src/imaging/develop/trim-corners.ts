@@ -10,6 +10,16 @@ const MAX_DEFECT_CELL_COUNT = 3;
 const DEFECT_EDGE_SHARE = 0.3;
 const MIN_MESH_CELL_COUNT = 24;
 
+type Edge = 'left' | 'right' | 'top' | 'bottom';
+type Corner = [Edge, Edge];
+
+const CORNERS: Corner[] = [
+  ['top', 'left'],
+  ['top', 'right'],
+  ['bottom', 'left'],
+  ['bottom', 'right'],
+];
+
 /**
  * Crops corners that are abruptly darker or brighter than the sky, as where a filter cuts
  * into the light path or a flat overcorrects. The sky must be flat and at 0.
@@ -21,33 +31,19 @@ export function trimCorners(composite: Composite): void {
     return;
   }
   const minDeviation = MIN_DEFECT_SIGMA * measureNoise(plane);
-  const measureDepthPx = (isRight: boolean, isBottom: boolean) =>
-    Math.round(
-      (countDefectCells(readDiagonal(mesh, isRight, isBottom), minDeviation) *
-        plane.width) /
-        mesh.width,
+  const measureMarginPx = (edge: Edge) => {
+    const cellCounts = CORNERS.filter((corner) => corner.includes(edge)).map(
+      (corner) => countDefectCells(readDiagonal(mesh, corner), minDeviation),
     );
-  const left = Math.max(
-    measureDepthPx(false, false),
-    measureDepthPx(false, true),
-  );
-  const right = Math.max(
-    measureDepthPx(true, false),
-    measureDepthPx(true, true),
-  );
-  const top = Math.max(
-    measureDepthPx(false, false),
-    measureDepthPx(true, false),
-  );
-  const bottom = Math.max(
-    measureDepthPx(false, true),
-    measureDepthPx(true, true),
-  );
+    return Math.round((Math.max(...cellCounts) * plane.width) / mesh.width);
+  };
+  const left = measureMarginPx('left');
+  const top = measureMarginPx('top');
   const region = {
     left,
     top,
-    width: plane.width - left - right,
-    height: plane.height - top - bottom,
+    width: plane.width - left - measureMarginPx('right'),
+    height: plane.height - top - measureMarginPx('bottom'),
   };
 
   for (const band of composite.bands.keys()) {
@@ -63,12 +59,11 @@ export function trimCorners(composite: Composite): void {
 /** Returns the deviations from the sky, from a corner inward. */
 function readDiagonal(
   { pixels, width, height }: Plane,
-  isRight: boolean,
-  isBottom: boolean,
+  corner: Corner,
 ): number[] {
   return Array.from({ length: MAX_DEFECT_CELL_COUNT + 1 }, (_, depth) => {
-    const x = isRight ? width - 1 - depth : depth;
-    const y = isBottom ? height - 1 - depth : depth;
+    const x = corner.includes('right') ? width - 1 - depth : depth;
+    const y = corner.includes('bottom') ? height - 1 - depth : depth;
     return Math.abs(pixels[y * width + x]!);
   });
 }

@@ -14,21 +14,31 @@ export type Decompressor = (
 
 const inflateAsync = promisify(inflate);
 
-const decompressZlib: Decompressor = (input, outputBytes) =>
-  inflateAsync(input, { maxOutputLength: outputBytes });
+function decompressZlib(
+  input: Buffer,
+  outputBytes: number,
+): Promise<Uint8Array> {
+  return inflateAsync(input, { maxOutputLength: outputBytes });
+}
 
-const decompressLz4: Decompressor = (input, outputBytes) => {
+function decompressLz4(
+  input: Buffer,
+  outputBytes: number,
+): Promise<Uint8Array> {
   // lz4-napi expects a raw block behind its uncompressed size.
   const sizePrefix = Buffer.alloc(Uint32Array.BYTES_PER_ELEMENT);
   sizePrefix.writeUInt32LE(outputBytes);
   return uncompress(Buffer.concat([sizePrefix, input]));
-};
+}
 
-const decompressZstd: Decompressor = async (input, outputBytes) => {
+async function decompressZstd(
+  input: Buffer,
+  outputBytes: number,
+): Promise<Uint8Array> {
   const decoder = new ZSTDDecoder();
   await decoder.init();
   return decoder.decode(input, outputBytes);
-};
+}
 
 const DECOMPRESSORS_BY_CODEC = new Map([
   ['zlib', decompressZlib],

@@ -6,7 +6,7 @@ import {
   moveStars,
   WIDTH,
 } from '../../../test/star-frames.ts';
-import { createRandomGenerator } from '../../sky-image/render/random.ts';
+import { createRandomGenerator } from '../../math/random.ts';
 import { registerStars } from './register-stars.ts';
 import { applyTransform, computeDistance } from './transform.ts';
 

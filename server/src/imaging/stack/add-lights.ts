@@ -7,7 +7,7 @@ import type { StackSummary } from '../engine.types.ts';
 import { countSamples, isFailure } from '../frame-samples.ts';
 import { splitRange } from '../split-range.ts';
 import type { WorkerPool } from '../worker-pool.ts';
-import { type AlignedFrame, TILE_HEIGHT_PX } from './accumulate-band.ts';
+import { type AlignedFrame, TILE_HEIGHT_PX } from './accumulate-strip.ts';
 import type { LoadedLight } from './load-light.ts';
 import {
   ACCUMULATOR_EXTENSION,
@@ -171,11 +171,17 @@ async function addBatch(
   const inputPath =
     stack.fileName && join(update.stackDirectory, stack.fileName);
   const outputPath = join(update.stackDirectory, fileName);
-  const bands = splitRange(accumulator.height, TILE_HEIGHT_PX);
+  const strips = splitRange(accumulator.height, TILE_HEIGHT_PX);
   await update.pool.runTasks(
-    'accumulateBand',
-    bands.map((rows) => ({ accumulator, rows, frames, inputPath, outputPath })),
-    () => update.onWorkDone(remainingWork / bands.length),
+    'accumulateStrip',
+    strips.map((rows) => ({
+      accumulator,
+      rows,
+      frames,
+      inputPath,
+      outputPath,
+    })),
+    () => update.onWorkDone(remainingWork / strips.length),
   );
   stack.fileName = fileName;
 }

@@ -26,6 +26,8 @@ const CLIPPING_PASS_COUNT = 2;
 /** Shares of the grid that a frame must cover for its offset to be a plane, or curved. */
 const MIN_LINEAR_COVERAGE = 0.2;
 const MIN_QUADRATIC_COVERAGE = 0.7;
+/** How many of `listSurfaceTerms` each kind of surface uses. */
+const TERM_COUNTS = { constant: 1, linear: 3, quadratic: 6 };
 /** Noise of the demosaiced luminance over that of the mosaic. */
 const DEMOSAIC_NOISE_RATIO = 0.75;
 /** Keeps the weight of a frame without noise finite. */
@@ -48,8 +50,10 @@ export function evaluateSurface(
 }
 
 function countSurfaceTerms(coverage: number): number {
-  if (coverage >= MIN_QUADRATIC_COVERAGE) return 6;
-  return coverage >= MIN_LINEAR_COVERAGE ? 3 : 1;
+  if (coverage >= MIN_QUADRATIC_COVERAGE) return TERM_COUNTS.quadratic;
+  return coverage >= MIN_LINEAR_COVERAGE
+    ? TERM_COUNTS.linear
+    : TERM_COUNTS.constant;
 }
 
 function fitSurfaces(cells: Cell[], termCount: number): number[][] {

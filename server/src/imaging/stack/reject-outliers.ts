@@ -1,7 +1,7 @@
 import { type Accumulator, getRecordLayout } from './accumulator.ts';
 
 /** Some consecutive rows of an accumulator. */
-export interface Band extends Accumulator {
+export interface Strip extends Accumulator {
   records: Float32Array;
 }
 
@@ -19,7 +19,7 @@ const CLUSTER_SUM_SIGMA = 21;
 /** A frame with a smaller share of the weight cannot make so faint a trail visible. */
 const MIN_CLUSTER_WEIGHT_SHARE = 0.05;
 
-/** Rows beyond a band that influence which of its samples are rejected. */
+/** Rows beyond a strip that influence which of its samples are rejected. */
 export const REJECTION_MARGIN_PX = 2 * GROWTH_RADIUS_PX;
 
 function readLuminance(
@@ -33,7 +33,7 @@ function readLuminance(
 }
 
 function measureLocalRange(
-  { records, width, height, channelCount }: Band,
+  { records, width, height, channelCount }: Strip,
   x: number,
   y: number,
 ): number {
@@ -59,7 +59,7 @@ function measureLocalRange(
 
 /** The pixels around (`x`, `y`) that hold the same frame: on a trail, its faint edges and gaps. */
 function findCluster(
-  { records, width, height, channelCount }: Band,
+  { records, width, height, channelCount }: Strip,
   x: number,
   y: number,
 ): number[] {
@@ -84,7 +84,7 @@ function findCluster(
 
 /** How far the held samples of `pixels` exceed the means of the other samples, in total. */
 function sumDeviations(
-  { records, channelCount }: Band,
+  { records, channelCount }: Strip,
   pixels: number[],
 ): number {
   const { recordLength, weightSumField, sumField, heldValueField } =
@@ -101,8 +101,8 @@ function sumDeviations(
   return sum;
 }
 
-function markRowOutliers(band: Band, mask: Uint8Array, y: number): void {
-  const { records, width, channelCount, weights, skyLevel } = band;
+function markRowOutliers(strip: Strip, mask: Uint8Array, y: number): void {
+  const { records, width, channelCount, weights, skyLevel } = strip;
   const {
     recordLength,
     weightSumField,
@@ -132,7 +132,7 @@ function markRowOutliers(band: Band, mask: Uint8Array, y: number): void {
     if (deviation <= seedLimit) continue;
 
     const contrast =
-      measureLocalRange(band, x, y) -
+      measureLocalRange(strip, x, y) -
       NOISE_RANGE_SIGMA * Math.sqrt(meanVariance);
     const excess =
       deviation -
@@ -140,10 +140,10 @@ function markRowOutliers(band: Band, mask: Uint8Array, y: number): void {
       SIGNAL_TOLERANCE * Math.max(0, mean - skyLevel);
     if (excess <= seedLimit) continue;
 
-    const cluster = findCluster(band, x, y);
+    const cluster = findCluster(strip, x, y);
     if (
       excess > REJECTION_THRESHOLD_SIGMA * sigma ||
-      sumDeviations(band, cluster) > CLUSTER_SUM_SIGMA * sigma
+      sumDeviations(strip, cluster) > CLUSTER_SUM_SIGMA * sigma
     ) {
       for (const pixel of cluster) mask[pixel] = 1;
     }
@@ -151,8 +151,8 @@ function markRowOutliers(band: Band, mask: Uint8Array, y: number): void {
 }
 
 /** Per pixel, 1 where the held sample is an outlier: a satellite, a cosmic ray or a hot pixel. */
-export function findOutliers(band: Band): Uint8Array {
-  const mask = new Uint8Array(band.width * band.height);
-  for (let y = 0; y < band.height; y++) markRowOutliers(band, mask, y);
+export function findOutliers(strip: Strip): Uint8Array {
+  const mask = new Uint8Array(strip.width * strip.height);
+  for (let y = 0; y < strip.height; y++) markRowOutliers(strip, mask, y);
   return mask;
 }

@@ -4,7 +4,7 @@ import { createScratchArray } from '../scratch-array.ts';
 import { splitRange } from '../split-range.ts';
 import { type Accumulator, getRecordLayout } from './accumulator.ts';
 import {
-  type Band,
+  type Strip,
   findOutliers,
   REJECTION_MARGIN_PX,
 } from './reject-outliers.ts';
@@ -16,14 +16,14 @@ interface ResolvedStack {
   coverage: Uint8Array;
 }
 
-const BAND_HEIGHT_PX = 96;
+const STRIP_HEIGHT_PX = 96;
 const FULL_COVERAGE = 255;
 
 const getRecordArray = createScratchArray();
 
-/** Fills one row of `planes` and `coverage` from the records that start at `firstPixel` of `band`. */
+/** Fills one row of `planes` and `coverage` from the records that start at `firstPixel` of `strip`. */
 function resolveRow(
-  band: Band,
+  strip: Strip,
   outlierMask: Uint8Array,
   firstPixel: number,
   {
@@ -32,7 +32,7 @@ function resolveRow(
     totalWeight,
   }: { planes: Float32Array[]; coverage: Uint8Array; totalWeight: number },
 ): void {
-  const { records, channelCount, weights } = band;
+  const { records, channelCount, weights } = strip;
   const {
     recordLength,
     weightSumField,
@@ -80,23 +80,23 @@ export function resolveAccumulator(
   );
   const coverage = new Uint8Array(width * height);
 
-  for (const { start, end } of splitRange(height, BAND_HEIGHT_PX)) {
+  for (const { start, end } of splitRange(height, STRIP_HEIGHT_PX)) {
     const top = Math.max(0, start - REJECTION_MARGIN_PX);
-    const bandHeight = Math.min(height, end + REJECTION_MARGIN_PX) - top;
-    const records = getRecordArray(bandHeight * rowLength);
+    const stripHeight = Math.min(height, end + REJECTION_MARGIN_PX) - top;
+    const records = getRecordArray(stripHeight * rowLength);
     readFloats(path, records, top * rowLength);
-    const band = {
+    const strip = {
       width,
-      height: bandHeight,
+      height: stripHeight,
       channelCount,
       weights,
       skyLevel,
       records,
     };
-    const outlierMask = findOutliers(band);
+    const outlierMask = findOutliers(strip);
 
     for (let y = start; y < end; y++) {
-      resolveRow(band, outlierMask, (y - top) * width, {
+      resolveRow(strip, outlierMask, (y - top) * width, {
         planes: planes.map((plane) =>
           plane.subarray(y * width, (y + 1) * width),
         ),

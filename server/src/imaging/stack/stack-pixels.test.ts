@@ -1,9 +1,12 @@
 import { afterAll, describe, expect, it } from 'vitest';
 
 import {
+  measureSkyError,
+  renderLights,
+} from '../../../test/dithered-lights.ts';
+import {
   createBayerResponse,
   createStars,
-  HEIGHT,
   moveStars,
   NOISE,
   renderFrame,
@@ -18,34 +21,9 @@ import { detectStars } from '../stars/detect-stars.ts';
 import { measureFrame } from '../stars/measure-frame.ts';
 
 const STARS = createStars();
-const TRUE_PIXELS = renderFrame({ noise: 0 }).pixels;
-const BIAS_LEVEL = 0.02;
 
 const engine = createImagingEngine({ threadCount: 2 });
 afterAll(() => engine.close());
-
-/** Dithered frames; the first has the geometry of `STARS`. */
-function renderLights(length, getOptions = () => ({})) {
-  return Array.from({ length }, (_, index) => {
-    const { rotationDeg, ...options } = getOptions(index);
-    const stars = moveStars(STARS, {
-      rotationDeg,
-      shiftX: 3 * Math.sin(2 * index),
-      shiftY: 3 * Math.sin(index),
-    });
-    return renderFrame({ stars, seed: index, ...options });
-  });
-}
-
-function renderUniformFrames(length, getLevel, seed) {
-  return Array.from({ length }, (_, index) =>
-    renderFrame({
-      stars: [],
-      seed: seed + index,
-      mapPixel: (_value, x, y) => getLevel(x, y, index),
-    }),
-  );
-}
 
 async function stackImages(images, header) {
   const stack = await createTestStack(engine);
@@ -54,26 +32,6 @@ async function stackImages(images, header) {
   );
   expect(skippedFrames).toEqual([]);
   return (await stack.readImages())[0];
-}
-
-/** Error of the selected starless pixels, in units of one frame's noise. */
-function measureSkyError(
-  pixels,
-  isSelected = () => true,
-  expectedLevel = SKY_LEVEL,
-) {
-  const errors = [...pixels]
-    .filter(
-      (_, index) =>
-        TRUE_PIXELS[index] < SKY_LEVEL + NOISE / 100 &&
-        isSelected(index % WIDTH, Math.floor(index / WIDTH)),
-    )
-    .map((value) => (value - expectedLevel) / NOISE);
-  return {
-    bias: Math.abs(errors.reduce((sum, error) => sum + error) / errors.length),
-    rms: Math.hypot(...errors) / Math.sqrt(errors.length),
-    maximum: Math.max(...errors.map(Math.abs)),
-  };
 }
 
 function getTrailDistance(x, y) {
@@ -248,120 +206,5 @@ describe('outlier rejection', () => {
     );
 
     expect(measureSkyError(planes[0]).maximum).toBeLessThan(4);
-  });
-});
-
-describe('calibration', () => {
-  const getVignetting = (x, y) =>
-    1 + 0.4 * ((x + 0.5) / WIDTH - 0.5) + 0.2 * ((y + 0.5) / HEIGHT - 0.5);
-  const getDarkLevel = (x, y) => BIAS_LEVEL + (x < 30 && y < 30 ? 0.03 : 0);
-  const expose = (value, x, y) =>
-    value * getVignetting(x, y) + getDarkLevel(x, y);
-
-  const stackCalibrated = async (saveCalibrationFrames) => {
-    const stack = await createTestStack(engine);
-    const lights = await stack.saveFrames(
-      renderLights(4, (index) => ({
-        mapPixel: expose,
-        rotationDeg: index < 2 ? 0 : 180.3,
-      })),
-    );
-    const calibrationFrames = (
-      await Promise.all(saveCalibrationFrames(stack))
-    ).flat();
-    const { calibrationNotes } = await stack.updateStack(lights, {
-      calibrationFrames,
-    });
-    const [image] = await stack.readImages();
-    return {
-      calibrationNotes,
-      ...measureSkyError(
-        image.planes[0],
-        undefined,
-        measureFrame(image, false).background,
-      ),
-    };
-  };
-
-  const saveLibrary = (
-    stack,
-    darks = renderUniformFrames(5, getDarkLevel, 100),
-  ) => [
-    stack.saveFrames(darks, { frameType: 'dark' }),
-    stack.saveFrames(
-      renderUniformFrames(
-        7,
-        (x, y, index) => BIAS_LEVEL + (0.2 + index / 30) * getVignetting(x, y),
-        200,
-      ),
-      { frameType: 'flat', exposureSec: 1 },
-    ),
-    stack.saveFrames(
-      renderUniformFrames(3, () => BIAS_LEVEL, 300),
-      { frameType: 'bias' },
-    ),
-  ];
-
-  it('removes amp glow and vignetting before frames are rotated', async () => {
-    const { rms } = await stackCalibrated(saveLibrary);
-
-    expect(rms).toBeLessThan(0.6);
-  });
-
-  it('rejects a cosmic ray in one dark', async () => {
-    const darks = renderUniformFrames(
-      3,
-      (x, y, index) =>
-        getDarkLevel(x, y) +
-        (index === 0 && y === 75 && x % 10 === 0 ? 0.5 : 0),
-      100,
-    );
-
-    const { maximum } = await stackCalibrated((stack) =>
-      saveLibrary(stack, darks),
-    );
-
-    expect(maximum).toBeLessThan(5);
-  });
-
-  it('applies imported masters as they are', async () => {
-    const { rms, calibrationNotes } = await stackCalibrated((stack) => [
-      stack.saveFrames(renderUniformFrames(1, getDarkLevel, 100), {
-        frameType: 'dark',
-        isMaster: true,
-      }),
-      stack.saveFrames(renderUniformFrames(1, getVignetting, 200), {
-        frameType: 'flat',
-        isMaster: true,
-      }),
-      stack.saveFrames(
-        renderUniformFrames(1, () => 0.3, 300),
-        { frameType: 'bias' },
-      ),
-    ]);
-
-    expect(rms).toBeLessThan(0.8);
-    expect(calibrationNotes).toEqual([
-      'Used a master dark',
-      'Used a master flat',
-    ]);
-  });
-
-  it.each([
-    [1, 'Overexposed'],
-    [BIAS_LEVEL, 'Underexposed'],
-  ])('leaves out a flat at level %f', async (level, reason) => {
-    const { rms, calibrationNotes } = await stackCalibrated((stack) => [
-      ...saveLibrary(stack),
-      stack.saveFrames(
-        renderUniformFrames(1, () => level, 400),
-        { frameType: 'flat', exposureSec: 1 },
-      ),
-    ]);
-
-    expect(rms).toBeLessThan(0.6);
-    expect(calibrationNotes).toContain(
-      `Left out 1 of 8 flat frames: ${reason}`,
-    );
   });
 });

@@ -1,4 +1,4 @@
-import { averagePixels } from '../develop/pixel-math.ts';
+import { averagePixels } from '../pixel-math.ts';
 import type { LinearImage, Plane, Point } from '../frame.types.ts';
 import { isIsolatedPeak } from '../hot-pixels.ts';
 import { measureCellMedians, subtractMesh } from '../mesh.ts';

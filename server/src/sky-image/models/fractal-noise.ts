@@ -3,7 +3,7 @@ import { createNoise2D } from 'simplex-noise';
 import {
   createRandomGenerator,
   type RandomGenerator,
-} from '../render/random.ts';
+} from '../../math/random.ts';
 
 /** Has a mean of 0 and a standard deviation of about 0.28. */
 export type FractalNoise = (x: number, y: number) => number;

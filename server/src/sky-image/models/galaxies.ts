@@ -1,8 +1,8 @@
 // The coefficients in the shaders are chosen for appearance and have no physical unit.
-import { computeSmoothstep } from '../../imaging/develop/pixel-math.ts';
-import { interpolateLinear } from '../render/interpolation.ts';
+import { computeSmoothstep } from '../../math/interpolation.ts';
+import { interpolateLinear } from '../../math/interpolation.ts';
 import type { Color } from '../render/light.ts';
-import { sampleRange } from '../render/random.ts';
+import { sampleRange } from '../../math/random.ts';
 import {
   addContinuum,
   getGaussian,

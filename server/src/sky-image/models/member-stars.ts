@@ -3,7 +3,7 @@ import type { ObjectKind } from '../../catalog/object-kinds.ts';
 import { CATALOG_LIMIT_MAG } from '../render/faint-stars.ts';
 import type { Color } from '../render/light.ts';
 import { getDirection } from '../render/projection.ts';
-import { sampleGaussian } from '../render/random.ts';
+import { sampleGaussian } from '../../math/random.ts';
 import type { Star } from '../render/star.ts';
 import {
   addContinuum,

@@ -6,7 +6,7 @@ import { createRegion, type SkyRegion } from '../render/projection.ts';
 import {
   createRandomGenerator,
   type RandomGenerator,
-} from '../render/random.ts';
+} from '../../math/random.ts';
 import { ARCMIN_PER_DEGREE } from '../render/vector.ts';
 import type { FractalNoise } from './fractal-noise.ts';
 

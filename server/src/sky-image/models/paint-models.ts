@@ -3,7 +3,7 @@ import {
   listCatalogEntries,
 } from '../../catalog/catalog.repository.ts';
 import type { ObjectKind } from '../../catalog/object-kinds.ts';
-import { computeSmoothstep } from '../../imaging/develop/pixel-math.ts';
+import { computeSmoothstep } from '../../math/interpolation.ts';
 import type { Layer } from '../render/layer.ts';
 import {
   forEachPixelInRegion,

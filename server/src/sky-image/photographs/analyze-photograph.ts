@@ -1,8 +1,9 @@
 import sharp from 'sharp';
 
-import { computeSmoothstep } from '../../imaging/develop/pixel-math.ts';
+import { computeSmoothstep } from '../../math/interpolation.ts';
 import { computeQuantile } from '../../imaging/statistics.ts';
-import { clampValue, sampleBilinear } from '../render/interpolation.ts';
+import { clampValue } from '../../math/interpolation.ts';
+import { sampleBilinear } from '../render/sample-bilinear.ts';
 import type { Color } from '../render/light.ts';
 import {
   type PixelSize,

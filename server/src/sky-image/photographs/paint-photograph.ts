@@ -1,7 +1,8 @@
 import sharp from 'sharp';
 
-import { computeSmoothstep } from '../../imaging/develop/pixel-math.ts';
-import { interpolateLinear, sampleBilinear } from '../render/interpolation.ts';
+import { computeSmoothstep } from '../../math/interpolation.ts';
+import { interpolateLinear } from '../../math/interpolation.ts';
+import { sampleBilinear } from '../render/sample-bilinear.ts';
 import type { Layer } from '../render/layer.ts';
 import { toRadiance } from '../render/light.ts';
 import {

@@ -3,7 +3,7 @@ import {
   createRandomGenerator,
   type RandomGenerator,
   sampleGaussian,
-} from './random.ts';
+} from '../../math/random.ts';
 import type { Star } from './star.ts';
 import {
   getDotProduct,

@@ -1,4 +1,4 @@
-import { clampValue } from './interpolation.ts';
+import { clampValue } from '../../math/interpolation.ts';
 import type { Color } from './light.ts';
 import {
   createProjection,

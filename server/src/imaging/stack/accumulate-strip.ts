@@ -21,7 +21,7 @@ export interface AlignedFrame {
   normalization: Normalization;
 }
 
-interface AccumulateBandTask {
+interface AccumulateStripTask {
   accumulator: Accumulator;
   rows: Range;
   frames: AlignedFrame[];
@@ -172,13 +172,13 @@ function accumulateTile(
  * Adds `frames` to some rows of an accumulator. Demosaicing, resampling and accumulation
  * run tile by tile, so no demosaiced or registered frame ever exists as a whole.
  */
-export function accumulateBand({
+export function accumulateStrip({
   accumulator,
   rows,
   frames,
   inputPath,
   outputPath,
-}: AccumulateBandTask): void {
+}: AccumulateStripTask): void {
   const rowLength =
     accumulator.width * getRecordLayout(accumulator.channelCount).recordLength;
   const height = rows.end - rows.start;

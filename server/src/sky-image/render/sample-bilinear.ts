@@ -1,21 +1,5 @@
+import { clampValue, interpolateLinear } from '../../math/interpolation.ts';
 import type { PixelSize } from './projection.ts';
-
-export function clampValue(
-  value: number,
-  minimum: number,
-  maximum: number,
-): number {
-  if (value < minimum) return minimum;
-  return value > maximum ? maximum : value;
-}
-
-export function interpolateLinear(
-  start: number,
-  end: number,
-  fraction: number,
-): number {
-  return start + (end - start) * fraction;
-}
 
 /** Samples a row-major plane at a pixel position, which is clamped to the plane. */
 export function sampleBilinear(

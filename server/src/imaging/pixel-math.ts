@@ -20,19 +20,6 @@ export function averagePixels([
   return average;
 }
 
-/** Rises smoothly from 0 at `lowerEdge` to 1 at `upperEdge`. */
-export function computeSmoothstep(
-  value: number,
-  lowerEdge: number,
-  upperEdge: number,
-): number {
-  const position = Math.min(
-    1,
-    Math.max(0, (value - lowerEdge) / (upperEdge - lowerEdge)),
-  );
-  return position * position * (3 - 2 * position);
-}
-
 export function findMaximum(pixels: Float32Array): number {
   let maximum = -Infinity;
   for (let index = 0; index < pixels.length; index++) {
