@@ -1,3 +1,4 @@
+import { searchCatalog } from '../../src/catalog/catalog.service.ts';
 import { DEFAULT_TIMINGS } from '../../src/connector/timings.ts';
 import type { SequenceInput } from '../../src/sequences/sequences.schemas.ts';
 import { createSequence } from '../../src/sequences/sequences.service.ts';
@@ -47,7 +48,12 @@ function buildIdleSequence({ schedule, rig }: Scenario): SequenceInput {
   if (!replayPlan)
     return buildSequence(target, listExposures(target, FRAMES_PER_FILTER));
   const name = replayPlan.targetName;
-  return { ...buildSequence({ ...target, name }, replayPlan.exposures), name };
+  // The id selects the thumbnail. A name such as `m27_lights` starts with the designation.
+  const [{ id } = target] = searchCatalog(name.replace(/_.*/, ''));
+  return {
+    ...buildSequence({ ...target, id, name }, replayPlan.exposures),
+    name,
+  };
 }
 
 function buildSpareSequences({ schedule }: Scenario): SequenceInput[] {

@@ -17,9 +17,9 @@ const FILTER_PASS_COUNT = 3;
 const SKY_CHANGES: Partial<Record<number, Partial<SkyState>>> = {
   14: { hasSatellite: true },
   30: { transparency: 0.85 },
-  31: { transparency: 0.3 },
-  32: { transparency: 0.15 },
-  33: { transparency: 0.25 },
+  31: { transparency: 0.2 },
+  32: { transparency: 0.1 },
+  33: { transparency: 0.18 },
 };
 
 /** Returns the id of tonight's sequence, which is created unless the account has it. */
