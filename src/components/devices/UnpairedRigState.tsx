@@ -6,7 +6,7 @@ export const UnpairedRigState = () => (
   <EmptyState
     icon="telescope"
     title="No rig paired"
-    message="Pair the PC that runs N.I.N.A. to see its frames and control its devices."
+    message="Pair the computer that runs N.I.N.A. to see its frames and control its devices."
     action={{ label: 'Pair your rig', onPress: () => router.push('/rig') }}
   />
 );

@@ -26,6 +26,7 @@ export const describeTrackingChange = ({
         message:
           'The mount stands still, and the stars drift through the frame.',
         confirmLabel: 'Stop',
+        isDestructive: true,
       }
     : {
         title: 'Start the mount’s tracking?',

@@ -74,7 +74,7 @@ export const PolarAlignmentScreen = () => {
         <EmptyState
           icon="puzzle-outline"
           title="N.I.N.A. needs a plugin"
-          message="On the rig’s PC, open Plugins in N.I.N.A., install Three Point Polar Alignment, and restart N.I.N.A."
+          message="On the rig’s computer, open Plugins in N.I.N.A., install Three Point Polar Alignment, and restart N.I.N.A."
         />
       </StackScreen>
     );
