@@ -9,21 +9,26 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   '@likashefqet',
 ];
 
-const createProject = (platform) => ({
-  displayName: platform,
-  preset: `jest-expo/${platform}`,
-  roots: [
-    '<rootDir>/app',
-    '<rootDir>/src',
-    '<rootDir>/dev',
-    '<rootDir>/plugins',
-  ],
+/** Tests of modules that import nothing from React Native. They run once, without a preset. */
+const PURE_TEST_PATTERN =
+  '/src/(astronomy/|helpers/|components/|services/(cache-serializer|query-cache)).*\\.test\\.ts$';
+
+const SHARED_OPTIONS = {
+  roots: ['<rootDir>/src', '<rootDir>/plugins'],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/dev/testing/empty-stylesheet.js',
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@assets/(.*)$': '<rootDir>/assets/$1',
     '^@dev/(.*)$': '<rootDir>/dev/$1',
   },
+  clearMocks: true,
+};
+
+const createPlatformProject = (platform) => ({
+  ...SHARED_OPTIONS,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testPathIgnorePatterns: [PURE_TEST_PATTERN],
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '@shopify/react-native-skia/jestSetup.js',
@@ -34,11 +39,14 @@ const createProject = (platform) => ({
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
-  clearMocks: true,
 });
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
-  // The first screen test of a run also transforms every route.
+  projects: [
+    { ...SHARED_OPTIONS, displayName: 'pure', testRegex: PURE_TEST_PATTERN },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+  // With a cold cache, a worker's first screen test also transforms React Native.
   testTimeout: 180_000,
 };

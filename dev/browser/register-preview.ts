@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { createApp } from '@/create-app';
 
 import { browserAdapters, pushGateway } from './browser-adapters';
+import { ignoreSvgOriginWarning } from './ignore-svg-warning';
 import type { PreviewControls } from './preview-controls.types';
 
 const previewControls: PreviewControls = {
@@ -11,5 +12,6 @@ const previewControls: PreviewControls = {
   setPushPermission: pushGateway.setPermission,
 };
 
+ignoreSvgOriginWarning();
 Object.assign(window, { previewControls });
 registerRootComponent(createApp(browserAdapters));

@@ -171,6 +171,16 @@ describe('useCommand', () => {
     expect(api.listRequests(PARK_ROUTE)).toEqual([]);
   });
 
+  it('reports a command that was confirmed after the connection dropped', async () => {
+    const { api, result, sendCommand } = await renderParkCommand();
+    api.setReachable(false);
+    await advanceTime();
+
+    await sendCommand();
+
+    expect(result.current.failure.title).toBe('The park was not sent');
+  });
+
   it('does not queue a command while offline', async () => {
     const { api, sendCommand } = await renderParkCommand();
     api.setReachable(false);

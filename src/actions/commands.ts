@@ -14,6 +14,7 @@ import {
   type CommandFailure,
   describeCommandFailure,
   describeRequestFailure,
+  describeUnsentCommand,
 } from '@/helpers/descriptions/describe-command';
 import { removeRecord, upsertRecord } from '@/helpers/record-lists';
 import { unwrapResponse } from '@/services/http-client.service';
@@ -80,6 +81,7 @@ const hasOpenRequest = (queryClient: QueryClient, controlKey: string) => {
 
 const submitCommand = async (
   queryClient: QueryClient,
+  type: CommandType,
   controlKey: string,
   sendRequest: (options: RequestOptions) => Promise<{ data: Command }>,
 ) => {
@@ -92,7 +94,10 @@ const submitCommand = async (
       storeCommand(queryClient, command);
     setCommandRequest(controlKey, { state: 'accepted', commandId: command.id });
   } catch (error) {
-    setCommandRequest(controlKey, { state: 'failed', error });
+    setCommandRequest(controlKey, {
+      state: 'failed',
+      failure: describeRequestFailure(type, error),
+    });
   }
 };
 
@@ -110,7 +115,7 @@ interface CommandOptions<Input> {
 }
 
 export interface CommandControl<Input = void> {
-  /** Sends the command once. Does nothing while it is running or disabled. */
+  /** Sends the command once. Does nothing while it is running, and sets `failure` while it is disabled. */
   sendCommand: (input: Input) => void;
   /** True until the command is final, whichever phone sent it. */
   isRunning: boolean;
@@ -157,20 +162,29 @@ export const useCommand = <Input = void>({
     if (command?.state === 'succeeded') reportSuccess();
   }, [command]);
 
+  const sendCommand = (input: Input) => {
+    if (isRunning || hasOpenRequest(queryClient, controlKey)) return;
+    // The connection can drop while a confirmation dialog is open.
+    if (isDisabled) {
+      setCommandRequest(controlKey, {
+        state: 'failed',
+        failure: describeUnsentCommand(type),
+      });
+      return;
+    }
+    isSenderRef.current = true;
+    void submitCommand(queryClient, type, controlKey, (options) =>
+      request(options, input),
+    );
+  };
+
   return {
-    sendCommand: (input) => {
-      if (isDisabled || isRunning || hasOpenRequest(queryClient, controlKey))
-        return;
-      isSenderRef.current = true;
-      void submitCommand(queryClient, controlKey, (options) =>
-        request(options, input),
-      );
-    },
+    sendCommand,
     isRunning,
     isDisabled,
     failure:
       latestRequest?.state === 'failed'
-        ? describeRequestFailure(type, latestRequest.error)
+        ? latestRequest.failure
         : describeCommandFailure(command),
     dismissFailure: () => setCommandRequest(controlKey, undefined),
   };

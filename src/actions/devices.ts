@@ -8,7 +8,7 @@ import { updateQueries } from '@/services/query-cache.service';
 import type { CacheUpdates } from './cache-updates.types';
 import { useCommand } from './commands';
 
-type DeviceOfKind<Kind extends Device['kind']> = Extract<
+export type DeviceOfKind<Kind extends Device['kind']> = Extract<
   Device,
   { kind: Kind }
 >;

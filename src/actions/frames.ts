@@ -25,6 +25,7 @@ import { zFramePoint } from '@/api/zod.gen';
 import { createFrameTimeline } from '@/helpers/frame-timeline';
 import {
   createNewestFirstComparator,
+  findPagedRecord,
   flattenPages,
   type PagedList,
   PAGING_OPTIONS,
@@ -38,9 +39,7 @@ import type { CacheUpdates } from './cache-updates.types';
 
 const FRAME_LISTS_KEY = ['frames', 'list'];
 
-const compareNewestFirst = createNewestFirstComparator<Frame>(
-  (frame) => frame.at,
-);
+const compareFrames = createNewestFirstComparator<Frame>((frame) => frame.at);
 
 const latestFrameQuery = queryOptions({
   queryKey: ['frames', 'latest'],
@@ -85,9 +84,7 @@ const createFrameQuery = (id: string) =>
 const storeFrame = (queryClient: QueryClient, frame: Frame) => {
   setRecord(queryClient, createFrameQuery(frame.id).queryKey, frame);
   updateQueries(queryClient, latestFrameQuery.queryKey, (latestFrame) =>
-    latestFrame && compareNewestFirst(latestFrame, frame) < 0
-      ? latestFrame
-      : frame,
+    latestFrame && compareFrames(latestFrame, frame) < 0 ? latestFrame : frame,
   );
   updateQueries(
     queryClient,
@@ -101,7 +98,7 @@ const storeFrame = (queryClient: QueryClient, frame: Frame) => {
     updateQueries(
       queryClient,
       createFrameListQuery(frame.nightId, filter).queryKey,
-      (list) => upsertPagedRecord(list, frame, compareNewestFirst),
+      (list) => upsertPagedRecord(list, frame, compareFrames),
     );
   }
 };
@@ -130,8 +127,8 @@ const findCachedFrame = (queryClient: QueryClient, id: string) => {
   if (latestFrame?.id === id) return latestFrame;
   return queryClient
     .getQueriesData<PagedList<Frame>>({ queryKey: FRAME_LISTS_KEY })
-    .flatMap(([, list]) => (list ? flattenPages(list) : []))
-    .find((frame) => frame.id === id);
+    .map(([, list]) => findPagedRecord(list, id))
+    .find(Boolean);
 };
 
 /** The newest frame of any night; its data is null until there is one. */

@@ -16,8 +16,10 @@ import {
   listImages,
 } from '@/api/sdk.gen';
 import type { FinishedImage } from '@/api/types.gen';
+import { getApiError } from '@/helpers/api-error';
 import {
   createNewestFirstComparator,
+  findPagedRecord,
   flattenPages,
   PAGING_OPTIONS,
   removePagedRecord,
@@ -46,10 +48,17 @@ const gallerySummaryQuery = queryOptions({
   queryFn: ({ signal }) => unwrapResponse(getGallerySummary({ signal })),
 });
 
+/** Null for an image that has been deleted. */
+const fetchImage = (id: string, signal: AbortSignal) =>
+  unwrapResponse(getImage({ path: { id }, signal })).catch((error: unknown) => {
+    if (getApiError(error)?.code === 'not_found') return null;
+    throw error;
+  });
+
 const createImageQuery = (id: string) =>
   queryOptions<FinishedImage | null>({
     queryKey: ['images', 'detail', id],
-    queryFn: ({ signal }) => unwrapResponse(getImage({ path: { id }, signal })),
+    queryFn: ({ signal }) => fetchImage(id, signal),
   });
 
 const storeImage = (queryClient: QueryClient, image: FinishedImage) => {
@@ -73,11 +82,6 @@ export const imageCacheUpdates: CacheUpdates = {
   deleted: { image: evictImage },
 };
 
-const findListedImage = (queryClient: QueryClient, id: string) => {
-  const images = queryClient.getQueryData(imagesQuery.queryKey);
-  return images && flattenPages(images).find((image) => image.id === id);
-};
-
 export const useImages = () => useInfiniteQuery(imagesQuery);
 
 export const useGallerySummary = () => useQuery(gallerySummaryQuery);
@@ -87,7 +91,10 @@ export const useImage = (id: string) => {
   const queryClient = useQueryClient();
   return useQuery({
     ...createImageQuery(id),
-    initialData: () => findListedImage(queryClient, id),
+    initialData: () => {
+      const images = queryClient.getQueryData(imagesQuery.queryKey);
+      return findPagedRecord(images, id);
+    },
     staleTime: 0,
   });
 };

@@ -17,6 +17,7 @@ import {
 import type { Run } from '@/api/types.gen';
 import {
   createNewestFirstComparator,
+  findPagedRecord,
   flattenPages,
   PAGING_OPTIONS,
   upsertPagedRecord,
@@ -51,11 +52,6 @@ const storeRun = (queryClient: QueryClient, run: Run) => {
 
 export const runCacheUpdates: CacheUpdates = { changed: { run: storeRun } };
 
-const findListedRun = (queryClient: QueryClient, id: string) => {
-  const runs = queryClient.getQueryData(runsQuery.queryKey);
-  return runs && flattenPages(runs).find((run) => run.id === id);
-};
-
 export const useRuns = () => useInfiniteQuery(runsQuery);
 
 /** Starts from the copy in the list, which also serves offline, and refetches in case that list is outdated. */
@@ -63,7 +59,10 @@ export const useRun = (id: string) => {
   const queryClient = useQueryClient();
   return useQuery({
     ...createRunQuery(id),
-    initialData: () => findListedRun(queryClient, id),
+    initialData: () => {
+      const runs = queryClient.getQueryData(runsQuery.queryKey);
+      return findPagedRecord(runs, id);
+    },
     staleTime: 0,
   });
 };

@@ -98,7 +98,7 @@ export const useSendChecks = (id: string) => {
   });
 };
 
-export interface SendRequest {
+interface SendRequest {
   id: string;
   developLevel: DevelopLevel;
   ignoreIssues: boolean;

@@ -1,29 +1,21 @@
+import { getDateTimeFormatter } from '@/helpers/formatting/date-time-formatter';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/helpers/time-units';
 
 const NOON_MS = 12 * HOUR_MS;
-
-// Constructing a formatter takes milliseconds on Hermes.
-const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
-
-const getFormatter = (timeZone: string) => {
-  const formatter =
-    formattersByTimeZone.get(timeZone) ??
-    new Intl.DateTimeFormat('en-GB', {
-      timeZone,
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-      hourCycle: 'h23',
-    });
-  formattersByTimeZone.set(timeZone, formatter);
-  return formatter;
+const WALL_CLOCK_FORMAT: Intl.DateTimeFormatOptions = {
+  year: 'numeric',
+  month: 'numeric',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: 'numeric',
+  hourCycle: 'h23',
 };
 
 /** How far the clocks of `timeZone` are ahead of UTC at `timeMs`. */
 export const getUtcOffsetMs = (timeMs: number, timeZone: string) => {
-  const parts = getFormatter(timeZone).formatToParts(timeMs);
+  const parts = getDateTimeFormatter(WALL_CLOCK_FORMAT, timeZone).formatToParts(
+    timeMs,
+  );
   const getPart = (type: Intl.DateTimeFormatPartTypes) =>
     Number(parts.find((part) => part.type === type)?.value);
   const wallClockMs = Date.UTC(

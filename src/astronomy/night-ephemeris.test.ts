@@ -1,3 +1,4 @@
+import { BAVARIA, HELSINKI, SOUTH_POLE, TROMSO } from '@dev/fixtures/astronomy';
 import { Body, Observer, SearchRiseSet } from 'astronomy-engine';
 import fc from 'fast-check';
 
@@ -6,10 +7,6 @@ import { computeNightEphemeris, getPlanningDate } from './night-ephemeris';
 
 const SEED = 20261010;
 const MINUTE_MS = 60_000;
-const BAVARIA = { lat: 48, lon: 11, timeZone: 'Europe/Berlin' };
-const HELSINKI = { lat: 60.17, lon: 24.94, timeZone: 'Europe/Helsinki' };
-const TROMSO = { lat: 69.65, lon: 18.96, timeZone: 'Europe/Oslo' };
-const SOUTH_POLE = { lat: -90, lon: 0, timeZone: 'Antarctica/McMurdo' };
 
 const computePlanningNight = (site, now) => {
   const nowMs = Date.parse(now);

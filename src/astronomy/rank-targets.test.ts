@@ -1,10 +1,9 @@
 import bundledTargets from '@assets/sky/targets.json';
+import { BAVARIA } from '@dev/fixtures/astronomy';
 
 import { createHorizon } from './horizon';
 import { computeNightEphemeris } from './night-ephemeris';
 import { rankTargets } from './rank-targets';
-
-const BAVARIA = { lat: 48, lon: 11, timeZone: 'Europe/Berlin' };
 
 const newMoonNight = computeNightEphemeris(BAVARIA, '2026-10-10');
 const fullMoonNight = computeNightEphemeris(BAVARIA, '2026-10-25');

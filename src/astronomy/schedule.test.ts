@@ -1,10 +1,11 @@
+import { BAVARIA, HELSINKI, M31, M42 } from '@dev/fixtures/astronomy';
+
 import { computeHorizontal } from './coordinates';
 import { createHorizon } from './horizon';
 import { computeNightEphemeris } from './night-ephemeris';
 import { estimateSchedule } from './schedule';
 
 const MINUTE_MS = 60_000;
-const BAVARIA = { lat: 48, lon: 11, timeZone: 'Europe/Berlin' };
 const AFTERNOON_MS = Date.parse('2026-10-10T14:00:00Z');
 const OPTIONS = {
   coolingTempC: null,
@@ -13,8 +14,6 @@ const OPTIONS = {
   minAltitudeDeg: 25,
   endTime: null,
 };
-const M31 = { raHours: 0.712319, decDeg: 41.269056 };
-const M42 = { raHours: 5.587911, decDeg: -5.389667 };
 
 const night = computeNightEphemeris(BAVARIA, '2026-10-10');
 
@@ -100,10 +99,7 @@ describe('estimateSchedule', () => {
   });
 
   it('captures in the darkest hours of a night without darkness', () => {
-    const summerNight = computeNightEphemeris(
-      { lat: 60.17, lon: 24.94, timeZone: 'Europe/Helsinki' },
-      '2027-06-21',
-    );
+    const summerNight = computeNightEphemeris(HELSINKI, '2027-06-21');
     const target = createTarget({ raHours: 20.99, decDeg: 44.53 }, 10);
 
     expect(

@@ -1,11 +1,9 @@
+import { BAVARIA, HELSINKI, M31, M42 } from '@dev/fixtures/astronomy';
+
 import { computeHorizontal } from './coordinates';
 import { createHorizon } from './horizon';
 import { computeNightEphemeris } from './night-ephemeris';
 import { computeVisibility } from './visibility';
-
-const BAVARIA = { lat: 48, lon: 11, timeZone: 'Europe/Berlin' };
-const M31 = { raHours: 0.712319, decDeg: 41.269056 };
-const M42 = { raHours: 5.587911, decDeg: -5.389667 };
 
 const autumnNight = computeNightEphemeris(BAVARIA, '2026-10-10');
 
@@ -71,10 +69,7 @@ describe('computeVisibility', () => {
   });
 
   it('offers the darkest hours of a night without darkness', () => {
-    const night = computeNightEphemeris(
-      { lat: 60.17, lon: 24.94, timeZone: 'Europe/Helsinki' },
-      '2027-06-21',
-    );
+    const night = computeNightEphemeris(HELSINKI, '2027-06-21');
 
     const visibility = computeVisibility(M31, night, createHorizon(0));
 

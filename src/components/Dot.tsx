@@ -14,12 +14,10 @@ export type DotState = keyof typeof STATE_CLASSES;
 interface Props {
   /** "off" is a ring, so that the state shows without colour. */
   state: DotState;
-  accessibilityLabel?: string;
 }
 
-export const Dot = ({ state, accessibilityLabel }: Props) => (
+export const Dot = ({ state }: Props) => (
   <View
-    aria-label={accessibilityLabel}
     className={mergeClasses(
       'h-[9px] w-[9px] rounded-full',
       STATE_CLASSES[state],

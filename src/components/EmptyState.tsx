@@ -1,8 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { mergeClasses } from '@/theme/merge-classes';
-
 import { Button } from './Button';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -17,7 +15,6 @@ interface Props {
   /** The button that fills the empty space. */
   action?: ComponentProps<typeof Button>;
   children?: ReactNode;
-  className?: string;
 }
 
 export const EmptyState = ({
@@ -26,9 +23,8 @@ export const EmptyState = ({
   icon,
   action,
   children,
-  className,
 }: Props) => (
-  <Card className={mergeClasses('gap-3 pt-8', className)}>
+  <Card className="gap-3 pt-8">
     <View className="items-center gap-1.5 pb-1">
       <View className="mb-1.5">
         {icon ? <Icon name={icon} size={44} /> : <Mark />}

@@ -11,7 +11,6 @@ interface Props {
   description?: string;
   isSelected: boolean;
   onSelect: () => void;
-  isDisabled?: boolean;
 }
 
 export const RadioOption = ({
@@ -19,14 +18,13 @@ export const RadioOption = ({
   description,
   isSelected,
   onSelect,
-  isDisabled,
 }: Props) => (
   <Touchable
     role="radio"
     aria-label={title}
     accessibilityHint={description}
     aria-checked={isSelected}
-    isDisabled={isDisabled}
+
     onPress={() => onSelect()}
     className={mergeClasses(
       'min-h-12 flex-row items-center gap-3 rounded-control border bg-inset px-3.5 py-2.5',

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import { mergeClasses } from '@/theme/merge-classes';
 import type { ColorToken } from '@/theme/tokens';
 
 import { Text } from './Text';
@@ -18,7 +17,6 @@ interface Props {
     accessibilityLabel?: string;
     isDisabled?: boolean;
   };
-  className?: string;
 }
 
 export const SectionHeader = ({
@@ -26,14 +24,8 @@ export const SectionHeader = ({
   detail,
   detailColor = 'accent',
   action,
-  className,
 }: Props) => (
-  <View
-    className={mergeClasses(
-      '-mb-3 -mt-1 min-h-11 flex-row items-center justify-between gap-3',
-      className,
-    )}
-  >
+  <View className="-mb-3 -mt-1 min-h-11 flex-row items-center justify-between gap-3">
     <Text variant="subheading" role="heading" className="shrink">
       {title}
     </Text>

@@ -10,19 +10,14 @@ interface Props<Value extends string> {
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
-  className?: string;
 }
 
 export const SegmentedControl = <Value extends string>({
   options,
   value,
   onChange,
-  className,
 }: Props<Value>) => (
-  <View
-    role="tablist"
-    className={mergeClasses('flex-row rounded-control bg-surface', className)}
-  >
+  <View role="tablist" className="flex-row rounded-control bg-surface">
     {options.map((option) => {
       const isSelected = option.value === value;
       return (

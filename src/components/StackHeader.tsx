@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { navigateBack } from '@/helpers/navigation/navigate-back';
-import { mergeClasses } from '@/theme/merge-classes';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -10,16 +9,12 @@ import { Text } from './Text';
 interface Props {
   title?: string;
   trailing?: ReactNode;
-  className?: string;
 }
 
-export const StackHeader = ({ title, trailing, className }: Props) => (
+export const StackHeader = ({ title, trailing }: Props) => (
   <View
     pointerEvents="box-none"
-    className={mergeClasses(
-      'min-h-14 flex-row items-center gap-1 pl-1.5 pr-4',
-      className,
-    )}
+    className="min-h-14 flex-row items-center gap-1 pl-1.5 pr-4"
   >
     <IconButton
       icon="chevron-left"

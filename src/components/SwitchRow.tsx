@@ -9,7 +9,6 @@ interface Props {
   value: boolean;
   onChange: (value: boolean) => void;
   isDisabled?: boolean;
-  isBusy?: boolean;
 }
 
 export const SwitchRow = ({ title, subtitle, icon, ...switchProps }: Props) => (

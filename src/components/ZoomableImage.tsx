@@ -2,34 +2,24 @@ import { Zoomable } from '@likashefqet/react-native-image-zoom';
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 
-import { mergeClasses } from '@/theme/merge-classes';
-
 import { FullResolutionImage } from './FullResolutionImage';
 
 const MAX_SCALE = 12;
 const DOUBLE_TAP_SCALE = 4;
 
 interface Props extends ComponentProps<typeof FullResolutionImage> {
-  onPress?: () => void;
   /** Called when a pinch or double tap begins, for example to load a larger picture. */
   onZoomStart?: () => void;
-  className?: string;
 }
 
 /** Fills its parent with a picture that zooms by pinch and double tap. */
-export const ZoomableImage = ({
-  onPress,
-  onZoomStart,
-  className,
-  ...imageProps
-}: Props) => (
-  <View className={mergeClasses('flex-1 overflow-hidden bg-inset', className)}>
+export const ZoomableImage = ({ onZoomStart, ...imageProps }: Props) => (
+  <View className="flex-1 overflow-hidden bg-inset">
     <Zoomable
       maxScale={MAX_SCALE}
       doubleTapScale={DOUBLE_TAP_SCALE}
       isDoubleTapEnabled
-      isSingleTapEnabled={Boolean(onPress)}
-      onSingleTap={() => onPress?.()}
+
       onPinchStart={() => onZoomStart?.()}
       onDoubleTap={() => onZoomStart?.()}
     >

@@ -81,3 +81,8 @@ export const upsertPagedRecord = <Item extends Identified>(
 /** The `select` of a paged query. */
 export const flattenPages = <Item>({ pages }: { pages: Page<Item>[] }) =>
   pages.flatMap((page) => page.items);
+
+export const findPagedRecord = <Item extends Identified>(
+  list: { pages: Page<Item>[] } | undefined,
+  id: string,
+) => list && flattenPages(list).find((item) => item.id === id);

@@ -32,14 +32,14 @@ const NOTIFICATION = buildNotification({
 });
 
 const createGateway = () => {
-  const unsubscribe = jest.fn();
+  const unsubscribeFromFeed = jest.fn();
   const feed = {
     deliverMissedNotifications: jest.fn((handler) => handler(NOTIFICATION)),
-    watchNotifications: jest.fn(() => unsubscribe),
+    watchNotifications: jest.fn(() => unsubscribeFromFeed),
   };
   const gateway = createLocalPushGateway(feed);
   const [taskName, runTask] = TaskManager.defineTask.mock.lastCall;
-  return { gateway, feed, unsubscribe, taskName, runTask };
+  return { gateway, feed, unsubscribeFromFeed, taskName, runTask };
 };
 
 const buildTapResponse = () => ({
@@ -92,12 +92,12 @@ describe('local push gateway', () => {
   });
 
   it('leaves nothing behind after unregister', async () => {
-    const { gateway, unsubscribe, taskName } = createGateway();
+    const { gateway, unsubscribeFromFeed, taskName } = createGateway();
     await gateway.register();
 
     await gateway.unregister();
 
-    expect(unsubscribe).toHaveBeenCalled();
+    expect(unsubscribeFromFeed).toHaveBeenCalled();
     expect(BackgroundTask.unregisterTaskAsync).toHaveBeenCalledWith(taskName);
     expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
   });

@@ -1,9 +1,11 @@
 import { create } from 'zustand';
 
+import type { CommandFailure } from '@/helpers/descriptions/describe-command';
+
 type CommandRequest =
   | { state: 'sending' }
   | { state: 'accepted'; commandId: string }
-  | { state: 'failed'; error: unknown };
+  | { state: 'failed'; failure: CommandFailure | null };
 
 /** This phone's latest request per control. It outlives the screen, so that a late refusal is still displayed. */
 export const useCommandsStore = create<

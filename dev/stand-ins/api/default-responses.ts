@@ -6,6 +6,7 @@ import {
   SESSION_TOKENS,
 } from '../../fixtures/account';
 import { buildIdleNight } from '../../fixtures/nights';
+import { buildPolarAlignment } from '../../fixtures/polar-alignment';
 import { buildRig } from '../../fixtures/rig';
 import { buildSite } from '../../fixtures/site';
 import { buildStorageUsage } from '../../fixtures/storage';
@@ -36,12 +37,7 @@ export const DEFAULT_RESPONSES: Record<Route, unknown> = {
     points: [],
     markers: [],
   } satisfies Api.FrameSeries,
-  'GET /api/mount/polar-alignment': {
-    state: 'idle',
-    measuredPointCount: 0,
-    message: null,
-    correction: null,
-  } satisfies Api.PolarAlignment,
+  'GET /api/mount/polar-alignment': buildPolarAlignment(),
   'GET /api/approvals': [],
   'GET /api/catalog': [],
   'GET /api/developments': [],

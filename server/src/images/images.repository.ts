@@ -21,14 +21,21 @@ export interface ImageRow extends Omit<
 
 export type NewImage = Omit<
   ImageRow,
-  'id' | 'runId' | 'target' | 'nightDate' | 'createdAt' | 'canDevelop'
+  | 'id'
+  | 'runId'
+  | 'target'
+  | 'nightDate'
+  | 'createdAt'
+  | 'canDevelop'
+  | 'failureMessage'
 >;
 
 const SELECT_IMAGES = `
   select images.id, stack_id, version, files, integration_sec, frame_count, filters, palette, develop_level,
     width_px, height_px, created_at, stacks.run_id, stacks.target_name as target,
     (select date from runs join nights on nights.id = runs.night_id where runs.id = stacks.run_id) as night_date,
-    ${STACK_HAS_LIGHTS_SQL} and not (select is_active from developments where stack_id = stacks.id) as can_develop
+    ${STACK_HAS_LIGHTS_SQL} and not (select is_active from developments where stack_id = stacks.id) as can_develop,
+    (select message from developments where stack_id = stacks.id and state = 'failed') as failure_message
   from images join stacks on stacks.id = images.stack_id where images.account_id = $1`;
 
 export function findImageRow(

@@ -47,6 +47,10 @@ export const finishedImageSchema = z
     canDevelop: z
       .boolean()
       .describe('True when developImage would be accepted'),
+    failureMessage: z
+      .string()
+      .nullish()
+      .describe('Why the latest development of this image failed, if it did'),
   })
   .meta({ id: 'FinishedImage' });
 

@@ -8,7 +8,7 @@ import {
   Vector as TimedVector,
 } from 'astronomy-engine';
 
-import { FULL_CIRCLE_DEG } from '../angles';
+import { FULL_CIRCLE_DEG, GRID_ALTITUDES_DEG } from '../angles';
 import type { Geographic, Horizontal } from '../astronomy.types';
 import type { Horizon } from '../horizon';
 import { computeMoonAppearance } from '../moon';
@@ -25,7 +25,6 @@ import {
   type Vector,
 } from './vector';
 
-const GRID_ALTITUDES_DEG = [30, 60];
 const GRID_STEP_DEG = 4;
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 const PLANETS = [

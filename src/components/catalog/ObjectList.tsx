@@ -15,7 +15,7 @@ interface Props {
 
 /** Renders nothing without `objects`. */
 export const ObjectList = ({ title, objects, ...rowProps }: Props) => {
-  const { queuedIds, markLoaded } = useThumbnailQueue(
+  const { queuedIds, settleThumbnail } = useThumbnailQueue(
     objects.map(({ id }) => id),
   );
   if (objects.length === 0) return null;
@@ -29,7 +29,7 @@ export const ObjectList = ({ title, objects, ...rowProps }: Props) => {
             key={object.id}
             object={object}
             isThumbnailQueued={queuedIds.includes(object.id)}
-            onThumbnailLoad={markLoaded}
+            onThumbnailLoadEnd={settleThumbnail}
             {...rowProps}
           />
         ))}

@@ -17,7 +17,7 @@ interface Props {
   /** Without a site there is no altitude curve. */
   planning: PlanningNight | null;
   isThumbnailQueued?: boolean;
-  onThumbnailLoad?: (objectId: string) => void;
+  onThumbnailLoadEnd?: (objectId: string) => void;
   onSelect: (object: CatalogObject) => void;
 }
 
@@ -26,7 +26,7 @@ const UnmemoizedObjectRow = ({
   detail = object.type,
   planning,
   isThumbnailQueued = false,
-  onThumbnailLoad,
+  onThumbnailLoadEnd,
   onSelect,
 }: Props) => (
   <Row
@@ -35,7 +35,7 @@ const UnmemoizedObjectRow = ({
     leading={
       <ObjectThumbnail
         objectId={isThumbnailQueued ? null : object.id}
-        onLoad={() => onThumbnailLoad?.(object.id)}
+        onLoadEnd={() => onThumbnailLoadEnd?.(object.id)}
       />
     }
     trailing={

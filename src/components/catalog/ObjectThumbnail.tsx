@@ -4,12 +4,12 @@ import { Thumbnail } from '@/components/Thumbnail';
 interface Props {
   /** Without an id the placeholder icon shows. */
   objectId?: string | null;
-  onLoad?: () => void;
+  onLoadEnd?: () => void;
 }
 
-export const ObjectThumbnail = ({ objectId, onLoad }: Props) => (
+export const ObjectThumbnail = ({ objectId, onLoadEnd }: Props) => (
   <Thumbnail
     url={objectId ? getObjectThumbnailUrl(objectId) : null}
-    onLoad={onLoad}
+    onLoadEnd={onLoadEnd}
   />
 );

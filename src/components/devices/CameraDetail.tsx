@@ -8,11 +8,11 @@ import { NextFrameMetric } from '@/components/frames/NextFrameMetric';
 import { Metric } from '@/components/Metric';
 import { MetricRow } from '@/components/MetricRow';
 import { SectionHeader } from '@/components/SectionHeader';
-import { formatResolution } from '@/helpers/descriptions/describe-frame';
 import { formatFieldOfView } from '@/helpers/descriptions/describe-object';
 import {
   formatNumber,
   formatQuantity,
+  formatResolution,
 } from '@/helpers/formatting/format-number';
 import { getRange } from '@/helpers/parsing/field-schemas';
 import { useSensorField } from '@/hooks/use-sensor-field';

@@ -9,9 +9,10 @@ import { ConfirmDialog } from '@/components/ConfirmDialog';
 import type { IconName } from '@/components/Icon';
 import { NumberField } from '@/components/NumberField';
 import { clamp } from '@/helpers/clamp';
-import { createNumberSchema } from '@/helpers/parsing/parse-number';
-
-type NumberRange = Parameters<typeof createNumberSchema>[0];
+import {
+  createNumberSchema,
+  type NumberRange,
+} from '@/helpers/parsing/parse-number';
 
 const formatFieldValue = (value: number | null) =>
   value === null ? '' : String(Number(value.toFixed(1)));

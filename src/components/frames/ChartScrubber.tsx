@@ -1,16 +1,15 @@
 import { useState } from 'react';
-import { type AccessibilityActionEvent, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { AxisRange } from '@/components/charts/plot-scale';
 import { AXIS_LABEL_WIDTH_PT } from '@/components/charts/PlotArea';
+import { createSliderAccessibilityProps } from '@/components/slider-accessibility';
 import { formatFrameName } from '@/helpers/descriptions/describe-frame';
 import { findNearestPoint, type TimelinePoint } from '@/helpers/frame-timeline';
 
 /** A drag that first covers this distance horizontally scrubs; vertically, it scrolls. */
 const DRAG_THRESHOLD_PT = 8;
-
-const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface Props {
   points: TimelinePoint[];
@@ -37,12 +36,8 @@ export const ChartScrubber = ({
     if (point) onSelect(point.id);
   };
 
-  const selectNeighbor = ({ nativeEvent }: AccessibilityActionEvent) => {
-    const neighbor =
-      points[
-        points.indexOf(activePoint) +
-          (nativeEvent.actionName === 'increment' ? 1 : -1)
-      ];
+  const selectNeighbor = (offset: number) => {
+    const neighbor = points[points.indexOf(activePoint) + offset];
     if (neighbor) onSelect(neighbor.id);
   };
 
@@ -60,13 +55,9 @@ export const ChartScrubber = ({
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <View
         collapsable={false}
-        accessible
-        // iOS does not map role="slider" to its adjustable trait.
-        accessibilityRole="adjustable"
+        {...createSliderAccessibilityProps(selectNeighbor)}
         aria-label="Frame shown in the charts"
         aria-valuetext={formatFrameName(activePoint)}
-        accessibilityActions={STEP_ACTIONS}
-        onAccessibilityAction={selectNeighbor}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         className="absolute inset-0"
       />

@@ -5,7 +5,7 @@ import { Card } from '@/components/Card';
 import { DetailList } from '@/components/DetailList';
 import { MetricGrid } from '@/components/MetricGrid';
 import { PictureDetailLayout } from '@/components/PictureDetailLayout';
-import { formatResolution } from '@/helpers/descriptions/describe-frame';
+import { formatResolution } from '@/helpers/formatting/format-number';
 import { formatFullDate, formatTime } from '@/helpers/formatting/format-time';
 
 import { getFrameMetrics } from './frame-metrics';

@@ -2,12 +2,10 @@ import { type ReactNode, useState } from 'react';
 
 import { useFrameList } from '@/actions/frames';
 import { useTimeZone } from '@/actions/site';
-import { NextPageButton } from '@/components/NextPageButton';
 import { NoticeCard } from '@/components/NoticeCard';
-import { QueryState } from '@/components/QueryState';
+import { PagedListFooter } from '@/components/PagedListFooter';
 import { RowGroupItem } from '@/components/RowGroupItem';
 import { ScreenList } from '@/components/ScreenList';
-import { SkeletonRows } from '@/components/SkeletonRows';
 import { useRefresh } from '@/hooks/use-refresh';
 
 import { FrameListHeader } from './FrameListHeader';
@@ -47,22 +45,16 @@ export const FrameList = ({ nightId, nightPicker }: Props) => {
         />
       }
       ListFooterComponent={
-        <QueryState
+        <PagedListFooter
           query={framesQuery}
-          subject="the frames"
-          skeleton={<SkeletonRows hasThumbnail />}
-        >
-          {() =>
-            frames.length > 0 ? (
-              <NextPageButton query={framesQuery} label="Earlier frames" />
-            ) : (
-              <NoticeCard
-                title="No frames from this night"
-                message="Choose another night above."
-              />
-            )
+          itemName="frames"
+          emptyState={
+            <NoticeCard
+              title="No frames from this night"
+              message="Choose another night above."
+            />
           }
-        </QueryState>
+        />
       }
       pagedQuery={framesQuery}
       onRefresh={refreshData}

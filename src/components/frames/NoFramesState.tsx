@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { useIsSequenceRunning } from '@/actions/nights';
 import { EmptyState } from '@/components/EmptyState';
+import { PLAN_ACTION } from '@/components/plan-action';
 
 import { NextFrameChip } from './NextFrameChip';
 
@@ -24,10 +24,7 @@ export const NoFramesState = () => {
       icon="camera-iris"
       title="No frames yet"
       message="Send a sequence, and each frame appears here as it is taken."
-      action={{
-        label: 'Plan a sequence',
-        onPress: () => router.navigate('/plan'),
-      }}
+      action={PLAN_ACTION}
     />
   );
 };

@@ -5,6 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { FULL_CIRCLE_DEG } from '@/astronomy/angles';
 import { IconButton } from '@/components/IconButton';
+import { createSliderAccessibilityProps } from '@/components/slider-accessibility';
 import { formatQuantity } from '@/helpers/formatting/format-number';
 import type { FrameRotation } from '@/hooks/framing/use-frame-rotation';
 import { useColors } from '@/theme/use-colors';
@@ -17,7 +18,6 @@ const SPAN_DEG = 200;
 const WIDTH_PT = SPAN_DEG * SCALE_PT_PER_DEG;
 const HEIGHT_PT = 44;
 const DRAG_THRESHOLD_PT = 2;
-const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 const createTickPath = (stepDeg: number, lengthPt: number) =>
   Array.from(
@@ -64,18 +64,12 @@ export const RotationRuler = ({
       <GestureDetector gesture={drag}>
         <View
           collapsable={false}
-          accessible
-          // iOS does not map role="slider" to its adjustable trait.
-          accessibilityRole="adjustable"
+          {...createSliderAccessibilityProps(stepRotation)}
           aria-label="Rotation"
           aria-valuemin={0}
           aria-valuemax={FULL_CIRCLE_DEG}
           aria-valuenow={rotationDeg}
           aria-valuetext={formatQuantity(rotationDeg, '°')}
-          accessibilityActions={STEP_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) =>
-            stepRotation(nativeEvent.actionName === 'increment' ? 1 : -1)
-          }
           className="h-11 flex-1 items-center justify-center overflow-hidden"
         >
           <Animated.View

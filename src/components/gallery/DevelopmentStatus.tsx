@@ -5,7 +5,6 @@ import { InlineMessage } from '@/components/InlineMessage';
 import { NoticeCard } from '@/components/NoticeCard';
 import { DevelopmentCard } from '@/components/runs/DevelopmentCard';
 import { openRun } from '@/helpers/navigation/gallery-routes';
-import { findFailedProcessingStep } from '@/helpers/run-steps';
 
 interface Props {
   image: FinishedImage;
@@ -17,7 +16,6 @@ export const DevelopmentStatus = ({ image }: Props) => {
   const development = useActiveDevelopments().data?.find(
     ({ imageId }) => imageId === image.id,
   );
-  const failedStep = run && findFailedProcessingStep(run);
 
   if (development) return <DevelopmentCard development={development} />;
   if (run?.originalBytes === 0)
@@ -25,14 +23,13 @@ export const DevelopmentStatus = ({ image }: Props) => {
       <InlineMessage message="Its originals were deleted, so this image can’t be developed again." />
     );
 
+  if (!image.failureMessage) return null;
   return (
-    failedStep && (
-      <NoticeCard
-        tone="error"
-        title="Developing failed"
-        message={failedStep.message}
-        onPress={() => openRun(image.runId)}
-      />
-    )
+    <NoticeCard
+      tone="error"
+      title="Developing failed"
+      message={image.failureMessage}
+      onPress={() => openRun(image.runId)}
+    />
   );
 };

@@ -4,10 +4,12 @@ import { DetailList } from '@/components/DetailList';
 import { Metric } from '@/components/Metric';
 import { MetricRow } from '@/components/MetricRow';
 import { IntegrationMetric } from '@/components/runs/IntegrationMetric';
-import { formatResolution } from '@/helpers/descriptions/describe-frame';
 import { describePalette } from '@/helpers/descriptions/describe-image';
 import { DEVELOP_LEVELS } from '@/helpers/descriptions/develop-levels';
-import { formatNumber } from '@/helpers/formatting/format-number';
+import {
+  formatNumber,
+  formatResolution,
+} from '@/helpers/formatting/format-number';
 import { formatFullDate } from '@/helpers/formatting/format-time';
 
 interface Props {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { GRID_ALTITUDES_DEG } from '@/astronomy/angles';
 import type { AltitudeSample, Equatorial } from '@/astronomy/astronomy.types';
 import { computeHorizontal } from '@/astronomy/coordinates';
 import type { Horizon } from '@/astronomy/horizon';
@@ -18,7 +19,7 @@ import {
 import { formatTime } from '@/helpers/formatting/format-time';
 import { mergeClasses } from '@/theme/merge-classes';
 
-import { AltitudeLines, GRID_ALTITUDES_DEG } from './AltitudeLines';
+import { AltitudeLines } from './AltitudeLines';
 
 /** The extent of a grid label on the plot. */
 const LABEL_SAMPLE_COUNT = 8;

@@ -1,11 +1,9 @@
 import { memo, useMemo } from 'react';
 
-import { ZENITH_ALT_DEG } from '@/astronomy/angles';
+import { GRID_ALTITUDES_DEG, ZENITH_ALT_DEG } from '@/astronomy/angles';
 import type { CurveSample } from '@/astronomy/visibility';
 import { LinePlot } from '@/components/charts/LinePlot';
 import { useColors } from '@/theme/use-colors';
-
-export const GRID_ALTITUDES_DEG = [30, 60];
 
 const AREA_OPACITY = 0.12;
 

@@ -3,14 +3,13 @@ import { View } from 'react-native';
 
 import type { CatalogObject } from '@/api/types.gen';
 import { Button } from '@/components/Button';
-import { ConnectionBanner } from '@/components/ConnectionBanner';
+import { FloatingHeader } from '@/components/FloatingHeader';
 import { SafeArea } from '@/components/SafeArea';
 import {
   COLUMN_CLASSES,
   ScreenScrollView,
 } from '@/components/ScreenScrollView';
 import { AddToSequenceSheet } from '@/components/sequence/AddToSequenceSheet';
-import { StackHeader } from '@/components/StackHeader';
 import { openFraming } from '@/helpers/navigation/planning-routes';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { mergeClasses } from '@/theme/merge-classes';
@@ -47,17 +46,10 @@ export const ObjectPage = ({ object }: Props) => {
         <ObjectHero object={object} />
         <ObjectDetails object={object} />
       </ScreenScrollView>
-      <SafeArea
-        edges={['top', 'left', 'right']}
-        pointerEvents="box-none"
-        className={mergeClasses(
-          'absolute inset-x-0 top-0',
-          isHeaderOpaque && 'bg-background',
-        )}
-      >
-        <StackHeader title={isHeaderOpaque ? object.name : undefined} />
-        <ConnectionBanner />
-      </SafeArea>
+      <FloatingHeader
+        title={isHeaderOpaque ? object.name : undefined}
+        className={mergeClasses(isHeaderOpaque && 'bg-background')}
+      />
       <View
         className={mergeClasses(COLUMN_CLASSES, 'flex-row gap-2 px-4 py-3')}
       >

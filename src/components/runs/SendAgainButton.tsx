@@ -47,8 +47,7 @@ export const SendAgainButton = ({ run }: Props) => {
         <SendSheet
           key={selectedSequence.id}
           sequence={selectedSequence}
-          savedSequences={sequences.filter(({ origin }) => origin === 'nina')}
-          sendControl={sendControl}
+
           onSelectSequence={setSelectedSequence}
           onClose={() => setSelectedSequence(null)}
         />

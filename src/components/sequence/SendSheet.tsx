@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
-import type { CommandControl } from '@/actions/commands';
-import { type SendRequest, useSendChecks } from '@/actions/sequences';
+import { useSendChecks, useSendSequence } from '@/actions/sequences';
 import type { DevelopLevel, SendCheck, Sequence } from '@/api/types.gen';
 import { estimateSchedule } from '@/astronomy/schedule';
 import { Button } from '@/components/Button';
@@ -61,23 +60,15 @@ const isValidationIssue = ({ subject, status }: SendCheck) =>
 
 interface Props {
   sequence: Sequence;
-  /** Offered in place of a generated sequence when the rig has a dome. */
-  savedSequences: Sequence[];
-  sendControl: CommandControl<SendRequest>;
   onSelectSequence: (sequence: Sequence) => void;
   onClose: () => void;
 }
 
-export const SendSheet = ({
-  sequence,
-  savedSequences,
-  sendControl,
-  onSelectSequence,
-  onClose,
-}: Props) => {
+export const SendSheet = ({ sequence, onSelectSequence, onClose }: Props) => {
   const [developLevel, setDevelopLevel] = useState(
     sequence.developLevel ?? 'standard',
   );
+  const sendControl = useSendSequence();
   const confirmation = useDisclosure();
   const { summary, shortfall } = describeForecast(sequence, usePlanningNight());
   const {
@@ -118,7 +109,7 @@ export const SendSheet = ({
         {domeCheck && (
           <DomeAlternatives
             message={domeCheck.message}
-            savedSequences={savedSequences}
+
             onSelect={onSelectSequence}
           />
         )}
@@ -139,7 +130,7 @@ export const SendSheet = ({
         )}
       </Sheet>
       <ConfirmDialog
-        isOpen={confirmation.isOpen && !sendControl.isDisabled}
+        isOpen={confirmation.isOpen}
         title={`Start ${sequence.name}?`}
         message={describeEffect(sequence, developLevel, ignoreIssues)}
         confirmLabel="Start sequence"

@@ -62,8 +62,7 @@ export const SequenceLists = ({ sequences }: Props) => {
         <SendSheet
           key={selectedSequence.id}
           sequence={selectedSequence}
-          savedSequences={listSequences('savedInNina')}
-          sendControl={sendControl}
+
           onSelectSequence={setSelectedSequence}
           onClose={() => setSelectedSequence(null)}
         />

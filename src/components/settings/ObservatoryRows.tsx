@@ -11,13 +11,13 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { summarizeCalibrationLibrary } from '@/helpers/descriptions/describe-calibration';
 import { describeRigState } from '@/helpers/descriptions/describe-rig';
+import { summarizeSite } from '@/helpers/descriptions/describe-site';
 import { summarizeStorage } from '@/helpers/descriptions/describe-storage';
-import { formatLatLon } from '@/helpers/formatting/format-coordinates';
 import { joinDetails, UNKNOWN_VALUE } from '@/helpers/formatting/format-number';
 import { useIsOffline } from '@/stores/connection.store';
 
-const summarizeSite = (site: Site | null) =>
-  site ? joinDetails(site.name, formatLatLon(site)) : 'Not set';
+const describeSiteSetting = (site: Site | null) =>
+  site ? summarizeSite(site) : 'Not set';
 
 const summarizeQuery = <Data,>(
   { data, isError }: UseQueryResult<Data>,
@@ -40,7 +40,7 @@ export const ObservatoryRows = () => {
       <Row
         icon="map-marker-outline"
         title="Observing site"
-        subtitle={summarizeQuery(siteQuery, summarizeSite)}
+        subtitle={summarizeQuery(siteQuery, describeSiteSetting)}
         onPress={() => router.push('/site')}
       />
       <Row

@@ -8,6 +8,7 @@ import {
   formatCount,
   formatNumber,
   formatQuantity,
+  formatResolution,
   isKnown,
   joinDetails,
   UNKNOWN_VALUE,
@@ -44,9 +45,7 @@ const describeSensor = ({
   pixelSizeUm,
 }: Optics) =>
   joinDetails(
-    isKnown(sensorWidthPx) &&
-      isKnown(sensorHeightPx) &&
-      `${sensorWidthPx} × ${sensorHeightPx} px`,
+    isKnown(sensorWidthPx) && formatResolution(sensorWidthPx, sensorHeightPx),
     formatQuantity(pixelSizeUm, 'µm', 2),
   );
 

@@ -1,11 +1,10 @@
-import { useState } from 'react';
-
 import { useDeleteStandaloneOriginals } from '@/actions/storage';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { MutationErrorCard } from '@/components/MutationErrorCard';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { formatBytes, joinDetails } from '@/helpers/formatting/format-number';
+import { useDisclosure } from '@/hooks/use-disclosure';
 import { showToast } from '@/stores/toast.store';
 
 import { DeleteRowButton } from './DeleteRowButton';
@@ -17,7 +16,7 @@ interface Props {
 /** The originals of lights and snapshots that were taken outside any run. */
 export const StandaloneOriginals = ({ sizeBytes }: Props) => {
   const deletion = useDeleteStandaloneOriginals();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const dialog = useDisclosure();
   const size = formatBytes(sizeBytes);
 
   const deleteOriginals = () =>
@@ -36,7 +35,7 @@ export const StandaloneOriginals = ({ sizeBytes }: Props) => {
             <DeleteRowButton
               accessibilityLabel="Delete the originals outside a run"
               isDeleting={deletion.isPending}
-              onPress={() => setIsConfirming(true)}
+              onPress={dialog.open}
             />
           }
         />
@@ -46,13 +45,13 @@ export const StandaloneOriginals = ({ sizeBytes }: Props) => {
         mutation={deletion}
       />
       <ConfirmDialog
-        isOpen={isConfirming}
+        isOpen={dialog.isOpen}
         title="Delete the originals outside a run?"
         message={`This frees ${size}. Their previews stay, and so do the files on your rig.`}
         confirmLabel="Delete"
         isDestructive
         onConfirm={deleteOriginals}
-        onClose={() => setIsConfirming(false)}
+        onClose={dialog.close}
       />
     </>
   );

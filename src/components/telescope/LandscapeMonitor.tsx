@@ -79,7 +79,7 @@ export const LandscapeMonitor = ({ frame, onShowControls }: Props) => {
           {liveStack && (
             <Touchable
               aria-label="Open the live stack"
-              onPress={() => router.navigate('/')}
+              onPress={() => router.push('/live-stack')}
             >
               <Thumbnail
                 url={liveStack.imageUrl}

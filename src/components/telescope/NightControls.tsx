@@ -11,7 +11,7 @@ import type { MountStatus } from '@/api/types.gen';
 import { Button } from '@/components/Button';
 import { CommandFailureCard } from '@/components/CommandFailureCard';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { NoticeCard } from '@/components/NoticeCard';
+import { NightNotice } from '@/components/tonight/NightNotice';
 import { describeStop } from '@/helpers/descriptions/describe-night-end';
 import { useDisclosure } from '@/hooks/use-disclosure';
 
@@ -64,11 +64,7 @@ export const NightControls = () => {
       <CommandFailureCard command={stopCapture} />
       <CommandFailureCard command={endNight} />
       {night?.state === 'failed' && !endNight.failure && (
-        <NoticeCard
-          tone="error"
-          title="The night failed"
-          message={night.notice}
-        />
+        <NightNotice night={night} />
       )}
       {night && <EndStepsCard night={night} />}
       <ConfirmDialog

@@ -8,15 +8,12 @@ import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
-import { formatLatLon } from '@/helpers/formatting/format-coordinates';
-import { joinDetails } from '@/helpers/formatting/format-number';
+import { summarizeSite } from '@/helpers/descriptions/describe-site';
 
 const listSetupSteps = (site: Site | null, rig: Rig, hasRun: boolean) => [
   {
     title: 'Set your observing site',
-    subtitle: site
-      ? joinDetails(site.name, formatLatLon(site))
-      : 'For darkness and altitudes',
+    subtitle: site ? summarizeSite(site) : 'For darkness and altitudes',
     isDone: site !== null,
     onPress: () => router.push('/site'),
   },

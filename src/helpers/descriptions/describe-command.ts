@@ -88,3 +88,8 @@ export const describeRequestFailure = (type: CommandType, error: unknown) => {
     reason,
   });
 };
+
+export const describeUnsentCommand = (type: CommandType): CommandFailure => ({
+  title: `The ${COMMAND_NAMES[type]} was not sent`,
+  reason: 'The rig was not reachable. Try again once it is.',
+});

@@ -4,8 +4,6 @@ import {
   formatNumber,
   isKnown,
   joinDetails,
-  type Reading,
-  UNKNOWN_VALUE,
 } from '@/helpers/formatting/format-number';
 import { formatTime } from '@/helpers/formatting/format-time';
 
@@ -30,9 +28,3 @@ export const summarizeFrameMetrics = ({
     isKnown(stars) && formatCount(stars, 'star'),
     isKnown(guidingRmsArcsec) && formatGuidingError(guidingRmsArcsec),
   );
-
-/** "6248 × 4176 px". */
-export const formatResolution = (widthPx: Reading, heightPx: Reading) =>
-  isKnown(widthPx) && isKnown(heightPx)
-    ? `${widthPx} × ${heightPx} px`
-    : UNKNOWN_VALUE;

@@ -1,11 +1,8 @@
+import { BAVARIA, HELSINKI, SOUTH_POLE, TROMSO } from '@dev/fixtures/astronomy';
+
 import { computeNightEphemeris } from '@/astronomy/night-ephemeris';
 
 import { describeNight, summarizeNight } from './describe-night';
-
-const BAVARIA = { lat: 48, lon: 11, timeZone: 'Europe/Berlin' };
-const HELSINKI = { lat: 60.17, lon: 24.94, timeZone: 'Europe/Helsinki' };
-const TROMSO = { lat: 69.65, lon: 18.96, timeZone: 'Europe/Oslo' };
-const SOUTH_POLE = { lat: -90, lon: 0, timeZone: 'Antarctica/McMurdo' };
 
 describe('describeNight', () => {
   it.each([

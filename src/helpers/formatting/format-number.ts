@@ -66,3 +66,9 @@ export const formatBytes = (byteCount: Reading) => {
 export const joinDetails = (
   ...details: (string | false | null | undefined)[]
 ) => details.filter(Boolean).join(' · ');
+
+/** "6248 × 4176 px". */
+export const formatResolution = (widthPx: Reading, heightPx: Reading) =>
+  isKnown(widthPx) && isKnown(heightPx)
+    ? `${widthPx} × ${heightPx} px`
+    : UNKNOWN_VALUE;

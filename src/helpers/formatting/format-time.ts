@@ -1,5 +1,6 @@
 import { DAY_MS } from '@/helpers/time-units';
 
+import { getDateTimeFormatter } from './date-time-formatter';
 import { UNKNOWN_VALUE } from './format-number';
 
 /** An ISO 8601 timestamp, milliseconds since the epoch, or a Date. */
@@ -13,21 +14,15 @@ const FORMATS = {
   weekday: { weekday: 'short' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-// Constructing a formatter takes milliseconds on Hermes.
-const formatterCache = new Map<string, Intl.DateTimeFormat>();
-
 const formatInstant = (
   format: keyof typeof FORMATS,
   instant: Instant,
   timeZone: string,
 ) => {
   if (instant === null || instant === undefined) return UNKNOWN_VALUE;
-  const cacheKey = `${format} ${timeZone}`;
-  const formatter =
-    formatterCache.get(cacheKey) ??
-    new Intl.DateTimeFormat('en-GB', { ...FORMATS[format], timeZone });
-  formatterCache.set(cacheKey, formatter);
-  return formatter.format(new Date(instant));
+  return getDateTimeFormatter(FORMATS[format], timeZone).format(
+    new Date(instant),
+  );
 };
 
 /** "23:39". */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createNumberSchema } from './parse-number';
+import { createNumberSchema, type NumberRange } from './parse-number';
 
 /** The longest name that the API accepts. */
 export const MAX_NAME_LENGTH = 200;
@@ -14,7 +14,7 @@ export const getRange = ({ minValue, maxValue, format }: z.ZodNumber) => ({
 
 /** A number field that gives `blankValue` when it is left empty. */
 export const createOptionalNumberSchema = <Blank extends number | null>(
-  range: Parameters<typeof createNumberSchema>[0],
+  range: NumberRange,
   blankValue: Blank,
 ) =>
   z

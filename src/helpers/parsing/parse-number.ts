@@ -24,7 +24,7 @@ const formatLimit = (limit: number) =>
     ? formatNumber(limit)
     : String(limit).replace('-', MINUS_SIGN);
 
-interface NumberRange {
+export interface NumberRange {
   min: number;
   max: number;
   isInteger?: boolean;

@@ -27,7 +27,7 @@ describe('useThumbnailQueue', () => {
     const { result } = renderHook(() => useThumbnailQueue(OBJECT_IDS));
     act(() => jest.runOnlyPendingTimers());
 
-    act(() => result.current.markLoaded('M2'));
+    act(() => result.current.settleThumbnail('M2'));
 
     expect(result.current.queuedIds).toEqual(['M4']);
   });

@@ -26,10 +26,10 @@ const useIsStable = (value: string) => {
 export const useThumbnailQueue = (objectIds: string[]) => {
   const isOffline = useIsOffline();
   const maxPendingCount = useIsStable(objectIds.join()) ? MAX_PENDING_COUNT : 0;
-  const [loadedIds, setLoadedIds] = useState<ReadonlySet<string>>(new Set());
-  const markLoaded = useCallback(
+  const [settledIds, setSettledIds] = useState<ReadonlySet<string>>(new Set());
+  const settleThumbnail = useCallback(
     (objectId: string) =>
-      setLoadedIds((ids) =>
+      setSettledIds((ids) =>
         ids.has(objectId) ? ids : new Set(ids).add(objectId),
       ),
     [],
@@ -39,7 +39,7 @@ export const useThumbnailQueue = (objectIds: string[]) => {
   const queuedIds = isOffline
     ? []
     : objectIds
-        .filter((objectId) => !loadedIds.has(objectId))
+        .filter((objectId) => !settledIds.has(objectId))
         .slice(maxPendingCount);
-  return { queuedIds, markLoaded };
+  return { queuedIds, settleThumbnail };
 };

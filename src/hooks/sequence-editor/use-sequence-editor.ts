@@ -75,12 +75,15 @@ export const useSequenceEditor = (
     isDeleting: deleteMutation.isPending,
     requestError: saveMutation.error ?? deleteMutation.error,
     saveSequence: (mode: SaveMode) => {
+      deleteMutation.reset();
       setSaveMode(mode);
       void form.submitForm();
     },
-    deleteSequence: (id: string) =>
+    deleteSequence: (id: string) => {
+      saveMutation.reset();
       deleteMutation.mutate(id, {
         onSuccess: () => returnToPlan('Sequence deleted'),
-      }),
+      });
+    },
   };
 };

@@ -130,13 +130,21 @@ describe('Develop again', () => {
     const { api } = await renderImage();
 
     api.emitEvent({
-      type: 'run',
-      record: buildFailedRun({ id: FIXTURE_RUN_ID }),
+      type: 'image',
+      record: { ...image, failureMessage: DISK_FULL_MESSAGE },
     });
     await advanceTime();
 
     expect(screen.getByText(DISK_FULL_MESSAGE)).toBeVisible();
     expect(getPictureUri()).toContain(image.fullUrl);
+  });
+
+  it('does not report the failure of another target of its run', async () => {
+    await renderImage({
+      'GET /api/runs/{id}': buildFailedRun({ id: FIXTURE_RUN_ID }),
+    });
+
+    expect(screen.queryByText('Developing failed')).toBeNull();
   });
 
   it('shows a refusal in the sheet', async () => {
@@ -194,6 +202,12 @@ describe('Delete', () => {
 
     expect(screen.getByText('Couldn’t delete the image')).toBeVisible();
     expect(getPictureUri()).toContain(image.fullUrl);
+  });
+
+  it('tells when a link opens an image that was deleted earlier', async () => {
+    await renderApp(`/images/${image.id}`);
+
+    expect(screen.getByText('This image was deleted')).toBeVisible();
   });
 
   it('tells when another phone deleted the open image', async () => {

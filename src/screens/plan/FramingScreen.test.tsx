@@ -211,9 +211,16 @@ describe('Slew & centre', () => {
   });
 
   it('stays in progress until the rig confirms it', async () => {
+    await renderFraming();
+
+    await confirmSlew();
+
+    expect(screen.getByRole('button', { name: 'Centring…' })).toBeBusy();
+  });
+
+  it('reports that the target is centred', async () => {
     const { api } = await renderFraming();
     await confirmSlew();
-    expect(screen.getByRole('button', { name: 'Centring…' })).toBeBusy();
 
     api.settleCommand();
     await advanceTime();

@@ -1,6 +1,6 @@
-import { useFocusEffect } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import type { CatalogObject } from '@/api/types.gen';
 import { Button } from '@/components/Button';
@@ -14,6 +14,7 @@ import {
 import { TabScreen } from '@/components/TabScreen';
 import { summarizeNight } from '@/helpers/descriptions/describe-night';
 import { openObject } from '@/helpers/navigation/planning-routes';
+import { useBackButton } from '@/hooks/use-back-button';
 import { usePlanningNight } from '@/hooks/use-planning-night';
 import { useRefresh } from '@/hooks/use-refresh';
 import { mergeClasses } from '@/theme/merge-classes';
@@ -21,6 +22,7 @@ import { mergeClasses } from '@/theme/merge-classes';
 export const PlanScreen = () => {
   const planning = usePlanningNight();
   const refreshData = useRefresh();
+  const isFocused = useIsFocused();
   // Null while the user is not searching.
   const [query, setQuery] = useState<string | null>(null);
   const isSearching = query !== null;
@@ -38,19 +40,7 @@ export const PlanScreen = () => {
     [closeSearch],
   );
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSearching) return undefined;
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          closeSearch();
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [isSearching, closeSearch]),
-  );
+  useBackButton(closeSearch, isSearching && isFocused);
 
   return (
     <TabScreen

@@ -223,6 +223,21 @@ describe('SequenceScreen', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('C/2025 A6');
   });
 
+  it('shows why a deletion failed in place of an earlier error', async () => {
+    const { api } = await renderEditor();
+    api.failRoute(UPDATE_ROUTE);
+    api.failRoute(DELETE_ROUTE, 409, {
+      code: 'conflict',
+      message: 'This sequence is running.',
+    });
+    await pressButton('Save as draft');
+
+    await pressButton('Delete sequence');
+    await pressButton('Delete');
+
+    expect(screen.getByText('This sequence is running.')).toBeOnTheScreen();
+  });
+
   it('saves as a new sequence after another phone deleted it', async () => {
     const sequence = buildSequence();
     const { api } = await renderEditor(sequence);

@@ -7,6 +7,7 @@ import type { Run } from '@/api/types.gen';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { MutationErrorCard } from '@/components/MutationErrorCard';
 import { NoticeCard } from '@/components/NoticeCard';
+import { PagedListFooter } from '@/components/PagedListFooter';
 import { QueryState } from '@/components/QueryState';
 import { RowGroupItem } from '@/components/RowGroupItem';
 import { ScreenList } from '@/components/ScreenList';
@@ -14,7 +15,6 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { RunOriginalsRow } from '@/components/settings/RunOriginalsRow';
 import { StorageSummary } from '@/components/settings/StorageSummary';
 import { Skeleton } from '@/components/Skeleton';
-import { SkeletonRows } from '@/components/SkeletonRows';
 import { StackScreen } from '@/components/StackScreen';
 import { formatBytes } from '@/helpers/formatting/format-number';
 import { useRefresh } from '@/hooks/use-refresh';
@@ -74,20 +74,18 @@ export const StorageScreen = () => {
             <SectionHeader title="Originals by run" />
           </View>
         }
-        ListEmptyComponent={
-          <QueryState
+        ListFooterComponent={
+          <PagedListFooter
             query={runsQuery}
-            subject="your runs"
-            skeleton={<SkeletonRows hasThumbnail />}
-          >
-            {() => (
+            itemName="runs"
+            emptyState={
               <NoticeCard
                 icon="harddisk"
                 title="No runs yet"
                 message="Once a run has finished, you can delete its original frames here to make room."
               />
-            )}
-          </QueryState>
+            }
+          />
         }
         pagedQuery={runsQuery}
         onRefresh={refreshData}

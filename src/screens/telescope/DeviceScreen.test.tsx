@@ -220,15 +220,23 @@ describe('rotator', () => {
 });
 
 describe('flat panel', () => {
-  it('switches the light and sets the brightness', async () => {
+  it('switches the light', async () => {
     const { api } = await renderDevice(buildFlatPanel());
 
     await pressButton('Light', 'switch');
+
+    expect(listCommandBodies(api)).toEqual([
+      { type: 'setFlatLight', lightOn: true },
+    ]);
+  });
+
+  it('sets the brightness of a preset', async () => {
+    const { api } = await renderDevice(buildFlatPanel());
+
     await pressButton('100 %');
     await pressButton('Set brightness');
 
     expect(listCommandBodies(api)).toEqual([
-      { type: 'setFlatLight', lightOn: true },
       { type: 'setFlatBrightness', brightness: 255 },
     ]);
   });

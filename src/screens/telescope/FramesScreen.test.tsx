@@ -1,3 +1,4 @@
+import { buildFlipEvent } from '@dev/fixtures/events';
 import {
   buildCloudyFrame,
   buildFrame,
@@ -112,15 +113,7 @@ it('marks a flip when its event arrives', async () => {
 
   api.emitEvent({
     type: 'event',
-    record: {
-      id: createId(),
-      nightId: FIXTURE_NIGHT_ID,
-      nightDate: FIXTURE_NIGHT_DATE,
-      at: '2026-10-17T21:36:00Z',
-      summary: 'Meridian flip',
-      type: 'meridianflip',
-      payload: { flipped: true, pierSide: 'east', durationSec: 90 },
-    },
+    record: buildFlipEvent({ at: '2026-10-17T21:36:00Z' }),
   });
   await advanceTime();
 
@@ -182,5 +175,5 @@ it('shows the upload backlog of a slow link', async () => {
 it('points to Plan without frames', async () => {
   await renderFrames([]);
 
-  expect(screen.getByRole('button', { name: 'Plan a sequence' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Plan a target' })).toBeVisible();
 });

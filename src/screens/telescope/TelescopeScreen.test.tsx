@@ -11,7 +11,11 @@ import {
   buildFrame,
   buildFrameResponses,
 } from '@dev/fixtures/frames';
-import { buildIdleNight, buildRunningNight } from '@dev/fixtures/nights';
+import {
+  buildIdleNight,
+  buildLiveStack,
+  buildRunningNight,
+} from '@dev/fixtures/nights';
 import { buildRig, buildUnpairedRig } from '@dev/fixtures/rig';
 import { createStandInApi } from '@dev/stand-ins/api/stand-in-api';
 import { answerDialog } from '@dev/testing/answer-dialog';
@@ -36,10 +40,8 @@ const renderTelescope = (responses = {}) =>
   });
 
 describe('latest frame', () => {
-  it('shows the metrics and counts down to the next frame', async () => {
+  it('shows the metrics', async () => {
     await renderTelescope();
-
-    await advanceTime(3000);
 
     expect(screen.getByText('Frame 38 · 23:39 · Ha')).toBeVisible();
     for (const label of [
@@ -50,6 +52,13 @@ describe('latest frame', () => {
     ]) {
       expect(screen.getByLabelText(label)).toBeVisible();
     }
+  });
+
+  it('counts down to the next frame', async () => {
+    await renderTelescope();
+
+    await advanceTime(3000);
+
     expect(screen.getByText('Next in 2:45')).toBeVisible();
   });
 
@@ -115,26 +124,40 @@ describe('latest frame', () => {
 });
 
 describe('Stop sequence and End night', () => {
-  it('warns that Stop does not park, then sends it', async () => {
+  it('warns that Stop does not park', async () => {
+    await renderTelescope();
+
+    await pressButton('Stop sequence');
+
+    expect(screen.getByText(/does not park/)).toBeOnTheScreen();
+  });
+
+  it('sends Stop and keeps End night on offer', async () => {
     const { api } = await renderTelescope();
 
     await pressButton('Stop sequence');
-    expect(screen.getByText(/does not park/)).toBeOnTheScreen();
     await answerDialog('Stop the sequence on Heart Nebula?', 'Stop');
 
     expect(api.commands).toMatchObject([{ type: 'stopCapture' }]);
     expect(screen.getByRole('button', { name: 'End night' })).toBeEnabled();
   });
 
-  it('says what End night does, and sends nothing on Cancel', async () => {
-    const { api } = await renderTelescope();
+  it('says what End night does', async () => {
+    await renderTelescope();
 
     await pressButton('End night');
+
     expect(
       screen.getByText(
         'N.I.N.A. stops capturing, parks the mount and warms the camera. Your 36 good frames are developed.',
       ),
     ).toBeOnTheScreen();
+  });
+
+  it('sends nothing when End night is cancelled', async () => {
+    const { api } = await renderTelescope();
+
+    await pressButton('End night');
     await answerDialog(END_NIGHT_TITLE, 'Cancel');
 
     expect(api.commands).toEqual([]);
@@ -290,6 +313,16 @@ describe('landscape', () => {
     Dimensions.set({ window: { ...portraitWindow, width: 844, height: 390 } }),
   );
   afterAll(() => Dimensions.set({ window: portraitWindow }));
+
+  it('opens the live stack from its thumbnail', async () => {
+    const { getPathname } = await renderTelescope({
+      'GET /api/night': buildRunningNight({ liveStack: buildLiveStack() }),
+    });
+
+    await pressButton('Open the live stack');
+
+    expect(getPathname()).toBe('/live-stack');
+  });
 
   it('adds the guiding graph and keeps the controls', async () => {
     await renderTelescope();

@@ -1,13 +1,11 @@
 import { Circle, Line } from 'react-native-svg';
 
 import type { MountStatus } from '@/api/types.gen';
-import { ZENITH_ALT_DEG } from '@/astronomy/angles';
+import { GRID_ALTITUDES_DEG, ZENITH_ALT_DEG } from '@/astronomy/angles';
 import { useColors } from '@/theme/use-colors';
 
 import { CompassLabels } from './CompassLabels';
 import { Dial, DIAL_RADIUS, getDialPoint } from './Dial';
-
-const GRID_ALTITUDES_DEG = [30, 60];
 
 const getAltitudeRadius = (altDeg: number) =>
   DIAL_RADIUS * (1 - Math.max(altDeg, 0) / ZENITH_ALT_DEG);
