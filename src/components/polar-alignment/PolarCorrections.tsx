@@ -27,12 +27,15 @@ interface Props {
 }
 
 export const PolarCorrections = ({ correction }: Props) => {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
   const orientation = isLandscape ? 'landscape' : 'portrait';
   const targetSize = clamp(
-    height - insets.top - insets.bottom - OTHER_CONTENT_HEIGHT_PT[orientation],
+    height -
+      insets.top -
+      insets.bottom -
+      OTHER_CONTENT_HEIGHT_PT[orientation] * Math.max(fontScale, 1),
     MIN_TARGET_SIZE_PT,
     width * MAX_TARGET_WIDTH_FRACTION[orientation],
   );

@@ -38,7 +38,7 @@ export const RigChips = ({ className }: Props) => {
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName="min-h-[30px] gap-1.5 px-4"
+        contentContainerClassName="min-h-[30px] items-center gap-1.5 px-4"
       >
         {safetyMonitor?.safe === false && (
           <DotChip label="Unsafe" icon="alert" color="error" />
