@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { nativeAdapters } from './native-adapters';
 
 jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
+jest.mock('expo-notifications', () => ({}));
 
 describe('nativeAdapters', () => {
   it('reads the event stream with the fetch that streams its body', () => {
