@@ -7,7 +7,7 @@ export interface Program {
   child: ChildProcess;
   exited: Promise<unknown>;
   /** Sends SIGKILL, and resolves once the process has ended. */
-  kill: () => Promise<unknown>;
+  kill: () => Promise<void>;
 }
 
 /** Starts a file of programs/ as a child process, and resolves once it is ready. */
@@ -34,9 +34,9 @@ export async function startProgram(
   return {
     child,
     exited,
-    kill: () => {
+    kill: async () => {
       child.kill('SIGKILL');
-      return exited;
+      await exited;
     },
   };
 }

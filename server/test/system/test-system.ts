@@ -57,7 +57,7 @@ async function createSharedContext(): Promise<SharedContext> {
 }
 
 function killAfterTest(program: Program): Program {
-  onTestFinished(async () => void (await program.kill()));
+  onTestFinished(program.kill);
   return program;
 }
 
