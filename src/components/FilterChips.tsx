@@ -38,8 +38,10 @@ export const FilterChips = <Value extends string>({
         >
           <View
             className={mergeClasses(
-              'min-h-8 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full px-3',
-              isSelected ? 'bg-primary' : 'bg-surface',
+              'min-h-8 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3',
+              isSelected
+                ? 'border-primary bg-primary'
+                : 'border-border bg-surface',
             )}
           >
             {option.icon && <Icon name={option.icon} size={14} color={color} />}

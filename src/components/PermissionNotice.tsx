@@ -27,13 +27,13 @@ export const PermissionNotice = ({
   return (
     <Card tone="warning" className="p-0">
       <Row icon={icon} iconColor="warning" title={title} subtitle={message} />
-      <View className="flex-row gap-2 px-3.5 pb-3.5">
+      <View className="flex-row flex-wrap gap-2 px-3.5 pb-3.5">
         {alternative && (
           <Button
             {...alternative}
             variant="secondary"
             isCompact
-            className="flex-1"
+            className="grow"
           />
         )}
         <Button
@@ -41,7 +41,7 @@ export const PermissionNotice = ({
           variant="secondary"
           isCompact
           onPress={openSystemSettings}
-          className="flex-1"
+          className="grow"
         />
       </View>
     </Card>

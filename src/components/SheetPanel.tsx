@@ -75,11 +75,13 @@ export const SheetPanel = ({
               showsVerticalScrollIndicator={false}
               keyboardShouldPersistTaps="handled"
               className="grow-0"
-              contentContainerClassName="gap-3 px-5 pb-4"
+              contentContainerClassName="gap-3 px-5 pb-2"
             >
               {children}
             </ScrollView>
-            {footer && <View className="gap-3 px-5 pb-4">{footer}</View>}
+            <View className={footer ? 'gap-3 px-5 pb-4 pt-2' : 'h-2'}>
+              {footer}
+            </View>
           </View>
         </Animated.View>
       </KeyboardAvoidingArea>

@@ -23,7 +23,7 @@ const COVER_ROWS = {
       title: 'Open the cover?',
       message:
         'The flat panel swings away from the telescope. Make sure nothing is in its way.',
-      confirmLabel: 'Open',
+      confirmLabel: 'Open cover',
     },
   },
   closed: {
@@ -33,7 +33,7 @@ const COVER_ROWS = {
       title: 'Close the cover?',
       message:
         'The flat panel swings in front of the telescope and blocks the sky.',
-      confirmLabel: 'Close',
+      confirmLabel: 'Close cover',
     },
   },
 } as const;

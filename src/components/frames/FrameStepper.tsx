@@ -27,7 +27,7 @@ export const FrameStepper = ({ frame, filter, onSelect }: Props) => {
   const next = isListed ? points[index + 1] : undefined;
 
   return (
-    <View className="flex-row items-center gap-3 px-4 py-2">
+    <View className="flex-row items-center gap-3 border-t border-border px-4 py-2">
       <IconButton
         icon="chevron-left"
         color="text"

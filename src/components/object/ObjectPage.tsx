@@ -51,7 +51,10 @@ export const ObjectPage = ({ object }: Props) => {
         className={mergeClasses(isHeaderOpaque && 'bg-background')}
       />
       <View
-        className={mergeClasses(COLUMN_CLASSES, 'flex-row gap-2 px-4 py-3')}
+        className={mergeClasses(
+          COLUMN_CLASSES,
+          'flex-row gap-2 border-t border-border px-4 py-3',
+        )}
       >
         <Button
           label="Frame"

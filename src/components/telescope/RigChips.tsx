@@ -1,16 +1,19 @@
 import { ScrollView } from 'react-native';
 
-import { useDevice } from '@/actions/devices';
+import { useDevice, useDevices } from '@/actions/devices';
 import type { GuiderStatus } from '@/api/types.gen';
 import { MountChip } from '@/components/devices/MountChip';
 import { Readings } from '@/components/devices/Readings';
 import type { DotState } from '@/components/Dot';
 import { DotChip } from '@/components/DotChip';
+import { Skeleton } from '@/components/Skeleton';
 import {
   describeGuiderState,
   formatTemperature,
 } from '@/helpers/descriptions/describe-device';
 import { isKnown } from '@/helpers/formatting/format-number';
+
+const SKELETON_CHIP_COUNT = 4;
 
 const getGuiderChip = (
   status: GuiderStatus,
@@ -28,6 +31,7 @@ interface Props {
 }
 
 export const RigChips = ({ className }: Props) => {
+  const { isPending } = useDevices();
   const camera = useDevice('camera')?.status;
   const mount = useDevice('mount')?.status;
   const guider = useDevice('guider')?.status;
@@ -38,8 +42,12 @@ export const RigChips = ({ className }: Props) => {
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName="min-h-[30px] items-center gap-1.5 px-4"
+        contentContainerClassName="items-center gap-1.5 px-4"
       >
+        {isPending &&
+          Array.from({ length: SKELETON_CHIP_COUNT }, (_, index) => (
+            <Skeleton key={index} className="h-[30px] w-20" />
+          ))}
         {safetyMonitor?.safe === false && (
           <DotChip label="Unsafe" icon="alert" color="error" />
         )}

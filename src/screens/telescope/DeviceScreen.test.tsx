@@ -64,7 +64,7 @@ it.each([
     device: buildFlatPanel(),
     name: 'Close cover',
     title: 'Close the cover?',
-    answer: 'Close',
+    answer: 'Close cover',
     expected: { type: 'setFlatCover', cover: 'closed' },
   },
   {
