@@ -12,7 +12,10 @@ type LightOptions = Parameters<typeof renderFrame>[0] & {
 };
 
 const DITHER_PX = 3;
-const TRUE_PIXELS = renderFrame({ noise: 0 }).pixels;
+const SKY_MASK = Array.from(
+  renderFrame({ noise: 0 }).pixels,
+  (value) => value < SKY_LEVEL + NOISE / 100,
+);
 
 /** Dithered frames; the first has the geometry of `createStars()`. */
 export function renderLights(
@@ -39,8 +42,7 @@ export function measureSkyError(
   const errors = [...pixels]
     .filter(
       (_, index) =>
-        TRUE_PIXELS[index]! < SKY_LEVEL + NOISE / 100 &&
-        isSelected(index % WIDTH, Math.floor(index / WIDTH)),
+        SKY_MASK[index] && isSelected(index % WIDTH, Math.floor(index / WIDTH)),
     )
     .map((value) => (value - expectedLevel) / NOISE);
   return {

@@ -1,4 +1,4 @@
-import { sampleBilinear } from '../../src/sky-image/render/sample-bilinear.ts';
+import { createRandomGenerator, sampleRange } from '../../src/math/random.ts';
 import type { Color, Passband } from '../../src/sky-image/render/light.ts';
 import {
   forEachPixelInRegion,
@@ -6,7 +6,7 @@ import {
   type SkyView,
   toPixelCoordinate,
 } from '../../src/sky-image/render/projection.ts';
-import { createRandomGenerator, sampleRange } from '../../src/math/random.ts';
+import { sampleBilinear } from '../../src/sky-image/render/sample-bilinear.ts';
 import {
   getPeakValue,
   getRelativeFlux,

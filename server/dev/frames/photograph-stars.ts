@@ -1,6 +1,7 @@
 import sharp, { type Sharp } from 'sharp';
 
 import { computeSmoothstep } from '../../src/math/interpolation.ts';
+import { createRandomGenerator } from '../../src/math/random.ts';
 import type { Photograph } from '../../src/sky-image/photographs/analyze-photograph.ts';
 import { toPhotographView } from '../../src/sky-image/photographs/find-photographs.ts';
 import {
@@ -15,7 +16,6 @@ import {
   type Point,
   toRegionCoordinate,
 } from '../../src/sky-image/render/projection.ts';
-import { createRandomGenerator } from '../../src/math/random.ts';
 import {
   decodeImage,
   encodeImage,

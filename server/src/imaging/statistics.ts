@@ -60,10 +60,7 @@ export function computeMedian(values: ArrayLike<number>): number {
 }
 
 /** The median absolute deviation, scaled to a Gaussian standard deviation. */
-export function computeRobustStatistics(values: ArrayLike<number>): {
-  median: number;
-  sigma: number;
-} {
+export function computeRobustSigma(values: ArrayLike<number>): number {
   const copy = new Float64Array(values);
   const median = selectQuantile(copy, 0.5);
   const deviations = copy.map((value) => Math.abs(value - median));

@@ -14,7 +14,7 @@ export function createRandomGenerator(...seeds: number[]): RandomGenerator {
     ),
   );
   return () => {
-    state[0] = state[0]! + GOLDEN_RATIO_INCREMENT;
+    state[0] = (state[0] ?? 0) + GOLDEN_RATIO_INCREMENT;
     return (mixBits(state[0]) >>> 0) / UINT32_RANGE;
   };
 }

@@ -1,10 +1,10 @@
 import type { CatalogObject } from '../catalog/catalog.schemas.ts';
+import { clampValue } from '../math/interpolation.ts';
 import {
   findPhotographs,
   isInPhotograph,
   toPhotographView,
 } from './photographs/find-photographs.ts';
-import { clampValue } from '../math/interpolation.ts';
 import {
   createRegion,
   getPixelScaleRad,

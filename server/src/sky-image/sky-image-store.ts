@@ -81,12 +81,10 @@ export async function createSkyImageStore(
   const runQueuedRequest = async ({ field, isCancelled }: ImageRequest) => {
     const cachedPath = await cache.findFile(getCacheKey(field));
     if (cachedPath !== null || isClosed || isCancelled()) return cachedPath;
-    try {
-      return await renderIntoCache(field);
-    } catch (error) {
+    return renderIntoCache(field).catch((error: unknown) => {
       if (isClosed) return null;
       throw error;
-    }
+    });
   };
 
   return {

@@ -1,5 +1,5 @@
-import type { ColorPixels } from './composite.ts';
 import { computeSmoothstep } from '../../math/interpolation.ts';
+import type { ColorPixels } from './composite.ts';
 import { SKY_BRIGHTNESS } from './tone-curve.ts';
 
 /** Display values between which saturation moves from the sky's to the objects' to the cores'. */

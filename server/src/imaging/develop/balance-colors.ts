@@ -1,9 +1,9 @@
 import type { Plane, Point } from '../frame.types.ts';
+import { findMaximum } from '../pixel-math.ts';
 import { detectStars } from '../stars/detect-stars.ts';
 import { computeMedian } from '../statistics.ts';
 import { getPlane, listPlanes } from './composite.ts';
 import type { Band, Composite } from './develop.types.ts';
-import { findMaximum } from '../pixel-math.ts';
 
 /** Bands in which stars are detected, in order of preference. */
 const REFERENCE_BANDS: Band[] = ['L', 'G', 'R', 'Ha', 'OIII'];

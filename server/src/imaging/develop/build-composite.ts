@@ -1,8 +1,8 @@
 import { groupBy } from '../group-by.ts';
+import { blendPixels } from '../pixel-math.ts';
 import { cropInPlace, findCoveredRegion } from './crop.ts';
 import type { Band, Composite } from './develop.types.ts';
 import { downsamplePlane } from './downsample.ts';
-import { blendPixels } from '../pixel-math.ts';
 import type { BandSource } from './select-palette.ts';
 
 /** Gives a master without exposure keywords a weight. */

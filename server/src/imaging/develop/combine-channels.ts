@@ -1,4 +1,5 @@
 import { subtractMesh } from '../mesh.ts';
+import { averagePixels, blendPixels } from '../pixel-math.ts';
 import { computeQuantile } from '../statistics.ts';
 import {
   COLOR_BANDS,
@@ -8,7 +9,6 @@ import {
 } from './composite.ts';
 import type { Band, Composite } from './develop.types.ts';
 import { measureNoise, measureStarlessMesh } from './measure-plane.ts';
-import { averagePixels, blendPixels } from '../pixel-math.ts';
 import { blurPlane } from './plane-filters.ts';
 
 /** The largest share of a broadband channel that an emission line replaces. */

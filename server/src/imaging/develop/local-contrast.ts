@@ -1,6 +1,6 @@
+import { computeSmoothstep } from '../../math/interpolation.ts';
 import type { Plane } from '../frame.types.ts';
 import { subtractStarless } from './measure-plane.ts';
-import { computeSmoothstep } from '../../math/interpolation.ts';
 import { SKY_BRIGHTNESS } from './tone-curve.ts';
 
 const SURROUND_SCALE_COUNT = 3;

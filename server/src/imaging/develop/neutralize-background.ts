@@ -1,8 +1,8 @@
+import { averagePixels } from '../pixel-math.ts';
 import { computeMedian, computeQuantile } from '../statistics.ts';
 import { listPlanes } from './composite.ts';
 import type { Composite } from './develop.types.ts';
 import { measureSkyMesh } from './measure-plane.ts';
-import { averagePixels } from '../pixel-math.ts';
 import { blurPlane } from './plane-filters.ts';
 
 /** The darkest share of the field counts as sky, which also holds where a nebula fills it. */

@@ -1,11 +1,11 @@
 import type { Plane } from '../frame.types.ts';
 import { subtractMesh } from '../mesh.ts';
+import { subtractPixels } from '../pixel-math.ts';
 import { computeRobustSigma } from '../statistics.ts';
 import { listPlanes } from './composite.ts';
 import type { Composite } from './develop.types.ts';
 import type { SkyMesh } from './fit-sky-surface.ts';
 import { measureNoise, measureSkyMesh } from './measure-plane.ts';
-import { subtractPixels } from '../pixel-math.ts';
 import { blurPlane } from './plane-filters.ts';
 import { modelSky } from './sky-model.ts';
 

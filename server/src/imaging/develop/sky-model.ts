@@ -1,7 +1,7 @@
 import type { Plane } from '../frame.types.ts';
+import { averagePixels, subtractPixels } from '../pixel-math.ts';
 import { computeMedian, computeQuantile } from '../statistics.ts';
 import { fitSkySurface, type SkyMesh } from './fit-sky-surface.ts';
-import { averagePixels, subtractPixels } from '../pixel-math.ts';
 import { dilateMesh, filterMeshMedian } from './plane-filters.ts';
 
 const PLANE_DEGREE = 1;

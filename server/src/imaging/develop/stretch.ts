@@ -1,3 +1,4 @@
+import { averagePixels } from '../pixel-math.ts';
 import {
   applyColorRatios,
   removeGreenCast,
@@ -12,7 +13,6 @@ import {
 import type { Composite } from './develop.types.ts';
 import { enhanceLocalContrast } from './local-contrast.ts';
 import { measureNoise } from './measure-plane.ts';
-import { averagePixels } from '../pixel-math.ts';
 import { blurPlane } from './plane-filters.ts';
 import {
   applyToneCurve,

@@ -1,7 +1,7 @@
 import type { Plane } from '../frame.types.ts';
+import { averagePixels, findMaximum } from '../pixel-math.ts';
 import { computeQuantile } from '../statistics.ts';
 import { measureStarlessMesh } from './measure-plane.ts';
-import { averagePixels, findMaximum } from '../pixel-math.ts';
 
 /** Display value of the sky: dark, with room for its noise below. */
 export const SKY_BRIGHTNESS = 0.08;

@@ -4,9 +4,9 @@ import { createScratchArray } from '../scratch-array.ts';
 import { splitRange } from '../split-range.ts';
 import { type Accumulator, getRecordLayout } from './accumulator.ts';
 import {
-  type Strip,
   findOutliers,
   REJECTION_MARGIN_PX,
+  type Strip,
 } from './reject-outliers.ts';
 
 interface ResolvedStack {

@@ -1,7 +1,7 @@
-import { averagePixels } from '../pixel-math.ts';
 import type { LinearImage, Plane, Point } from '../frame.types.ts';
 import { isIsolatedPeak } from '../hot-pixels.ts';
 import { measureCellMedians, subtractMesh } from '../mesh.ts';
+import { averagePixels } from '../pixel-math.ts';
 import { createScratchArray } from '../scratch-array.ts';
 import { estimateNoise, samplePlane, selectQuantile } from '../statistics.ts';
 import { type Component, findComponents } from './find-components.ts';

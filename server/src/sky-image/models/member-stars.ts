@@ -1,9 +1,9 @@
 import type { CatalogEntry } from '../../catalog/catalog.repository.ts';
 import type { ObjectKind } from '../../catalog/object-kinds.ts';
+import { sampleGaussian } from '../../math/random.ts';
 import { CATALOG_LIMIT_MAG } from '../render/faint-stars.ts';
 import type { Color } from '../render/light.ts';
 import { getDirection } from '../render/projection.ts';
-import { sampleGaussian } from '../../math/random.ts';
 import type { Star } from '../render/star.ts';
 import {
   addContinuum,

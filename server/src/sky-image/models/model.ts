@@ -1,12 +1,12 @@
 import { crc32 } from 'node:zlib';
 
 import type { CatalogEntry } from '../../catalog/catalog.repository.ts';
-import type { Color, Radiance } from '../render/light.ts';
-import { createRegion, type SkyRegion } from '../render/projection.ts';
 import {
   createRandomGenerator,
   type RandomGenerator,
 } from '../../math/random.ts';
+import type { Color, Radiance } from '../render/light.ts';
+import { createRegion, type SkyRegion } from '../render/projection.ts';
 import { ARCMIN_PER_DEGREE } from '../render/vector.ts';
 import type { FractalNoise } from './fractal-noise.ts';
 

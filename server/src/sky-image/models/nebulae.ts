@@ -1,7 +1,7 @@
 // The coefficients in the shaders are chosen for appearance and have no physical unit.
 import { computeSmoothstep } from '../../math/interpolation.ts';
-import type { Color } from '../render/light.ts';
 import { sampleRange } from '../../math/random.ts';
+import type { Color } from '../render/light.ts';
 import {
   addContinuum,
   getGaussian,

@@ -1,9 +1,8 @@
 import sharp from 'sharp';
 
-import { computeSmoothstep } from '../../math/interpolation.ts';
 import { computeQuantile } from '../../imaging/statistics.ts';
+import { computeSmoothstep } from '../../math/interpolation.ts';
 import { clampValue } from '../../math/interpolation.ts';
-import { sampleBilinear } from '../render/sample-bilinear.ts';
 import type { Color } from '../render/light.ts';
 import {
   type PixelSize,
@@ -12,6 +11,7 @@ import {
   toRegionCoordinate,
 } from '../render/projection.ts';
 import { decodeImage } from '../render/rgb-image.ts';
+import { sampleBilinear } from '../render/sample-bilinear.ts';
 import type { Edge, IndexedPhotograph } from './photograph-index.ts';
 
 /** A photograph with the measurements that blend it into the star field. Lengths are in region coordinates. */

@@ -2,7 +2,6 @@ import sharp from 'sharp';
 
 import { computeSmoothstep } from '../../math/interpolation.ts';
 import { interpolateLinear } from '../../math/interpolation.ts';
-import { sampleBilinear } from '../render/sample-bilinear.ts';
 import type { Layer } from '../render/layer.ts';
 import { toRadiance } from '../render/light.ts';
 import {
@@ -10,6 +9,7 @@ import {
   toPixelCoordinate,
 } from '../render/projection.ts';
 import { decodeImage, type RgbImage } from '../render/rgb-image.ts';
+import { sampleBilinear } from '../render/sample-bilinear.ts';
 import { scaleVector } from '../render/vector.ts';
 import {
   getCoverage,

@@ -1,9 +1,9 @@
-import { getPixelScaleRad, getRadiusRad, type SkyView } from './projection.ts';
 import {
   createRandomGenerator,
   type RandomGenerator,
   sampleGaussian,
 } from '../../math/random.ts';
+import { getPixelScaleRad, getRadiusRad, type SkyView } from './projection.ts';
 import type { Star } from './star.ts';
 import {
   getDotProduct,

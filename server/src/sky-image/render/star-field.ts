@@ -4,9 +4,9 @@ import {
 } from '../../catalog/catalog.repository.ts';
 import { generateMemberStars } from '../models/member-stars.ts';
 import { generateFaintStars } from './faint-stars.ts';
-import { sampleBilinear } from './sample-bilinear.ts';
 import type { Layer } from './layer.ts';
 import { createProjection, getRadiusRad, type SkyView } from './projection.ts';
+import { sampleBilinear } from './sample-bilinear.ts';
 import { getMag, type Star } from './star.ts';
 import { getSeparationRad, RADIANS_PER_DEGREE, toVector } from './vector.ts';
 
