@@ -7,8 +7,8 @@ import {
   computePositionAngleDeg,
   unprojectPoint,
 } from '@/astronomy/framing-view';
-import { BACK_SWIPE_HIT_SLOP } from '@/helpers/navigation/back-swipe';
 import { computeHandlePoint } from '@/components/framing/frame-geometry';
+import { BACK_SWIPE_HIT_SLOP } from '@/helpers/navigation/back-swipe';
 
 import type { FrameRotation } from './use-frame-rotation';
 import type { FramingCamera } from './use-framing-camera';
