@@ -1,10 +1,10 @@
+import type { Night } from '../server/src/nights/nights.schemas.ts';
 import {
   buildAndromedaSequence,
   CLOUDY_SKY,
   startSimulatedNight,
   waitForRecord,
 } from '../server/test/simulated-night.ts';
-import type { Night } from '../server/src/nights/nights.schemas.ts';
 import { createSequence } from '../server/test/test-capture.ts';
 import {
   CATALOG_PREFERENCES,

@@ -2,11 +2,10 @@ import { DEVICES_AREA } from './devices.views.ts';
 import { GALLERY_AREA } from './gallery.views.ts';
 import { PLAN_AREA } from './plan.views.ts';
 import { SETTINGS_AREA } from './settings.views.ts';
-import { SIGN_IN_AREA, SIGNED_OUT_VIEW } from './sign-in.views.ts';
+import { SIGN_IN_AREA } from './sign-in.views.ts';
 import { SKY_AREA } from './sky.views.ts';
 import { TELESCOPE_AREA } from './telescope.views.ts';
 import { TONIGHT_AREA } from './tonight.views.ts';
-import type { ContentView } from './catalog.types.ts';
 
 const SIGNED_IN_AREAS = [
   TONIGHT_AREA,
@@ -22,11 +21,9 @@ const SIGNED_IN_AREAS = [
 export const CATALOG_PREFERENCES = { followPhone: false };
 
 /** In visiting order: the app starts signed in, and ends signed out. */
-export const CONTENT_VIEWS: ContentView[] = [
-  ...SIGNED_IN_AREAS.flatMap(({ contentViews }) => contentViews),
-  { ...SIGNED_OUT_VIEW, isMain: true },
-  ...SIGN_IN_AREA.contentViews,
-];
+export const CONTENT_VIEWS = [...SIGNED_IN_AREAS, SIGN_IN_AREA].flatMap(
+  ({ contentViews }) => contentViews,
+);
 
 export const SIGNED_IN_STAND_IN_VIEWS = SIGNED_IN_AREAS.flatMap(
   ({ standInViews }) => standInViews,

@@ -12,6 +12,7 @@ import {
   createCommandViews,
   fillField,
   pressButton,
+  waitForFirstThumbnail,
 } from './steps.ts';
 
 const SLEW_DIALOG_STEPS = [
@@ -33,7 +34,7 @@ export const DEVICES_AREA: FeatureArea = {
     {
       name: 'slew-target-sheet',
       path: '/devices/mount',
-      steps: [pressButton('Slew to target')],
+      steps: [pressButton('Slew to target'), waitForFirstThumbnail],
       expectedText: 'Up now',
     },
     {

@@ -1,8 +1,8 @@
 import {
-  FIXTURE_RUN_ID,
   buildDevelopment,
   buildFailedRun,
   buildRefusedRun,
+  FIXTURE_RUN_ID,
 } from '../stand-in/dev-modules.ts';
 import { SAMPLE_IDS } from '../stand-in/sample-account.ts';
 import type { FeatureArea } from './catalog.types.ts';

@@ -9,6 +9,7 @@ import {
   pressButton,
   RECORD_STATES,
   scrollToText,
+  waitForFirstThumbnail,
 } from './steps.ts';
 
 const SEQUENCE_PATH = '/sequences/{sequenceId}';
@@ -32,7 +33,7 @@ export const PLAN_AREA: FeatureArea = {
     {
       name: 'search',
       path: '/plan',
-      steps: [fillField('Search the catalogue', 'Veil')],
+      steps: [fillField('Search the catalogue', 'Veil'), waitForFirstThumbnail],
       expectedText: 'Eastern Veil',
       commonStates: ['offline'],
     },
@@ -91,7 +92,7 @@ export const PLAN_AREA: FeatureArea = {
     {
       name: 'add-target-sheet',
       path: '/sequences/new',
-      steps: [pressButton('Add a target')],
+      steps: [pressButton('Add a target'), waitForFirstThumbnail],
       expectedText: 'Up now',
     },
     {

@@ -1,3 +1,4 @@
+import type { PreviewControls } from '../../dev/browser/preview-controls.types.ts';
 import {
   buildHealth,
   buildRig,
@@ -5,7 +6,6 @@ import {
   buildStorageUsage,
   buildUnpairedRig,
 } from '../stand-in/dev-modules.ts';
-import type { PreviewControls } from '../../dev/browser/preview-controls.types.ts';
 import { applyResponses } from '../stand-in/stand-in-fixtures.ts';
 import type { FeatureArea, StandInView, Step } from './catalog.types.ts';
 import {
@@ -128,6 +128,23 @@ export const SETTINGS_AREA: FeatureArea = {
       path: '/rig',
       responses: { 'GET /api/rig': buildRig({ state: 'ninaUnreachable' }) },
       expectedText: 'N.I.N.A. is not answering',
+    },
+    {
+      name: 'delete-calibration-dialog',
+      path: '/calibration',
+      steps: [pressButton(/^Delete /)],
+      expectedText: 'you can import them again',
+    },
+    {
+      name: 'delete-standalone-originals-dialog',
+      path: '/storage',
+      responses: {
+        'GET /api/storage': buildStorageUsage({
+          standaloneOriginalBytes: 1_400_000_000,
+        }),
+      },
+      steps: [pressButton('Delete the originals outside a run')],
+      expectedText: 'This frees',
     },
     {
       name: 'storage-full',

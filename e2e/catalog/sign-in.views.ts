@@ -1,5 +1,5 @@
 import { launchApp } from '../harness/fixtures.ts';
-import type { FeatureArea, Step, View } from './catalog.types.ts';
+import type { FeatureArea, Step } from './catalog.types.ts';
 import { confirmDialog, fillField, pressButton } from './steps.ts';
 
 const selectHostedServer = pressButton('Hosted', 'tab');
@@ -10,20 +10,13 @@ const restartWithoutHostedServer: Step = async ({ page }) => {
   await launchApp(page, '/sign-in');
 };
 
-/** Ends the session, which the views of SIGN_IN_AREA require. */
-export const SIGNED_OUT_VIEW: View = {
-  name: 'signed-out',
-  path: '/settings',
-  steps: [pressButton('Sign out'), confirmDialog],
-  expectedText: 'From first light to finished image',
-};
-
+/** The first view ends the session, which the others require. */
 export const SIGN_IN_AREA: FeatureArea = {
   contentViews: [
     {
       name: 'sign-in',
-      path: '/sign-in',
-      steps: [pressButton('Own server', 'tab')],
+      path: '/settings',
+      steps: [pressButton('Sign out'), confirmDialog],
       expectedText: 'Server address',
       isMain: true,
     },
@@ -39,13 +32,13 @@ export const SIGN_IN_AREA: FeatureArea = {
       ],
     },
     {
-      name: 'create-account',
+      name: 'sign-in-create-account',
       path: '/sign-in',
       steps: [pressButton('Create account')],
       expectedText: 'Invitation code',
     },
     {
-      name: 'request-access',
+      name: 'sign-in-request-access',
       path: '/sign-in',
       steps: [selectHostedServer, pressButton('Request access')],
       expectedText: 'private beta',
@@ -53,7 +46,7 @@ export const SIGN_IN_AREA: FeatureArea = {
   ],
   standInViews: [
     {
-      name: 'request-sent',
+      name: 'sign-in-request-sent',
       path: '/sign-in',
       steps: [
         selectHostedServer,
@@ -64,7 +57,7 @@ export const SIGN_IN_AREA: FeatureArea = {
       expectedText: 'Request sent',
     },
     {
-      name: 'no-hosted-service',
+      name: 'sign-in-no-hosted-service',
       path: '/sign-in',
       steps: [restartWithoutHostedServer, selectHostedServer],
       expectedText: 'No hosted service',

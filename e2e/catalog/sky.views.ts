@@ -6,6 +6,7 @@ import {
   createCommandViews,
   LIST_STATES,
   pressButton,
+  waitForFirstThumbnail,
 } from './steps.ts';
 
 const FRAMING_PATH = '/framing?objectId=M31';
@@ -29,7 +30,7 @@ export const SKY_AREA: FeatureArea = {
     {
       name: 'framing-target-sheet',
       path: '/framing',
-      steps: [pressButton('Change target')],
+      steps: [pressButton('Change target'), waitForFirstThumbnail],
       expectedText: 'Up now',
     },
     {

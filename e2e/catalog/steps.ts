@@ -31,6 +31,10 @@ export function scrollToText(text: string): Step {
       .evaluate((element) => element.scrollIntoView());
 }
 
+/** A list of objects requests its thumbnails only after a delay. */
+export const waitForFirstThumbnail: Step = ({ page }) =>
+  page.getByRole('button').locator('img').first().waitFor();
+
 export const confirmDialog: Step = ({ page }) =>
   page.getByRole('alertdialog').getByRole('button').last().click();
 

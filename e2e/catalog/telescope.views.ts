@@ -5,7 +5,10 @@ import {
   buildRig,
   buildRigProfile,
 } from '../stand-in/dev-modules.ts';
-import { SAMPLE_FRAME_URLS, SAMPLE_IDS } from '../stand-in/sample-account.ts';
+import {
+  SAMPLE_FRAME_PICTURE,
+  SAMPLE_IDS,
+} from '../stand-in/sample-account.ts';
 import type { FeatureArea } from './catalog.types.ts';
 import {
   ALL_STATES,
@@ -111,7 +114,7 @@ export const TELESCOPE_AREA: FeatureArea = {
       responses: {
         'GET /api/frames/{id}': buildCloudyFrame({
           id: SAMPLE_IDS.frameId,
-          ...SAMPLE_FRAME_URLS,
+          ...SAMPLE_FRAME_PICTURE,
         }),
       },
       expectedText: 'Not in the stack',

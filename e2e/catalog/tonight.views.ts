@@ -1,9 +1,9 @@
+import type { Approval, Night } from '@/api/types.gen';
+
 import {
   buildEndedNight,
   buildFlatsApproval,
 } from '../stand-in/dev-modules.ts';
-import type { Approval, Night } from '@/api/types.gen';
-
 import {
   SAMPLE_APPROVAL,
   SAMPLE_IDS,

@@ -16,24 +16,37 @@ function openPath(page: Page, path: string) {
   );
 }
 
-/** Resolves once every image has loaded and the DOM has stopped changing. */
-function waitForIdleFrames(page: Page) {
-  return page.evaluate(async (requiredFrameCount) => {
-    let idleFrameCount = 0;
-    const observer = new MutationObserver(() => {
-      idleFrameCount = 0;
-    });
+/** Describes the DOM changes of the next few animation frames, and the images that are still loading. */
+function listPageActivity(page: Page) {
+  return page.evaluate(async (frameCount) => {
+    // A lazy image outside the viewport would never complete.
+    for (const image of Array.from(document.images)) image.loading = 'eager';
+    const mutations: MutationRecord[] = [];
+    const observer = new MutationObserver((records) =>
+      mutations.push(...records),
+    );
     observer.observe(document.body, {
       attributes: true,
       childList: true,
       subtree: true,
     });
-    while (idleFrameCount < requiredFrameCount) {
+    for (let index = 0; index < frameCount; index += 1)
       await new Promise(requestAnimationFrame);
-      if (Array.from(document.images).every(({ complete }) => complete))
-        idleFrameCount += 1;
-    }
     observer.disconnect();
+    return [
+      // A spinner never stops changing.
+      ...mutations
+        .filter(
+          ({ target }) => !(target as Element).closest('[role=progressbar]'),
+        )
+        .map(
+          ({ target, attributeName, type }) =>
+            `${attributeName ?? type} of ${target.nodeName} changed`,
+        ),
+      ...Array.from(document.images)
+        .filter(({ complete }) => !complete)
+        .map(({ src }) => `${src} is loading`),
+    ];
   }, IDLE_FRAME_COUNT);
 }
 
@@ -56,10 +69,10 @@ export function createViewNavigator<Context extends PageContext>(
   const { page } = context;
   const pendingRequests = trackPendingRequests(page);
 
-  const listPendingUrls = async () => {
-    await waitForIdleFrames(page);
-    return [...pendingRequests].map((request) => request.url());
-  };
+  const listActivity = async () => [
+    ...(await listPageActivity(page)),
+    ...Array.from(pendingRequests, (request) => `${request.url()} is pending`),
+  ];
 
   const openView = async ({
     path,
@@ -80,7 +93,7 @@ export function createViewNavigator<Context extends PageContext>(
         .filter({ visible: true })
         .first()
         .waitFor();
-    await expect.poll(listPendingUrls, { intervals: [50] }).toEqual([]);
+    await expect.poll(listActivity, { intervals: [50] }).toEqual([]);
   };
 
   return {

@@ -1,16 +1,17 @@
-import {
-  DEFAULT_RESPONSES,
-  buildRig,
-  buildStorageUsage,
-  buildUnpairedRig,
-} from './dev-modules.ts';
+import type { Page } from '@playwright/test';
+
 import type { Route } from '../../dev/stand-ins/api/route.ts';
 import type {
   StandInApi,
   StandInResponses,
 } from '../../dev/stand-ins/api/stand-in-api.ts';
+import {
+  buildRig,
+  buildStorageUsage,
+  buildUnpairedRig,
+  DEFAULT_RESPONSES,
+} from './dev-modules.ts';
 import { SAMPLE_RESPONSES } from './sample-account.ts';
-import type { Page } from '@playwright/test';
 
 export const NEW_ACCOUNT_RESPONSES: StandInResponses = {
   ...DEFAULT_RESPONSES,

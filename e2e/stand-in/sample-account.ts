@@ -1,6 +1,9 @@
+import type { Frame } from '@/api/types.gen';
+
+import type { PathParams } from '../../dev/stand-ins/api/route.ts';
+import type { StandInResponses } from '../../dev/stand-ins/api/stand-in-api.ts';
+import type { RecordIds } from '../catalog/catalog.types.ts';
 import {
-  FIXTURE_RUN_ID,
-  FIXTURE_SEQUENCE_ID,
   buildAccount,
   buildApproval,
   buildAutofocusEvent,
@@ -31,13 +34,10 @@ import {
   buildSite,
   buildWeatherStation,
   createId,
+  FIXTURE_RUN_ID,
+  FIXTURE_SEQUENCE_ID,
   selectPage,
 } from './dev-modules.ts';
-import type { Frame } from '@/api/types.gen';
-
-import type { PathParams } from '../../dev/stand-ins/api/route.ts';
-import type { StandInResponses } from '../../dev/stand-ins/api/stand-in-api.ts';
-import type { RecordIds } from '../catalog/catalog.types.ts';
 
 const FRAME_COUNT = 38;
 const CLOUDY_FRAME_NUMBERS = [31, 32];
@@ -57,16 +57,18 @@ function getSkyImageUrl(raHours: number, decDeg: number, fieldDeg: number) {
   return `/api/sky-image.jpg?raHours=${raHours}&decDeg=${decDeg}&fieldDeg=${fieldDeg}&sizePx=768`;
 }
 
-const HEART_NEBULA_URL = getSkyImageUrl(2.545, 61.457, 2.6);
-export const SAMPLE_FRAME_URLS = {
+const SQUARE_SENSOR = { widthPx: 3008, heightPx: 3008 };
+const HEART_NEBULA_URL = getSkyImageUrl(2.545, 61.457, 3.6);
+export const SAMPLE_FRAME_PICTURE = {
   thumbUrl: HEART_NEBULA_URL,
   imageUrl: HEART_NEBULA_URL,
   fullUrl: HEART_NEBULA_URL,
+  ...SQUARE_SENSOR,
 };
 
 function buildSampleFrame(number: number): Frame {
   if (CLOUDY_FRAME_NUMBERS.includes(number))
-    return buildCloudyFrame({ number, ...SAMPLE_FRAME_URLS });
+    return buildCloudyFrame({ number, ...SAMPLE_FRAME_PICTURE });
   const scatter = Math.sin(number ** 2);
   return buildFrame({
     id: number === FRAME_COUNT ? SAMPLE_IDS.frameId : createId(),
@@ -75,7 +77,7 @@ function buildSampleFrame(number: number): Frame {
     stars: Math.round(1470 + 40 * scatter),
     guidingRmsArcsec: 0.62 + scatter / 15,
     focusPos: number < REFOCUSED_FRAME_NUMBER ? 12_540 : 12_480,
-    ...SAMPLE_FRAME_URLS,
+    ...SAMPLE_FRAME_PICTURE,
   });
 }
 
@@ -127,8 +129,9 @@ const IMAGES = [
   buildImage({
     runId: createId(),
     thumbUrl: fields.fullUrl,
-    widthPx: 3008,
-    heightPx: 3008,
+    frameCount: 36,
+    integrationSec: 10_800,
+    ...SQUARE_SENSOR,
     ...fields,
   }),
 );
@@ -219,7 +222,7 @@ function buildNamedResponses(
       buildWeatherStation(),
     ).map(renameRecord),
     'GET /api/developments': [
-      buildDevelopment({ targetName: mapName('Pleiades') }),
+      buildDevelopment({ runId: createId(), targetName: mapName('Pleiades') }),
     ],
     'GET /api/images': selectPage(images),
     'GET /api/images/{id}': createLookup(images),
@@ -238,7 +241,7 @@ export const SAMPLE_RESPONSES: StandInResponses = {
   ...buildEventResponses(EVENTS),
   'GET /api/approvals': [SAMPLE_APPROVAL],
   'GET /api/approvals/{id}': SAMPLE_APPROVAL,
-  'GET /api/gallery': { imageCount: IMAGES.length, integrationSec: 93_600 },
+  'GET /api/gallery': { imageCount: IMAGES.length, integrationSec: 54_000 },
   'GET /api/weather': buildForecast([
     30, 20, 10, 5, 20, 10, 5, 5, 10, 15, 50, 70, 90, 90,
   ]),

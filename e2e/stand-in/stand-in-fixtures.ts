@@ -1,8 +1,3 @@
-import {
-  DEFAULT_RESPONSES,
-  FIXTURE_NOW,
-  createStandInApi,
-} from './dev-modules.ts';
 import type { Route } from '../../dev/stand-ins/api/route.ts';
 import type {
   StandInApi,
@@ -10,6 +5,11 @@ import type {
 } from '../../dev/stand-ins/api/stand-in-api.ts';
 import type { StandInContext } from '../catalog/catalog.types.ts';
 import { test } from '../harness/fixtures.ts';
+import {
+  createStandInApi,
+  DEFAULT_RESPONSES,
+  FIXTURE_NOW,
+} from './dev-modules.ts';
 import { SAMPLE_RESPONSES } from './sample-account.ts';
 import { createStandInMiddleware } from './stand-in-middleware.ts';
 

@@ -1,9 +1,9 @@
-import { FIXTURE_NOW, createRequest } from './dev-modules.ts';
 import type { ServerResponse } from 'node:http';
 import { text } from 'node:stream/consumers';
 
 import type { StandInApi } from '../../dev/stand-ins/api/stand-in-api.ts';
 import type { TestServerOptions } from '../../server/test/test-server.ts';
+import { createRequest, FIXTURE_NOW } from './dev-modules.ts';
 
 type Middleware = NonNullable<TestServerOptions['middleware']>[number];
 
