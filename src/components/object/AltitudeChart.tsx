@@ -25,7 +25,7 @@ import { AltitudeLines } from './AltitudeLines';
 const LABEL_SAMPLE_COUNT = 8;
 const LABEL_HEIGHT_DEG = 10;
 
-const HORIZON_LABEL_FRACTIONS = [0.3, 0.5, 0.7];
+const HORIZON_LABEL_FRACTIONS = [0.2, 0.35, 0.5, 0.65, 0.8];
 const HORIZON_LABEL_WIDTH_FRACTION = 0.36;
 
 /** The label goes clear of the "now" line, where the altitude curve is farthest from the horizon line. */

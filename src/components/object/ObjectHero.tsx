@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getObjectThumbnailUrl, useSkyImage } from '@/actions/catalog';
@@ -14,6 +14,9 @@ import { joinDetails } from '@/helpers/formatting/format-number';
 
 /** Below the status bar. */
 export const HERO_HEIGHT_PT = 220;
+
+/** What the page needs below the picture. On a tall screen the picture takes the rest. */
+const DETAILS_HEIGHT_PT = 566;
 
 /** The wide picture crops the square sky image, so the field leaves room around the object. */
 const FIELD_MARGIN_FACTOR = 1.7;
@@ -36,6 +39,11 @@ interface Props {
 
 export const ObjectHero = ({ object }: Props) => {
   const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const minHeight = Math.max(
+    insets.top + HERO_HEIGHT_PT,
+    windowHeight - insets.bottom - DETAILS_HEIGHT_PT,
+  );
   const { data: skyImage } = useSkyImage({
     raHours: object.raHours,
     decDeg: object.decDeg,
@@ -48,7 +56,7 @@ export const ObjectHero = ({ object }: Props) => {
       placeholderUrl={getObjectThumbnailUrl(object.id)}
       accessibilityLabel={`Picture of ${object.name}`}
       className="-mx-4 justify-end px-4"
-      style={{ minHeight: insets.top + HERO_HEIGHT_PT }}
+      style={{ minHeight }}
     >
       <PictureScrim color="background" />
       {skyImage && (
