@@ -9,6 +9,7 @@ export const createSliderAccessibilityProps = (
   accessible: true,
   role: 'slider',
   // iOS does not map role="slider" to its adjustable trait.
+  // iOS does not map role="slider" to its adjustable trait.
   accessibilityRole: 'adjustable',
   accessibilityActions: STEP_ACTIONS,
   onAccessibilityAction: ({ nativeEvent }) =>
