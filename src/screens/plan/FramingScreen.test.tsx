@@ -347,3 +347,12 @@ describe('without a rig', () => {
     ).toBeOnTheScreen();
   });
 });
+
+it('reports a failed rig request instead of asking for optics', async () => {
+  const api = createApi();
+  api.failRoute('GET /api/rig');
+
+  await renderApp('/framing?objectId=M31', { api });
+
+  expect(screen.getByText('Couldn’t load your optics')).toBeOnTheScreen();
+});

@@ -33,6 +33,15 @@ describe('SiteScreen', () => {
     expect(screen.queryByText('Discard your changes?')).toBeNull();
   });
 
+  it('shows the night of the saved site until its coordinates change', async () => {
+    await renderApp('/site');
+    expect(screen.getByLabelText('Sunset: 18:23')).toBeOnTheScreen();
+
+    await fillField('Latitude', '20');
+
+    expect(screen.queryByText('Tonight at this site')).toBeNull();
+  });
+
   it('names the range of an impossible latitude', async () => {
     const { api } = await renderEmptyForm();
 

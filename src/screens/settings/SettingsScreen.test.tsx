@@ -1,7 +1,8 @@
 import { buildUnpairedRig } from '@dev/fixtures/rig';
+import { createStandInApi } from '@dev/stand-ins/api/stand-in-api';
 import { answerDialog } from '@dev/testing/answer-dialog';
-import { pressButton } from '@dev/testing/user-actions';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
@@ -37,6 +38,17 @@ describe('Settings', () => {
 
     expect(screen.getByText('Not set')).toBeOnTheScreen();
     expect(screen.getByText('Not paired')).toBeOnTheScreen();
+  });
+
+  it('says which summary could not be loaded', async () => {
+    const api = createStandInApi();
+    api.failRoute('GET /api/storage');
+
+    await renderApp('/settings', { api });
+
+    expect(screen.getByRole('button', { name: /Storage/ })).toHaveTextContent(
+      /Couldn’t load/,
+    );
   });
 
   it('switches to red light', async () => {
