@@ -11,7 +11,7 @@ import type {
   StandInContext,
   StandInView,
 } from './catalog/catalog.types.ts';
-import { expectRedOnBlack } from './catalog/red-light.ts';
+import { expectRedOnBlack } from './catalog/pixel-assertions.ts';
 import { CRASH_VIEW } from './catalog/settings.views.ts';
 import { SIGN_IN_AREA } from './catalog/sign-in.views.ts';
 import { createViewNavigator } from './catalog/view-navigator.ts';

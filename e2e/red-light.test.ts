@@ -12,7 +12,7 @@ import {
   SIGNED_IN_STAND_IN_VIEWS,
 } from './catalog/catalog.ts';
 import type { RecordIds } from './catalog/catalog.types.ts';
-import { expectRedView } from './catalog/red-light.ts';
+import { expectRedOnBlack } from './catalog/pixel-assertions.ts';
 import { createViewNavigator } from './catalog/view-navigator.ts';
 import { test as appTest } from './harness/fixtures.ts';
 import { SAMPLE_IDS } from './stand-in/sample-account.ts';
@@ -67,7 +67,9 @@ test('acceptance check 10: after turning red light on, every screen is red on bl
   await page.getByRole('button', { name: 'Turn red light on' }).click();
 
   for (const view of CONTENT_VIEWS)
-    await visitView(view, () => expectRedView(page, view));
+    await visitView(view, async () =>
+      expectRedOnBlack(await page.screenshot(), view.name),
+    );
 });
 
 standInTest(
@@ -82,7 +84,9 @@ standInTest(
 
     for (const view of views) {
       await applyResponses({ page, api }, view.responses);
-      await visitView(view, () => expectRedView(page, view));
+      await visitView(view, async () =>
+        expectRedOnBlack(await page.screenshot(), view.name),
+      );
     }
   },
 );

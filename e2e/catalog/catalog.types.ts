@@ -41,7 +41,7 @@ export interface View<Context = PageContext> {
   steps?: Step<Context>[];
   /** Text that shows once the view has rendered. */
   expectedText?: string | RegExp;
-  /** The accessible name of the photograph, chart or map that the view is about. */
+  /** The accessible name of the photograph or map that must not be blank. */
   pictureName?: string | RegExp;
   /** Undo whatever would otherwise outlast the view. */
   exitSteps?: Step<Context>[];

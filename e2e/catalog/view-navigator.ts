@@ -1,6 +1,7 @@
 import { expect, type Page, type Request, test } from '@playwright/test';
 
 import type { PageContext, RecordIds, View } from './catalog.types.ts';
+import { waitForPicture } from './pixel-assertions.ts';
 
 const TAB_PATHS = ['/', '/telescope', '/plan', '/gallery', '/settings'];
 
@@ -78,6 +79,7 @@ export function createViewNavigator<Context extends PageContext>(
     path,
     steps = [],
     expectedText,
+    pictureName,
   }: View<Context>) => {
     await openPath(
       page,
@@ -94,6 +96,7 @@ export function createViewNavigator<Context extends PageContext>(
         .first()
         .waitFor();
     await expect.poll(listActivity, { intervals: [50] }).toEqual([]);
+    if (pictureName) await waitForPicture(page, pictureName);
   };
 
   return {

@@ -1,7 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
 import { countColors } from '../../server/test/pixel-colors.ts';
-import type { View } from './catalog.types.ts';
 
 /** Flat surfaces have a few levels of red; text, lines and photographs have many. */
 const MAX_BLANK_RED_LEVEL_COUNT = 12;
@@ -34,15 +33,11 @@ async function capturePictureCenter(page: Page, name: string | RegExp) {
   return page.screenshot({ clip });
 }
 
-/** Asserts that the open view has no green or blue, and that neither it nor its picture is blank. */
-export async function expectRedView(
-  page: Page,
-  { name, pictureName }: Pick<View, 'name' | 'pictureName'>,
-) {
-  if (pictureName)
-    await expectRedOnBlack(
-      await capturePictureCenter(page, pictureName),
-      `the picture of ${name}`,
-    );
-  await expectRedOnBlack(await page.screenshot(), name);
+/** Resolves once the picture has been drawn, which changes no DOM in the case of a canvas. */
+export function waitForPicture(page: Page, name: string | RegExp) {
+  const countRedLevels = async () =>
+    (await countColors(await capturePictureCenter(page, name))).redLevelCount;
+  return expect
+    .poll(countRedLevels, `levels of red in the picture ${name}`)
+    .toBeGreaterThan(MAX_BLANK_RED_LEVEL_COUNT);
 }
