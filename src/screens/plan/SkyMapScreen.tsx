@@ -14,7 +14,11 @@ export const SkyMapScreen = () => {
         <MissingSiteState
           message="The map shows the sky above your site, with tonight’s targets."
           skeleton={
-            <Skeleton accessible aria-label="Loading" className="h-96" />
+            <Skeleton
+              accessible
+              aria-label="Loading"
+              className="-mx-4 aspect-[1/2] rounded-none"
+            />
           }
         />
       </StackScreen>

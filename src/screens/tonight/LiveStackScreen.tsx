@@ -60,7 +60,7 @@ export const LiveStackScreen = () => {
       <QueryState
         query={nightQuery}
         subject="the live stack"
-        skeleton={<Skeleton className="aspect-[3/2]" />}
+        skeleton={<Skeleton className="-mx-4 aspect-[1/2] rounded-none" />}
       >
         {({ liveStack }) =>
           liveStack ? <LiveStackViewer {...liveStack} /> : <NoLiveStackState />
