@@ -4,7 +4,7 @@ import type {
   SequenceOptions,
   SequenceTarget,
 } from '@/api/types.gen';
-import { clamp } from '@/helpers/clamp';
+import { clampValue } from '@/helpers/clamp-value';
 import { sumBy } from '@/helpers/sum-by';
 import { MINUTE_MS, SECOND_MS } from '@/helpers/time-units';
 
@@ -60,7 +60,7 @@ const fitExposures = (
   for (const row of exposures) {
     const rowStartMs = endMs + (options.autofocus ? AUTOFOCUS_MS : 0);
     const frameDurationMs = getFrameDurationMs(row, options);
-    frameCount += clamp(
+    frameCount += clampValue(
       Math.floor((available.endMs - rowStartMs) / frameDurationMs),
       0,
       row.count,

@@ -1,4 +1,4 @@
-import { clamp } from '@/helpers/clamp';
+import { clampValue } from '@/helpers/clamp-value';
 
 import type { Equatorial, ViewportSize } from './astronomy.types';
 import {
@@ -48,7 +48,7 @@ export const selectSkyImageField = (
   const spanDeg =
     Math.max(viewport.width, viewport.height) / view.scalePtPerDeg;
   // Rounding lets phones of similar size share the server's cached image.
-  const fieldDeg = clamp(
+  const fieldDeg = clampValue(
     Number((spanDeg * OVERSCAN_RATIO).toPrecision(2)),
     MIN_FIELD_DEG,
     MAX_FIELD_DEG,

@@ -13,11 +13,11 @@ const ModalTrigger = ({ name, children }) => {
 
   return (
     <>
-      <Button label={`Open ${name}`} onPress={modal.open} />
+      <Button label={`Open ${name}`} onPress={modal.openModal} />
       {modal.isOpen && (
         <ModalPortal>
           {children}
-          <Button label={`Close ${name}`} onPress={modal.close} />
+          <Button label={`Close ${name}`} onPress={modal.closeModal} />
         </ModalPortal>
       )}
     </>

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { clamp } from '@/helpers/clamp';
+import { clampValue } from '@/helpers/clamp-value';
 import { mergeClasses } from '@/theme/merge-classes';
 import type { ColorToken } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
@@ -20,7 +20,7 @@ export const ProgressBar = ({
   className,
 }: Props) => {
   const colors = useColors();
-  const percent = Math.round(clamp(progress, 0, 1) * 100);
+  const percent = Math.round(clampValue(progress, 0, 1) * 100);
 
   return (
     <View

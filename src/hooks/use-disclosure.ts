@@ -3,8 +3,8 @@ import { useCallback, useState } from 'react';
 /** The open state of a sheet or dialog. */
 export const useDisclosure = () => {
   const [isOpen, setIsOpen] = useState(false);
-  const open = useCallback(() => setIsOpen(true), []);
-  const close = useCallback(() => setIsOpen(false), []);
+  const openModal = useCallback(() => setIsOpen(true), []);
+  const closeModal = useCallback(() => setIsOpen(false), []);
 
-  return { isOpen, open, close };
+  return { isOpen, openModal, closeModal };
 };

@@ -53,7 +53,7 @@ export const DecisionButtons = ({ kind, pendingDecision, onDecide }: Props) => {
             isDisabled={isDisabled || isRejectionBlocked}
             onPress={
               rejectionEndsNight
-                ? endNightDialog.open
+                ? endNightDialog.openModal
                 : () => submitDecision('reject')
             }
           />
@@ -76,7 +76,7 @@ export const DecisionButtons = ({ kind, pendingDecision, onDecide }: Props) => {
       <EndNightDialog
         isOpen={endNightDialog.isOpen}
         onConfirm={() => onDecide('reject')}
-        onClose={endNightDialog.close}
+        onClose={endNightDialog.closeModal}
       />
     </>
   );

@@ -1,4 +1,4 @@
-import { clamp } from '@/helpers/clamp';
+import { clampValue } from '@/helpers/clamp-value';
 
 /** Keeps a value that is a multiple of the step from being rounded outwards by floating-point error. */
 const ROUNDING_TOLERANCE = 1e-9;
@@ -16,7 +16,7 @@ export interface AxisRange {
 
 /** The position of `value` on the axis, from 0 to 1; the centre when the range is empty. */
 export const getAxisFraction = (value: number, { min, max }: AxisRange) =>
-  max > min ? clamp((value - min) / (max - min), 0, 1) : 0.5;
+  max > min ? clampValue((value - min) / (max - min), 0, 1) : 0.5;
 
 export const getPlotY = (
   value: number,

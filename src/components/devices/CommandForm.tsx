@@ -8,7 +8,7 @@ import type { Confirmation } from '@/components/confirmation.types';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import type { IconName } from '@/components/Icon';
 import { NumberField } from '@/components/NumberField';
-import { clamp } from '@/helpers/clamp';
+import { clampValue } from '@/helpers/clamp-value';
 import {
   createNumberSchema,
   type NumberRange,
@@ -68,7 +68,7 @@ export const CommandForm = ({
   const applyPreset = (getValue: (fieldValue: number) => number) =>
     setEditedText(
       formatFieldValue(
-        clamp(getValue(value ?? currentValue ?? 0), range.min, range.max),
+        clampValue(getValue(value ?? currentValue ?? 0), range.min, range.max),
       ),
     );
 

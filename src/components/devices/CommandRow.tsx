@@ -32,7 +32,7 @@ export const CommandRow = ({
   ...rowProps
 }: Props) => {
   const dialog = useDisclosure();
-  const handlePress = confirmation ? dialog.open : onActivate;
+  const handlePress = confirmation ? dialog.openModal : onActivate;
   const controlState = {
     isBusy: command.isRunning || (isDeviceBusy && !command.isDisabled),
     isDisabled: command.isDisabled,
@@ -66,7 +66,7 @@ export const CommandRow = ({
           {...confirmation}
           isOpen={dialog.isOpen}
           onConfirm={onActivate}
-          onClose={dialog.close}
+          onClose={dialog.closeModal}
         />
       )}
     </>

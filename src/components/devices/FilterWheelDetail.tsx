@@ -35,7 +35,7 @@ const FilterList = ({ status: { filters, filterId } }: Props) => {
   const selectFilter = (filter: Filter) => {
     setSelectedFilter(filter);
     changeFilter.dismissFailure();
-    dialog.open();
+    dialog.openModal();
   };
 
   return (
@@ -102,7 +102,7 @@ const FilterList = ({ status: { filters, filterId } }: Props) => {
           onConfirm={() =>
             changeFilter.sendCommand({ filterId: selectedFilter.id })
           }
-          onClose={dialog.close}
+          onClose={dialog.closeModal}
         />
       )}
     </>

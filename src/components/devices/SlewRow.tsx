@@ -23,13 +23,13 @@ export const SlewRow = () => {
         subtitle={slew.isRunning ? 'Slewing…' : null}
         icon="magnify"
         command={slew}
-        onActivate={picker.open}
+        onActivate={picker.openModal}
       />
       <TargetPickerSheet
         isOpen={picker.isOpen}
         title="Slew to a target"
         onSelect={setUnconfirmedTarget}
-        onClose={picker.close}
+        onClose={picker.closeModal}
       />
       {unconfirmedTarget && (
         <ConfirmDialog

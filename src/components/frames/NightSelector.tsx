@@ -47,7 +47,7 @@ export const NightSelector = ({ nightId, onSelect }: Props) => {
   const night = useNightList().data?.find(({ id }) => id === nightId);
 
   const selectNight = (id: string) => {
-    sheet.close();
+    sheet.closeModal();
     onSelect(id);
   };
 
@@ -55,7 +55,7 @@ export const NightSelector = ({ nightId, onSelect }: Props) => {
     <>
       <Touchable
         accessibilityHint="Shows earlier nights"
-        onPress={sheet.open}
+        onPress={sheet.openModal}
         className="-mb-2 min-h-11 flex-row items-center gap-1"
       >
         <Text variant="bodyStrong">
@@ -71,7 +71,7 @@ export const NightSelector = ({ nightId, onSelect }: Props) => {
           {night?.targetName}
         </Text>
       </Touchable>
-      <Sheet isOpen={sheet.isOpen} title="Nights" onClose={sheet.close}>
+      <Sheet isOpen={sheet.isOpen} title="Nights" onClose={sheet.closeModal}>
         <NightOptions nightId={nightId} onSelect={selectNight} />
       </Sheet>
     </>

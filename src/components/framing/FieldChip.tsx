@@ -21,12 +21,15 @@ export const FieldChip = ({ field }: Props) => {
     <>
       <Touchable
         aria-label={`Change your field of view, ${label}`}
-        onPress={opticsSheet.open}
+        onPress={opticsSheet.openModal}
         className="min-h-11 justify-center"
       >
         <DotChip label={label} icon="pencil-outline" iconColor="accent" />
       </Touchable>
-      <OpticsSheet isOpen={opticsSheet.isOpen} onClose={opticsSheet.close} />
+      <OpticsSheet
+        isOpen={opticsSheet.isOpen}
+        onClose={opticsSheet.closeModal}
+      />
     </>
   );
 };

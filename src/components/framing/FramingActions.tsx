@@ -78,7 +78,9 @@ export const FramingActions = ({
           label="Save to sequence"
           variant="secondary"
           onPress={
-            isReframing ? () => finishReframing(framing) : sequenceSheet.open
+            isReframing
+              ? () => finishReframing(framing)
+              : sequenceSheet.openModal
           }
           className="grow px-1"
         />
@@ -87,7 +89,7 @@ export const FramingActions = ({
           icon="crosshairs"
           isBusy={slew.isRunning}
           isDisabled={slew.isDisabled}
-          onPress={confirmation.open}
+          onPress={confirmation.openModal}
           className="grow px-1"
         />
       </View>
@@ -97,13 +99,13 @@ export const FramingActions = ({
         message={describeMotion(framing, hasRotator)}
         confirmLabel="Slew"
         onConfirm={sendFraming}
-        onClose={confirmation.close}
+        onClose={confirmation.closeModal}
       />
       <AddToSequenceSheet
         isOpen={sequenceSheet.isOpen}
         object={object}
         framing={framing}
-        onClose={sequenceSheet.close}
+        onClose={sequenceSheet.closeModal}
       />
     </View>
   );

@@ -10,7 +10,7 @@ import { computeTangentSpanDeg } from '@/astronomy/framing-view';
 import { IconButton } from '@/components/IconButton';
 import { PictureScrim } from '@/components/PictureScrim';
 import { SafeArea } from '@/components/SafeArea';
-import { clamp } from '@/helpers/clamp';
+import { clampValue } from '@/helpers/clamp-value';
 import type { FrameRotation } from '@/hooks/framing/use-frame-rotation';
 import { useFramingCamera } from '@/hooks/framing/use-framing-camera';
 import { useFramingGesture } from '@/hooks/framing/use-framing-gesture';
@@ -38,7 +38,7 @@ const computeBaseScalePtPerDeg = (
   { width, height }: ViewportSize,
 ) => {
   const diagonalDeg = Math.hypot(frameSize.widthDeg, frameSize.heightDeg);
-  const spanDeg = clamp(
+  const spanDeg = clampValue(
     (sizeArcmin ?? 0) / ARCMIN_PER_DEGREE,
     diagonalDeg,
     diagonalDeg * MAX_SPAN_RATIO,

@@ -11,9 +11,12 @@ export const MissingOpticsState = () => {
         icon="crop-free"
         title="How wide is your field?"
         message="No rig has reported its optics yet. Enter your focal length and sensor size to see your frame on the sky."
-        action={{ label: 'Enter your optics', onPress: opticsSheet.open }}
+        action={{ label: 'Enter your optics', onPress: opticsSheet.openModal }}
       />
-      <OpticsSheet isOpen={opticsSheet.isOpen} onClose={opticsSheet.close} />
+      <OpticsSheet
+        isOpen={opticsSheet.isOpen}
+        onClose={opticsSheet.closeModal}
+      />
     </>
   );
 };

@@ -29,7 +29,7 @@ export const TargetSelection = () => {
           objectId={selection.objectId}
           initialFraming={selection.framing}
           isReframing={false}
-          onChangeTarget={picker.open}
+          onChangeTarget={picker.openModal}
         />
       ) : (
         <StackScreen title="Framing">
@@ -43,7 +43,7 @@ export const TargetSelection = () => {
               action={{
                 label: 'Choose a target',
                 icon: 'magnify',
-                onPress: picker.open,
+                onPress: picker.openModal,
               }}
             />
           )}
@@ -53,7 +53,7 @@ export const TargetSelection = () => {
         isOpen={picker.isOpen}
         title="Frame a target"
         onSelect={({ id }) => setSelection({ objectId: id })}
-        onClose={picker.close}
+        onClose={picker.closeModal}
       />
     </>
   );

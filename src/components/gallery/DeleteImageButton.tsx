@@ -34,7 +34,7 @@ export const DeleteImageButton = ({ image }: Props) => {
         icon="trash-can-outline"
         isBusy={deleteImage.isPending}
         isDisabled={isOffline}
-        onPress={dialog.open}
+        onPress={dialog.openModal}
       />
       <ConfirmDialog
         isOpen={dialog.isOpen}
@@ -43,7 +43,7 @@ export const DeleteImageButton = ({ image }: Props) => {
         confirmLabel="Delete"
         isDestructive
         onConfirm={deleteImage.mutate}
-        onClose={dialog.close}
+        onClose={dialog.closeModal}
       />
     </>
   );

@@ -27,7 +27,7 @@ export const ImageActions = ({ image, shareMedia }: Props) => {
           variant="secondary"
           icon="auto-fix"
           isDisabled={isOffline || !image.canDevelop}
-          onPress={developSheet.open}
+          onPress={developSheet.openModal}
           className="grow basis-40"
         />
         {jpegDownload && (
@@ -48,7 +48,7 @@ export const ImageActions = ({ image, shareMedia }: Props) => {
         />
       )}
       {developSheet.isOpen && (
-        <DevelopAgainSheet image={image} onClose={developSheet.close} />
+        <DevelopAgainSheet image={image} onClose={developSheet.closeModal} />
       )}
     </>
   );

@@ -1,13 +1,13 @@
 import { ZENITH_ALT_DEG } from '@/astronomy/angles';
 import type { AltitudeSample, TimeSpan } from '@/astronomy/astronomy.types';
 import type { NightEphemeris } from '@/astronomy/night-ephemeris';
-import { clamp } from '@/helpers/clamp';
+import { clampValue } from '@/helpers/clamp-value';
 
 /** Positions on the night axis are percentages of its width and height. */
 export const AXIS_SIZE = 100;
 
 export const getAxisX = ({ span }: NightEphemeris, timeMs: number) =>
-  clamp((timeMs - span.startMs) / (span.endMs - span.startMs), 0, 1) *
+  clampValue((timeMs - span.startMs) / (span.endMs - span.startMs), 0, 1) *
   AXIS_SIZE;
 
 export const getAxisY = (altDeg: number) =>

@@ -8,7 +8,7 @@ import { AuthenticatedImage } from '@/components/AuthenticatedImage';
 import { SkyImageCredit } from '@/components/catalog/SkyImageCredit';
 import { PictureScrim } from '@/components/PictureScrim';
 import { Text } from '@/components/Text';
-import { clamp } from '@/helpers/clamp';
+import { clampValue } from '@/helpers/clamp-value';
 import { listOtherDesignations } from '@/helpers/descriptions/describe-object';
 import { joinDetails } from '@/helpers/formatting/format-number';
 
@@ -26,7 +26,7 @@ const DEFAULT_SIZE_ARCMIN = 30;
 const MAX_DESIGNATION_COUNT = 2;
 
 const getFieldDeg = ({ sizeArcmin }: CatalogObject) =>
-  clamp(
+  clampValue(
     ((sizeArcmin ?? DEFAULT_SIZE_ARCMIN) / ARCMIN_PER_DEGREE) *
       FIELD_MARGIN_FACTOR,
     MIN_FIELD_DEG,

@@ -66,14 +66,14 @@ export const ObjectPage = ({ object }: Props) => {
         <Button
           label="Add to sequence"
           icon="plus"
-          onPress={addSheet.open}
+          onPress={addSheet.openModal}
           className="grow basis-[172px]"
         />
       </View>
       <AddToSequenceSheet
         isOpen={addSheet.isOpen}
         object={object}
-        onClose={addSheet.close}
+        onClose={addSheet.closeModal}
       />
     </SafeArea>
   );

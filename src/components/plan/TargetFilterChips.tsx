@@ -21,7 +21,7 @@ export const TargetFilterChips = ({ filter, onChange }: Props) => {
   const opticsSheet = useDisclosure();
 
   const selectFilter = (selectedFilter: TargetFilter) => {
-    if (selectedFilter === 'fitting' && !field) opticsSheet.open();
+    if (selectedFilter === 'fitting' && !field) opticsSheet.openModal();
     onChange(selectedFilter);
   };
 
@@ -38,11 +38,14 @@ export const TargetFilterChips = ({ filter, onChange }: Props) => {
             icon="crop-free"
             title="Your field"
             value={formatFieldOfView(field)}
-            onPress={opticsSheet.open}
+            onPress={opticsSheet.openModal}
           />
         </RowGroup>
       )}
-      <OpticsSheet isOpen={opticsSheet.isOpen} onClose={opticsSheet.close} />
+      <OpticsSheet
+        isOpen={opticsSheet.isOpen}
+        onClose={opticsSheet.closeModal}
+      />
     </>
   );
 };

@@ -60,19 +60,19 @@ export const AlignmentButton = ({ alignment }: Props) => {
         variant={isActive ? 'secondary' : 'primary'}
         isBusy={isRunning}
         isDisabled={isDisabled}
-        onPress={isActive ? stopDialog.open : startDialog.open}
+        onPress={isActive ? stopDialog.openModal : startDialog.openModal}
       />
       <ConfirmDialog
         {...START_CONFIRMATION}
         isOpen={startDialog.isOpen}
         onConfirm={startAlignment.sendCommand}
-        onClose={startDialog.close}
+        onClose={startDialog.closeModal}
       />
       <ConfirmDialog
         {...describeStop(alignment)}
         isOpen={stopDialog.isOpen}
         onConfirm={stopAlignment.sendCommand}
-        onClose={stopDialog.close}
+        onClose={stopDialog.closeModal}
       />
     </>
   );

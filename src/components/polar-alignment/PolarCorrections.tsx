@@ -5,7 +5,7 @@ import type { PolarCorrection } from '@/api/types.gen';
 import { Readings } from '@/components/devices/Readings';
 import { NoticeCard } from '@/components/NoticeCard';
 import { Text } from '@/components/Text';
-import { clamp } from '@/helpers/clamp';
+import { clampValue } from '@/helpers/clamp-value';
 import {
   formatPolarError,
   isAligned,
@@ -31,7 +31,7 @@ export const PolarCorrections = ({ correction }: Props) => {
   const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
   const orientation = isLandscape ? 'landscape' : 'portrait';
-  const targetSize = clamp(
+  const targetSize = clampValue(
     height -
       insets.top -
       insets.bottom -

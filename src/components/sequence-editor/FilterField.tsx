@@ -38,14 +38,14 @@ export const FilterField = ({ label, value, filters, onChangeText }: Props) => {
 
   const selectFilter = (filter: string) => {
     onChangeText(filter);
-    sheet.close();
+    sheet.closeModal();
   };
 
   return (
     <>
       <Touchable
         aria-label={`${label}: ${value || NO_FILTER_LABEL}`}
-        onPress={sheet.open}
+        onPress={sheet.openModal}
         className="min-h-[50px] flex-row items-center rounded-control bg-surfaceRaised pl-2.5 pr-0.5"
       >
         <Text
@@ -58,7 +58,7 @@ export const FilterField = ({ label, value, filters, onChangeText }: Props) => {
         </Text>
         <Icon name="menu-down" size={18} />
       </Touchable>
-      <Sheet isOpen={sheet.isOpen} title="Filter" onClose={sheet.close}>
+      <Sheet isOpen={sheet.isOpen} title="Filter" onClose={sheet.closeModal}>
         <View role="radiogroup" className="gap-1.5">
           {[...new Set([...filters, ''])].map((filter) => (
             <RadioOption

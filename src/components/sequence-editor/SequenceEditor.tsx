@@ -60,7 +60,7 @@ export const SequenceEditor = ({ initialContent, sequence }: Props) => {
         accessibilityLabel="Delete sequence"
         isDisabled={isDisabled || isLocked}
         isBusy={isDeleting}
-        onPress={deleteDialog.open}
+        onPress={deleteDialog.openModal}
       />
     </View>
   );
@@ -116,7 +116,7 @@ export const SequenceEditor = ({ initialContent, sequence }: Props) => {
           confirmLabel="Delete"
           isDestructive
           onConfirm={() => deleteSequence(sequence.id)}
-          onClose={deleteDialog.close}
+          onClose={deleteDialog.closeModal}
         />
       )}
     </StackScreen>

@@ -35,7 +35,7 @@ export const TargetsSection = ({ form, targetHours }: Props) => {
     label: 'Add a target',
     icon: 'plus',
     variant: 'secondary',
-    onPress: picker.open,
+    onPress: picker.openModal,
   } as const;
 
   const setTargets = (newTargets: TargetValues[]) =>
@@ -87,7 +87,7 @@ export const TargetsSection = ({ form, targetHours }: Props) => {
         isOpen={picker.isOpen}
         title="Add a target"
         onSelect={addTarget}
-        onClose={picker.close}
+        onClose={picker.closeModal}
       />
       <ConfirmDialog
         isOpen={targetToRemove !== undefined}

@@ -102,7 +102,7 @@ export const SendSheet = ({ sequence, onSelectSequence, onClose }: Props) => {
             icon="send"
             isDisabled={sendControl.isDisabled || isFetching || isBlocked}
             isBusy={sendControl.isRunning}
-            onPress={confirmation.open}
+            onPress={confirmation.openModal}
           />
         }
       >
@@ -135,7 +135,7 @@ export const SendSheet = ({ sequence, onSelectSequence, onClose }: Props) => {
         message={describeEffect(sequence, developLevel, ignoreIssues)}
         confirmLabel="Start sequence"
         onConfirm={sendSequence}
-        onClose={confirmation.close}
+        onClose={confirmation.closeModal}
       />
     </>
   );

@@ -36,7 +36,7 @@ export const AccountRows = () => {
           title="Sign out"
           hasChevron={false}
           isBusy={signOut.isPending}
-          onPress={signOutDialog.open}
+          onPress={signOutDialog.openModal}
         />
       </RowGroup>
       <ConfirmDialog
@@ -45,7 +45,7 @@ export const AccountRows = () => {
         message="Your rig carries on. This phone stops getting notifications and forgets its offline copies."
         confirmLabel="Sign out"
         onConfirm={signOut.mutate}
-        onClose={signOutDialog.close}
+        onClose={signOutDialog.closeModal}
       />
     </>
   );

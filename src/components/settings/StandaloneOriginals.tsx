@@ -35,7 +35,7 @@ export const StandaloneOriginals = ({ sizeBytes }: Props) => {
             <DeleteRowButton
               accessibilityLabel="Delete the originals outside a run"
               isDeleting={deletion.isPending}
-              onPress={dialog.open}
+              onPress={dialog.openModal}
             />
           }
         />
@@ -51,7 +51,7 @@ export const StandaloneOriginals = ({ sizeBytes }: Props) => {
         confirmLabel="Delete"
         isDestructive
         onConfirm={deleteOriginals}
-        onClose={dialog.close}
+        onClose={dialog.closeModal}
       />
     </>
   );

@@ -23,7 +23,7 @@ export const UnpairButton = ({ computerName = 'your rig' }: Props) => {
         variant="destructiveOutline"
         isBusy={unpairing.isPending}
         isDisabled={isOffline}
-        onPress={dialog.open}
+        onPress={dialog.openModal}
       />
       <ConfirmDialog
         isOpen={dialog.isOpen}
@@ -32,7 +32,7 @@ export const UnpairButton = ({ computerName = 'your rig' }: Props) => {
         confirmLabel="Unpair"
         isDestructive
         onConfirm={unpairing.mutate}
-        onClose={dialog.close}
+        onClose={dialog.closeModal}
       />
     </>
   );

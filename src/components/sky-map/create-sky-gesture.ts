@@ -12,7 +12,7 @@ import { findTappedObjectId } from '@/astronomy/sky-map/annotation-layout';
 import { computeScalePtPerDeg } from '@/astronomy/sky-map/projection';
 import { MAX_SKY_ZOOM, MIN_SKY_ZOOM } from '@/astronomy/sky-map/sky-frame';
 import type { SkyFrame } from '@/astronomy/sky-map/sky-map.types';
-import { clamp } from '@/helpers/clamp';
+import { clampValue } from '@/helpers/clamp-value';
 import { BACK_SWIPE_HIT_SLOP } from '@/helpers/navigation/back-swipe';
 import { openObject } from '@/helpers/navigation/planning-routes';
 import { stopFollowingPhone } from '@/hooks/sky-map/use-follow-phone';
@@ -54,7 +54,7 @@ export const createSkyGesture = (
       const change = convertMotion(changeX, changeY);
       azDeg.set(azDeg.get() + change.azDeg);
       altDeg.set(
-        clamp(altDeg.get() + change.altDeg, MIN_ALT_DEG, ZENITH_ALT_DEG),
+        clampValue(altDeg.get() + change.altDeg, MIN_ALT_DEG, ZENITH_ALT_DEG),
       );
     })
     .onEnd(({ velocityX, velocityY }) => {
@@ -72,7 +72,7 @@ export const createSkyGesture = (
     });
 
   const pinch = Gesture.Pinch().onChange(({ scaleChange }) =>
-    zoom.set(clamp(zoom.get() * scaleChange, MIN_SKY_ZOOM, MAX_SKY_ZOOM)),
+    zoom.set(clampValue(zoom.get() * scaleChange, MIN_SKY_ZOOM, MAX_SKY_ZOOM)),
   );
 
   const tap = Gesture.Tap().onStart(({ x, y }) => {

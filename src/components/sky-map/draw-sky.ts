@@ -1,7 +1,7 @@
 import { PointMode, Skia, TileMode } from '@shopify/react-native-skia';
 
 import type { SkyFrame } from '@/astronomy/sky-map/sky-map.types';
-import { clamp } from '@/helpers/clamp';
+import { clampValue } from '@/helpers/clamp-value';
 
 import {
   configurePaint,
@@ -65,7 +65,7 @@ const drawStars = (context: DrawingContext, { starLayers, zoom }: SkyFrame) => {
     }
     drawPoints(context, PointMode.Points, points, {
       color,
-      opacity: clamp(diameterPt / OPAQUE_STAR_DIAMETER_PT, 0, 1),
+      opacity: clampValue(diameterPt / OPAQUE_STAR_DIAMETER_PT, 0, 1),
       strokeWidthPt: diameterPt,
     });
   }

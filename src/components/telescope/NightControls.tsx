@@ -46,7 +46,7 @@ export const NightControls = () => {
               icon="stop"
               isBusy={stopCapture.isRunning}
               isDisabled={stopCapture.isDisabled}
-              onPress={stopDialog.open}
+              onPress={stopDialog.openModal}
               className="grow basis-40"
             />
           )}
@@ -56,7 +56,7 @@ export const NightControls = () => {
             icon="weather-sunset-up"
             isBusy={endNight.isRunning}
             isDisabled={endNight.isDisabled}
-            onPress={endDialog.open}
+            onPress={endDialog.openModal}
             className="shrink grow basis-40"
           />
         </View>
@@ -73,12 +73,12 @@ export const NightControls = () => {
         confirmLabel="Stop"
         isDestructive
         onConfirm={stopCapture.sendCommand}
-        onClose={stopDialog.close}
+        onClose={stopDialog.closeModal}
       />
       <EndNightDialog
         isOpen={endDialog.isOpen}
         onConfirm={endNight.sendCommand}
-        onClose={endDialog.close}
+        onClose={endDialog.closeModal}
       />
     </>
   );

@@ -12,7 +12,7 @@ import {
   interpolatePosition,
   shiftPosition,
 } from '@/astronomy/framing-view';
-import { clamp } from '@/helpers/clamp';
+import { clampValue } from '@/helpers/clamp-value';
 
 import { type GestureValue, useGestureValue } from './use-gesture-value';
 
@@ -79,12 +79,12 @@ export const useFramingCamera = (
 
   const scaleView = (factor: number) => {
     'worklet';
-    updateZoom(clamp(zoom.get() * factor, MIN_ZOOM, MAX_ZOOM));
+    updateZoom(clampValue(zoom.get() * factor, MIN_ZOOM, MAX_ZOOM));
   };
 
   const finishScaling = (factor: number) => {
     'worklet';
-    const finalZoom = clamp(zoom.get() * factor, MIN_ZOOM, MAX_ZOOM);
+    const finalZoom = clampValue(zoom.get() * factor, MIN_ZOOM, MAX_ZOOM);
     commitZoom(finalZoom);
     scheduleOnRN(setSettledZoom, finalZoom);
   };

@@ -60,7 +60,7 @@ export const AccountScreen = () => {
           title="Change password"
           subtitle="Signs out your other devices"
           isDisabled={isOffline}
-          onPress={passwordSheet.open}
+          onPress={passwordSheet.openModal}
         />
         <Row
           icon="trash-can-outline"
@@ -69,24 +69,24 @@ export const AccountScreen = () => {
           titleColor="error"
           subtitle="With all its frames and images"
           isDisabled={isOffline}
-          onPress={deletionSheet.open}
+          onPress={deletionSheet.openModal}
         />
       </RowGroup>
       <Sheet
         isOpen={passwordSheet.isOpen}
         title="Change password"
         subtitle="This phone stays signed in. Your other devices are signed out."
-        onClose={passwordSheet.close}
+        onClose={passwordSheet.closeModal}
       >
-        <ChangePasswordForm onChanged={passwordSheet.close} />
+        <ChangePasswordForm onChanged={passwordSheet.closeModal} />
       </Sheet>
       <Sheet
         isOpen={deletionSheet.isOpen}
         title="Delete your account?"
         subtitle="Your frames, images, sequences and calibration library are erased from the server for good. The files on your rig stay."
-        onClose={deletionSheet.close}
+        onClose={deletionSheet.closeModal}
       >
-        <DeleteAccountForm onCancel={deletionSheet.close} />
+        <DeleteAccountForm onCancel={deletionSheet.closeModal} />
       </Sheet>
     </StackScreen>
   );
