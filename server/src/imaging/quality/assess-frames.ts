@@ -47,6 +47,7 @@ function getGroupKey({ header }: AssessedFrame): string {
 function computeTypicalBest(
   values: number[],
   pickBetter: (first: number, second: number) => number,
+  rangeFactor = BASELINE_RANGE_FACTOR,
 ): number {
   const best = values.reduce(
     (first, second) => pickBetter(first, second),
@@ -54,9 +55,7 @@ function computeTypicalBest(
   );
   return computeMedian(
     values.filter(
-      (value) =>
-        value <= best * BASELINE_RANGE_FACTOR &&
-        value >= best / BASELINE_RANGE_FACTOR,
+      (value) => value <= best * rangeFactor && value >= best / rangeFactor,
     ),
   );
 }
@@ -78,6 +77,7 @@ function computeBaseline(frames: AssessedFrame[]): Baseline {
   const elongation = computeTypicalBest(
     shapes.flatMap((shape) => shape.elongation ?? []),
     Math.min,
+    MAX_ELONGATION_RATIO,
   );
   // Blurred stars saturate less, and so measure brighter than sharp ones under the same sky.
   const sharpShapes = shapes.filter(
@@ -162,8 +162,8 @@ function assessMeasurement(
 }
 
 /**
- * Judges each light of one target against the best ones of the same filter, exposure and camera
- * settings. The result has the order of `frames`, with null for an accepted frame.
+ * Judges each light of one target against the best ones of the same filter, exposure, size and
+ * camera settings. The result has the order of `frames`, with null for an accepted frame.
  */
 export function assessFrames(frames: AssessedFrame[]): (Rejection | null)[] {
   const rejections = new Map<AssessedFrame, Rejection | null>();
