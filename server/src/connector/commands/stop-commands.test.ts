@@ -24,6 +24,16 @@ describe('stopCapture', () => {
     expect(rig.nina.getDeviceInfo('mount').AtPark).toBe(false);
   });
 
+  it('is confirmed while polling is throttled', async () => {
+    const rig = await startCapturingConnector({
+      timings: { pollingLimitPerMinute: 0 },
+    });
+
+    expect(await rig.runCommand({ type: 'stopCapture' })).toEqual({
+      state: 'succeeded',
+    });
+  });
+
   it('succeeds when nothing runs', async () => {
     const rig = await startTestConnector();
 

@@ -77,6 +77,10 @@ export class DeviceMonitor {
     this.polls.emit('poll');
   }
 
+  hasWaitingCommand(): boolean {
+    return this.polls.listenerCount('poll') > 0;
+  }
+
   /** Shares the next regular poll, so that waiting adds no requests. */
   async waitForPoll(signal: AbortSignal): Promise<Equipment> {
     await once(this.polls, 'poll', { signal });

@@ -10,7 +10,7 @@ import { Trigger, waitForDelay } from '../support/trigger.ts';
 import { TRACKED_EVENT_PATTERN } from './event-collector.ts';
 import { CATCH_UP_LINE_COUNT } from './log-monitor.ts';
 
-const THROTTLED_INTERVAL_FACTOR = 4;
+const THROTTLED_INTERVAL_COUNT = 4;
 const DEVICE_EVENT_PATTERN = /(CONNECTED|PARKED|-FLIP|SAFETY-CHANGED)$/;
 
 /** Keeps the connection to N.I.N.A. and runs the polling loops for as long as it holds. */
@@ -94,16 +94,26 @@ export class NinaConnection {
     signal: AbortSignal,
     pollOnce: () => Promise<void>,
   ): Promise<void> {
-    const { runtime, nina } = this.rig;
-    const { devicePollIntervalMs, pollingLimitPerMinute } = runtime.timings;
     while (!signal.aborted) {
       await pollOnce().catch((error: unknown) => this.logFailure(error));
+      await this.waitForNextPoll(trigger, signal);
+    }
+  }
+
+  /** Above the request limit a loop skips intervals, except the device loop while a command waits for it. */
+  private async waitForNextPoll(
+    trigger: Trigger,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const { runtime, nina, devices } = this.rig;
+    const { devicePollIntervalMs, pollingLimitPerMinute } = runtime.timings;
+    for (let index = 0; index < THROTTLED_INTERVAL_COUNT; index++) {
+      const isNotified = await trigger.wait(signal, devicePollIntervalMs);
+      const isAwaited =
+        trigger === this.triggers.devices && devices.hasWaitingCommand();
       const isThrottled =
         nina.countRequestsInLastMinute() > pollingLimitPerMinute;
-      await trigger.wait(
-        signal,
-        devicePollIntervalMs * (isThrottled ? THROTTLED_INTERVAL_FACTOR : 1),
-      );
+      if (isNotified || isAwaited || !isThrottled) return;
     }
   }
 

@@ -8,8 +8,8 @@ export class Trigger {
     this.endWait?.();
   }
 
-  /** Resolves on a notification, on abort, or after `timeoutMs` if given. */
-  async wait(signal: AbortSignal, timeoutMs?: number): Promise<void> {
+  /** Resolves with true on a notification, and with false on abort or after `timeoutMs`. */
+  async wait(signal: AbortSignal, timeoutMs?: number): Promise<boolean> {
     if (!this.isNotified && !signal.aborted) {
       await new Promise<void>((resolve) => {
         const endWait = () => {
@@ -23,15 +23,17 @@ export class Trigger {
         this.endWait = endWait;
       });
     }
+    const { isNotified } = this;
     this.isNotified = false;
     this.endWait = null;
+    return isNotified;
   }
 }
 
 /** Resolves after `delayMs`, or at once on abort. */
-export function waitForDelay(
+export async function waitForDelay(
   delayMs: number,
   signal: AbortSignal,
 ): Promise<void> {
-  return new Trigger().wait(signal, delayMs);
+  await new Trigger().wait(signal, delayMs);
 }
