@@ -4,6 +4,7 @@ import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import {
   advanceClock,
+  captureFrames,
   completeRun,
   createTestObserver,
   getJson,
