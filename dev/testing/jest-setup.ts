@@ -9,7 +9,7 @@ import { useSessionStore } from '@/stores/session.store';
 import { hideToast } from '@/stores/toast.store';
 
 // React's development build captures a stack for each element, and Jest raises the limit to 100 frames.
-Error.stackTraceLimit = 10;
+Object.assign(Error, { stackTraceLimit: 10 });
 
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/src/mock'),

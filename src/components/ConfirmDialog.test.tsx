@@ -1,5 +1,5 @@
-import { pressButton } from '@dev/testing/user-actions';
 import { renderComponent } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 import { impactAsync } from 'expo-haptics';
 
 import { ConfirmDialog } from './ConfirmDialog';

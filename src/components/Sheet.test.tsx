@@ -1,5 +1,5 @@
-import { pressButton } from '@dev/testing/user-actions';
 import { advanceTime, renderComponent } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 import { act } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import {

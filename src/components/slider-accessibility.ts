@@ -7,8 +7,6 @@ export const createSliderAccessibilityProps = (
   onStep: (direction: 1 | -1) => void,
 ): ViewProps => ({
   accessible: true,
-  role: 'slider',
-  // iOS does not map role="slider" to its adjustable trait.
   // iOS does not map role="slider" to its adjustable trait.
   accessibilityRole: 'adjustable',
   accessibilityActions: STEP_ACTIONS,

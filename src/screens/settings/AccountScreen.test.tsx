@@ -1,5 +1,5 @@
-import { fillFields, pressButton } from '@dev/testing/user-actions';
 import { renderApp } from '@dev/testing/render-app';
+import { fillFields, pressButton } from '@dev/testing/user-actions';
 import { screen } from '@testing-library/react-native';
 
 const PASSWORD_ROUTE = 'POST /api/account/password';

@@ -4,8 +4,8 @@ import {
   buildUnpairedRig,
 } from '@dev/fixtures/rig';
 import { createStandInApi } from '@dev/stand-ins/api/stand-in-api';
-import { pressButton } from '@dev/testing/user-actions';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 

@@ -1,8 +1,8 @@
 import { buildHealth, SESSION, SESSION_TOKENS } from '@dev/fixtures/account';
 import { createStandInApi } from '@dev/stand-ins/api/stand-in-api';
 import { createMemoryStorage } from '@dev/stand-ins/memory-storage';
-import { fillFields, pressButton } from '@dev/testing/user-actions';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
+import { fillFields, pressButton } from '@dev/testing/user-actions';
 import { screen } from '@testing-library/react-native';
 
 import { SESSION_STORAGE_KEY } from '@/services/session.service';

@@ -69,18 +69,30 @@ it('renders only the first rows of a long night, and charts all of it', async ()
   expect(screen.getByLabelText('HFR chart of 2,000 frames')).toBeVisible();
 });
 
-it('moves all charts to the selected frame, and opens it', async () => {
+describe('selecting a frame in the charts', () => {
   const cloudyFrame = buildCloudyFrame({ number: 37 });
-  const { getPathname } = await renderFrames([cloudyFrame, buildFrame()]);
+  const selectPreviousFrame = () =>
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'decrement' },
+    });
 
-  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
-    nativeEvent: { actionName: 'decrement' },
+  it('shows its values in all charts', async () => {
+    await renderFrames([cloudyFrame, buildFrame()]);
+
+    selectPreviousFrame();
+
+    expect(screen.getByLabelText('HFR: 2.78 px')).toBeVisible();
+    expect(screen.getByLabelText('Stars: 474')).toBeVisible();
   });
-  expect(screen.getByLabelText('HFR: 2.78 px')).toBeVisible();
-  expect(screen.getByLabelText('Stars: 474')).toBeVisible();
-  await pressButton('Open frame 37');
 
-  expect(getPathname()).toBe(`/frames/${cloudyFrame.id}`);
+  it('offers to open it', async () => {
+    const { getPathname } = await renderFrames([cloudyFrame, buildFrame()]);
+    selectPreviousFrame();
+
+    await pressButton('Open frame 37');
+
+    expect(getPathname()).toBe(`/frames/${cloudyFrame.id}`);
+  });
 });
 
 it('limits the charts and rows to one filter, also for new frames', async () => {
