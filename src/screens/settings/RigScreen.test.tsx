@@ -33,7 +33,7 @@ describe('pairing', () => {
   it('shows the code with its remaining time', async () => {
     await renderPairingCode();
 
-    expect(screen.getByText('K7QD-M2XA')).toBeOnTheScreen();
+    expect(screen.getByTestId('pairing-code')).toHaveTextContent('K7QD-M2XA');
     expect(screen.getByText('Expires in 1:00')).toBeOnTheScreen();
   });
 
