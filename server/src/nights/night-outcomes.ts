@@ -79,6 +79,18 @@ export async function announceNightEnd(
   });
 }
 
+export function announceUnparkedFinish(
+  locked: ServerContext,
+  night: NightRow,
+): Promise<void> {
+  return sendNotification(locked, night.accountId, {
+    cause: 'nightOver',
+    title: 'The sequence has finished',
+    body: 'It did not park the mount. End the night to park it.',
+    subjectId: night.id,
+  });
+}
+
 /** Applies the progress of End night while no run is capturing. */
 export async function applyEndProgress(
   locked: ServerContext,

@@ -158,3 +158,14 @@ it.each([
 
   expect(await listNotifications()).toEqual([]);
 });
+
+it('tells the user that a finished sequence left the mount unparked', async () => {
+  await reportCapture(run, 'finished');
+
+  expect(await listNotifications()).toContainEqual(
+    expect.objectContaining({
+      cause: 'nightOver',
+      body: expect.stringContaining('did not park the mount'),
+    }),
+  );
+});

@@ -3,6 +3,7 @@ import type { ServerContext } from '../context.ts';
 import { recordNotice } from '../events/events.service.ts';
 import {
   announceNightEnd,
+  announceUnparkedFinish,
   applyCaptureToNight,
   type CaptureChange,
 } from '../nights/night-outcomes.ts';
@@ -57,8 +58,9 @@ export async function updateRunNight(
 
   const night = { ...(await getRunNight(locked.database, run)), runId: run.id };
   const hasChanged = await applyCaptureToNight(locked, night, change);
-  if (hasChanged && change.state === 'ended')
-    await announceNightEnd(locked, night, change);
+  if (!hasChanged) return;
+  if (change.state === 'ended') await announceNightEnd(locked, night, change);
+  if (change.state === 'finished') await announceUnparkedFinish(locked, night);
 }
 
 async function updateRunState(
