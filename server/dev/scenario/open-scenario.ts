@@ -1,6 +1,6 @@
 import type { ServerContext } from '../../src/context.ts';
-import { getRig } from '../../src/rigs/rigs.service.ts';
 import { runWithAccountLock } from '../../src/database/account-lock.ts';
+import { getRig } from '../../src/rigs/rigs.service.ts';
 import { applyCaptureChange } from '../../src/runs/capture-changes.ts';
 import { listCapturingRuns } from '../../src/runs/runs.repository.ts';
 import type { RunningServer } from '../../src/server.ts';

@@ -11,8 +11,8 @@ import type { FrameRequest } from '../simulator/simulator.types.ts';
 import {
   captureFrame,
   startRun,
-  waitForSuccess,
   waitForRunEnd,
+  waitForSuccess,
 } from './backdated-capture.ts';
 import type { Scenario } from './scenario.types.ts';
 import { EXPOSURE_SEC, type FinishedRun } from './schedule.ts';
