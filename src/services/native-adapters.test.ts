@@ -3,6 +3,9 @@ import { Linking } from 'react-native';
 
 import { nativeAdapters } from './native-adapters';
 
+// The Android preset has no mock of the light sensor, which the package loads on import.
+jest.mock('expo-sensors', () => ({ DeviceMotion: {} }));
+
 jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
 jest.mock('expo-notifications', () => ({}));
 
