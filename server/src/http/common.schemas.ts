@@ -34,7 +34,7 @@ export const pageQuerySchema = z.object({
     .max(200)
     .optional()
     .describe('nextCursor of the previous page'),
-  limit: z.coerce.number().int().min(1).max(200).default(50),
+  limit: z.coerce.number().int().min(1).max(100).default(50),
 });
 
 export function createPageSchema<Item extends z.ZodType>(
