@@ -21,7 +21,7 @@ const ARCTURUS = { altDeg: 58.3, azDeg: 148.3 };
 /** Long enough for the smoothing to converge. */
 const SETTLING_FRAME_COUNT = 45;
 
-// Turns and inertia then end at once.
+// Reduced motion disables the map's turn and inertia animations.
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 function waitForAnimationFrames(page: Page, frameCount: number) {

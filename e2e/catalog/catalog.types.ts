@@ -43,7 +43,7 @@ export interface View<Context = PageContext> {
   expectedText?: string | RegExp;
   /** The accessible name of the photograph or map that must not be blank. */
   pictureName?: string | RegExp;
-  /** Undo whatever would otherwise outlast the view. */
+  /** Teardown steps that reset state which would persist into the next view. */
   exitSteps?: Step<Context>[];
 }
 

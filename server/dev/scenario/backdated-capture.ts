@@ -54,7 +54,7 @@ export function waitForExposureStart(simulator: Simulator): Promise<void> {
   return waitUntil(() => simulator.getDeviceInfo('camera').IsExposing === true);
 }
 
-/** Waits for the server to know the frame, because a clock that ran ahead of it would look like a stalled rig. */
+/** Waits until the server has stored the frame, because advancing the clock earlier would trigger stall detection. */
 export async function captureFrame(
   { context, clock, accountId, rig }: Scenario,
   sky: Partial<SkyState> = {},

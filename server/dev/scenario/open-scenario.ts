@@ -15,7 +15,7 @@ import { createRigOptions } from './rig-options.ts';
 import type { Scenario } from './scenario.types.ts';
 import { createSchedule } from './schedule.ts';
 
-/** The simulator of an earlier start is gone, and its sequence with it. */
+/** Stops the runs that an earlier start left capturing: simulator state does not persist across starts. */
 function stopAbandonedRuns(
   context: ServerContext,
   accountId: string,
@@ -50,7 +50,7 @@ async function moveSite(
   });
 }
 
-/** The time from which this start fills in the past. It never overlaps what an earlier start captured. */
+/** Returns the start time of the backdated capture, which never overlaps the frames of an earlier start. */
 async function getBackdatedTime({
   settings,
   context,

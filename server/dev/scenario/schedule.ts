@@ -1,4 +1,4 @@
-/** Decides, for any date and hour, where the dev rig stands and what it has captured. */
+/** Selects the dev rig's site, targets and earlier runs for any date and hour. */
 import type { DevelopLevel } from '../../src/imaging/engine.types.ts';
 import { addMilliseconds, HOUR_MS, SECOND_MS } from '../../src/time.ts';
 import {

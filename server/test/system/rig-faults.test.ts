@@ -54,7 +54,7 @@ it('does not repeat a command during which the connector is killed', async () =>
   expect(simulator.getRequests('/sequence/stop')).toHaveLength(1);
 });
 
-it('catches up after the link is cut for 20 frames, without the Stop of that time', async () => {
+it('uploads 20 queued frames after a disconnection, and drops a Stop sent offline', async () => {
   const system = await startTestSystem();
   const night = await startNight(system, 24);
   await night.captureFrames(2);

@@ -22,7 +22,7 @@ async function startNightWithStackFault(system, fault) {
   return night;
 }
 
-it('loses nothing when the server is killed in mid-run', async () => {
+it('loses no frame when the server is killed in mid-run', async () => {
   const system = await startProcessSystem();
   const night = await startNight(system, 8);
   await night.captureFrames(2);
@@ -70,7 +70,7 @@ it('runs a command once when the server is killed during it and the phone repeat
   await expectIntactRun(system, 3);
 });
 
-it('loses nothing when the database connections drop during each upload', async () => {
+it('loses no frame when the database connections drop during each upload', async () => {
   const system = await startProcessSystem();
   const night = await startNight(system, 8);
   await night.captureFrames(2);
