@@ -18,6 +18,7 @@ import {
   updateSequenceState,
 } from './sequences.repository.ts';
 import type { Sequence, SequenceInput } from './sequences.schemas.ts';
+import { numberRepeatedTargets } from './target-names.ts';
 
 function isInUse({ state }: Sequence): boolean {
   return state === 'sent' || state === 'running';
@@ -70,7 +71,7 @@ export async function createSequence(
   const sequence = await insertSequence(
     context.database,
     accountId,
-    { ...input, origin: 'app' },
+    { ...input, targets: numberRepeatedTargets(input.targets), origin: 'app' },
     context.clock.now(),
   );
   await publishSequence(context, accountId, sequence.id);
@@ -90,7 +91,7 @@ export function updateSequence(
     return updateSequenceContent(
       locked.database,
       sequenceId,
-      input,
+      { ...input, targets: numberRepeatedTargets(input.targets) },
       locked.clock.now(),
     );
   });

@@ -61,6 +61,21 @@ describe('editing', () => {
     });
   });
 
+  it('numbers a repeated target only when its framing differs', async () => {
+    const [target] = READY_SEQUENCE.targets;
+
+    await createSequence(observer, {
+      targets: [target, { ...target, centerDec: 63 }, target],
+    });
+
+    const [{ targets }] = await listSequences();
+    expect(targets.map(({ name }) => name)).toEqual([
+      'Heart Nebula',
+      'Heart Nebula (2)',
+      'Heart Nebula',
+    ]);
+  });
+
   it('refuses a ready sequence whose target has no exposure', async () => {
     const targets = [{ ...READY_SEQUENCE.targets[0], exposures: [] }];
 
