@@ -1,5 +1,6 @@
 import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
+import { access, stat } from 'node:fs/promises';
+import { parse as parsePath } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 
 import { z } from 'zod';
@@ -36,6 +37,8 @@ async function readChunk(
 ): Promise<Buffer> {
   const stats = await ignoreMissingFile(stat(path));
   if (!stats) {
+    // Throws for an unplugged drive or an unreachable share, so that the upload is tried again.
+    await access(parsePath(path).root);
     throw new UnavailableOriginalError(
       "The file was moved or deleted on the rig's PC before it was uploaded.",
     );
