@@ -1,16 +1,10 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { buildAndromedaSequence } from '../server/test/simulated-night.ts';
+import { sendSequence } from './harness/app-actions.ts';
 import { openTab, test } from './harness/fixtures.ts';
 
 const PROCESSING_TIMEOUT_MS = 120_000;
-
-async function sendSequence(page: Page, name: string) {
-  await page.getByRole('button', { name: `Send ${name}` }).click();
-  await page.getByRole('radio', { name: 'Quick' }).click();
-  await page.getByRole('button', { name: 'Send to N.I.N.A.' }).click();
-  await page.getByRole('button', { name: 'Start sequence' }).click();
-}
 
 test('acceptance check 12: the run log marks the failed step with its message', async ({
   page,
@@ -47,7 +41,7 @@ test.describe('a short sequence', () => {
   }) => {
     await openApp('/plan');
 
-    await sendSequence(page, sequence.name);
+    await sendSequence(page, sequence.name, 'Quick');
     await openTab(page, 'Gallery');
     await page
       .getByRole('button', { name: `Image of ${sequence.name}` })

@@ -7,6 +7,7 @@ import {
   type TestAccount,
 } from '../server/test/test-account.ts';
 import { startTestServer } from '../server/test/test-server.ts';
+import { getButton } from './harness/app-actions.ts';
 import { launchApp, openTab, test as appTest } from './harness/fixtures.ts';
 
 const OFFLINE_BANNER_PATTERN = /^Offline – last update .*\d\d:\d\d$/;
@@ -26,10 +27,6 @@ const test = appTest.extend<{
     await server.close();
   },
 });
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function expectLoadedPicture(image: Locator) {
   return expect(image).not.toHaveJSProperty('naturalWidth', 0);

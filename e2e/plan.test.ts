@@ -2,13 +2,10 @@ import { expect, type Page } from '@playwright/test';
 
 import type { Sequence } from '../server/src/sequences/sequences.schemas.ts';
 import { getJson } from '../server/test/test-capture.ts';
+import { getButton, sendSequence } from './harness/app-actions.ts';
 import { test } from './harness/fixtures.ts';
 
 const M31 = { raHours: 0.712319, decDeg: 41.26906 };
-
-function clickButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function openAndromedaFromSearch(page: Page) {
   await page.getByLabel('Search the catalogue').fill('M31');
@@ -17,22 +14,15 @@ async function openAndromedaFromSearch(page: Page) {
     .click();
 }
 
-async function sendSequence(page: Page, name: string, developLevel: string) {
-  await clickButton(page, `Send ${name}`);
-  await page.getByRole('radio', { name: developLevel }).click();
-  await clickButton(page, 'Send to N.I.N.A.');
-  await clickButton(page, 'Start sequence');
-}
-
 test('acceptance check 8: M31 peaks above 70° in autumn, with the moon row', async ({
   page,
   openApp,
 }) => {
   await openApp('/plan');
-  await clickButton(page, 'Set your site');
+  await getButton(page, 'Set your site').click();
   await page.getByLabel('Latitude').fill('48');
   await page.getByLabel('Longitude').fill('11');
-  await clickButton(page, 'Save site');
+  await getButton(page, 'Save site').click();
 
   await openAndromedaFromSearch(page);
 
@@ -79,17 +69,17 @@ test('search, framing and the editor lead to a running sequence with that center
   await openApp('/plan');
 
   await openAndromedaFromSearch(page);
-  await clickButton(page, 'Frame');
+  await getButton(page, 'Frame').click();
   // The upper left of a sky image is north-east of its center.
   await page
     .getByRole('img', { name: 'Your frame on the sky' })
     .dblclick({ position: { x: 120, y: 200 } });
-  await clickButton(page, 'Decrease rotation');
+  await getButton(page, 'Decrease rotation').click();
   await page.getByLabel('Rotation: 359°').waitFor();
-  await clickButton(page, 'Save to sequence');
-  await clickButton(page, 'New sequence');
+  await getButton(page, 'Save to sequence').click();
+  await getButton(page, 'New sequence').click();
   await page.getByLabel('Name', { exact: true }).fill('North-east arm');
-  await clickButton(page, 'Save as ready');
+  await getButton(page, 'Save as ready').click();
   await sendSequence(page, 'North-east arm', 'Quick');
 
   await expect(page.getByText('Running', { exact: true })).toBeVisible();

@@ -1,12 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
+import { getButton } from './harness/app-actions.ts';
 import { test } from './harness/fixtures.ts';
 
 const PARK_PATH = '/equipment/mount/park';
 const SLEW_PATH = '/equipment/mount/slew';
-
-const getButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true });
 
 const answerDialog = (page: Page, name: string) =>
   page
