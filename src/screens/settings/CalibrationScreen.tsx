@@ -1,4 +1,5 @@
-import { Fragment, useState } from 'react';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 
 import {
   useCalibrationSets,
@@ -6,18 +7,16 @@ import {
 } from '@/actions/calibration';
 import { useTimeZone } from '@/actions/site';
 import type { CalibrationSet } from '@/api/types.gen';
-import { Card } from '@/components/Card';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { EmptyState } from '@/components/EmptyState';
 import { MutationErrorCard } from '@/components/MutationErrorCard';
 import { QueryState } from '@/components/QueryState';
-import { RowGroup } from '@/components/RowGroup';
+import { RowGroupItem } from '@/components/RowGroupItem';
+import { ScreenList } from '@/components/ScreenList';
 import { SectionHeader } from '@/components/SectionHeader';
+import { CalibrationImportGuide } from '@/components/settings/CalibrationImportGuide';
 import { CalibrationSetRow } from '@/components/settings/CalibrationSetRow';
-import { TerminalCommand } from '@/components/settings/TerminalCommand';
 import { StackScreen } from '@/components/StackScreen';
-import { Text } from '@/components/Text';
-import { IMPORT_CALIBRATION_COMMAND } from '@/helpers/connector-commands';
 import {
   formatCalibrationSetName,
   groupCalibrationSets,
@@ -26,6 +25,7 @@ import { formatBytes } from '@/helpers/formatting/format-number';
 import { sumBy } from '@/helpers/sum-by';
 import { useRefresh } from '@/hooks/use-refresh';
 import { showToast } from '@/stores/toast.store';
+import { mergeClasses } from '@/theme/merge-classes';
 
 export const CalibrationScreen = () => {
   const setsQuery = useCalibrationSets();
@@ -34,6 +34,18 @@ export const CalibrationScreen = () => {
   const refreshData = useRefresh();
   const [selectedSet, setSelectedSet] = useState<CalibrationSet | null>(null);
   const deletingSetId = deletion.isPending ? deletion.variables : null;
+  const rows = useMemo(
+    () =>
+      groupCalibrationSets(setsQuery.data ?? []).flatMap((group) =>
+        group.sets.map((set) => ({
+          set,
+          group,
+          isFirst: set === group.sets[0],
+          isLast: set === group.sets.at(-1),
+        })),
+      ),
+    [setsQuery.data],
+  );
 
   const deleteSet = (set: CalibrationSet) =>
     deletion.mutate(set.id, {
@@ -43,7 +55,7 @@ export const CalibrationScreen = () => {
   return (
     <StackScreen
       title="Calibration library"
-      onRefresh={refreshData}
+      isScrollable={false}
       footer={
         deletion.isError && (
           <MutationErrorCard
@@ -53,50 +65,47 @@ export const CalibrationScreen = () => {
         )
       }
     >
-      <QueryState query={setsQuery} subject="the library">
-        {(sets) =>
-          sets.length === 0 ? (
-            <EmptyState
-              icon="image-filter-black-white"
-              title="No calibration frames yet"
-              message="Darks, flats and biases that you take in N.I.N.A. arrive here, and are applied to the lights that they match."
-            />
-          ) : (
-            groupCalibrationSets(sets).map((group) => (
-              <Fragment key={group.frameType}>
-                <SectionHeader
-                  title={group.title}
-                  detail={formatBytes(
-                    sumBy(group.sets, (set) => set.sizeBytes),
-                  )}
-                  detailColor="textMuted"
-                />
-                <RowGroup>
-                  {group.sets.map((set) => (
-                    <CalibrationSetRow
-                      key={set.id}
-                      set={set}
-                      isDeleting={set.id === deletingSetId}
-                      onDelete={() => setSelectedSet(set)}
-                    />
-                  ))}
-                </RowGroup>
-              </Fragment>
-            ))
-          )
+      <ScreenList
+        data={rows}
+        keyExtractor={({ set }) => set.id}
+        renderItem={({ item: { set, group, isFirst, isLast } }) => (
+          <View className={mergeClasses('gap-3', isLast && 'pb-3')}>
+            {isFirst && (
+              <SectionHeader
+                title={group.title}
+                detail={formatBytes(
+                  sumBy(group.sets, ({ sizeBytes }) => sizeBytes),
+                )}
+                detailColor="textMuted"
+              />
+            )}
+            <RowGroupItem isFirst={isFirst} isLast={isLast}>
+              <CalibrationSetRow
+                set={set}
+                isDeleting={set.id === deletingSetId}
+                onDelete={() => setSelectedSet(set)}
+              />
+            </RowGroupItem>
+          </View>
+        )}
+        ListFooterComponent={
+          <View className="gap-3">
+            <QueryState query={setsQuery} subject="the library">
+              {(sets) =>
+                sets.length === 0 && (
+                  <EmptyState
+                    icon="image-filter-black-white"
+                    title="No calibration frames yet"
+                    message="Darks, flats and biases that you take in N.I.N.A. arrive here, and are applied to the lights that they match."
+                  />
+                )
+              }
+            </QueryState>
+            <CalibrationImportGuide />
+          </View>
         }
-      </QueryState>
-      <SectionHeader title="Add frames that you already have" />
-      <Card className="gap-3 p-3.5">
-        <Text variant="caption" color="textMuted">
-          Run this on the rig’s computer, with the name of your folder. Masters
-          work too.
-        </Text>
-        <TerminalCommand
-          command={IMPORT_CALIBRATION_COMMAND}
-          name="import command"
-        />
-      </Card>
+        onRefresh={refreshData}
+      />
       {selectedSet && (
         <ConfirmDialog
           isOpen
