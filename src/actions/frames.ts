@@ -9,6 +9,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import {
   getFrame,
@@ -140,6 +141,16 @@ export const useFrameList = (nightId: string, filter: string | null) =>
 
 export const useFrameTimeline = (nightId: string | undefined) =>
   useQuery(createFrameSeriesQuery(nightId));
+
+/** Loads a night's charts and first rows ahead of use, so that Frames opens at once, and also offline. */
+export const useFramePrefetch = (nightId: string | undefined) => {
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    if (!nightId) return;
+    void queryClient.prefetchQuery(createFrameSeriesQuery(nightId));
+    void queryClient.prefetchInfiniteQuery(createFrameListQuery(nightId, null));
+  }, [queryClient, nightId]);
+};
 
 /** Starts from the copy in a cached list, which also serves offline, and refetches in case that list is outdated. */
 export const useFrame = (id: string) => {

@@ -1,4 +1,4 @@
-import { useLatestFrame } from '@/actions/frames';
+import { useFramePrefetch, useLatestFrame } from '@/actions/frames';
 import { useRig } from '@/actions/rig';
 import { UnpairedRigState } from '@/components/devices/UnpairedRigState';
 import { TabScreen } from '@/components/TabScreen';
@@ -15,6 +15,7 @@ export const TelescopeScreen = () => {
   const isLandscape = useIsLandscape();
   const isRigUnpaired = useRig().data?.state === 'unpaired';
   const { data: latestFrame } = useLatestFrame();
+  useFramePrefetch(latestFrame?.nightId);
 
   if (isRigUnpaired) {
     return (
