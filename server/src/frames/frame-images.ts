@@ -80,7 +80,7 @@ export async function renderPreviewFromOriginal(
       );
     return true;
   } catch (error) {
-    context.logger.error(
+    context.logger.warn(
       { err: error, sha256: frame.sha256 },
       'Rendering a preview failed',
     );

@@ -124,6 +124,22 @@ function saveInspectedFrame(
   });
 }
 
+/** Renders the preview meanwhile, unless only the inspection can tell whether the file is a sky frame. */
+async function inspectOriginal(
+  context: ServerContext,
+  storedFrame: FrameRow,
+): Promise<FrameRow> {
+  const startPreview = (frame: FrameRow) =>
+    isSkyFrame(frame) ? renderPreviewFromOriginal(context, frame) : null;
+  const earlyPreview = startPreview(storedFrame);
+  const inspection = await context.imaging.inspectFrame(
+    getFramePath(context.settings, storedFrame, 'original'),
+  );
+  const frame = mergeInspection(storedFrame, inspection);
+  const hasPreview = await (earlyPreview ?? startPreview(frame));
+  return { ...frame, hasPreview: hasPreview ?? false };
+}
+
 export const inspectFrameJob = defineJob({
   ...INSPECT_FRAME_JOB,
   execute: async (context, accountId, { frameId }) => {
@@ -133,19 +149,10 @@ export const inspectFrameJob = defineJob({
       frameId,
     );
     if (!storedFrame || storedFrame.isInspected) return;
-    const inspection = await context.imaging.inspectFrame(
-      getFramePath(context.settings, storedFrame, 'original'),
+    await saveInspectedFrame(
+      context,
+      await inspectOriginal(context, storedFrame),
     );
-    const frame = mergeInspection(storedFrame, inspection);
-
-    const hasPreview =
-      inspection.isReadable &&
-      isSkyFrame(frame) &&
-      (await renderPreviewFromOriginal(context, frame));
-    await saveInspectedFrame(context, {
-      ...frame,
-      hasPreview,
-    });
   },
   handleFinalFailure: async (context, accountId, { frameId }) => {
     const frame = await findFrameRow(context.database, accountId, frameId);
