@@ -81,7 +81,7 @@ export async function importCalibration(options: ImportOptions) {
     ...pairing,
     timeoutMs: DEFAULT_TIMINGS.serverRequestTimeoutMs,
   });
-  const paths = (await listFilePaths(directory))
+  const paths = (await listFilePaths(resolve(directory)))
     .filter(isDevelopableFile)
     .sort();
   if (paths.length === 0)
