@@ -3,7 +3,7 @@ import { type Page, queryPage } from '../database/pagination.ts';
 import {
   type Database,
   queryOptionalRow,
-  queryRow,
+  queryRows,
 } from '../database/queries.ts';
 import type { PageQuery } from '../http/common.schemas.ts';
 import type { Frame, FrameImageSize, FrameSeries } from './frames.schemas.ts';
@@ -20,9 +20,11 @@ export function selectFrameImageUrl(size: FrameImageSize): string {
   return `case when ${IMAGE_CONDITIONS[size]} then '/api/frames/' || id || '/images/${size}' end`;
 }
 
+const POINT_COLUMNS =
+  'id, number, at, filter, hfr, stars, guiding_rms_arcsec, sensor_temp_c, round(focus_pos) as focus_pos, quality_status';
+
 const SELECT_FRAMES = `
-  select id, number, at, filter, hfr, stars, guiding_rms_arcsec, sensor_temp_c, round(focus_pos) as focus_pos,
-    quality_status, night_id, run_id, target_name, file_name, exposure_sec,
+  select ${POINT_COLUMNS}, night_id, run_id, target_name, file_name, exposure_sec,
     header -> 'gain' as gain, header -> 'width' as width_px, header -> 'height' as height_px,
     measurement -> 'elongation' as elongation, measurement -> 'background' as background,
     case when quality_status = 'rejected' then coalesce(rejection ->> 'cause', 'user') end as rejection_cause,
@@ -62,20 +64,13 @@ export function listFrames(
   );
 }
 
-/** Aggregates in PostgreSQL, because one JSON value parses faster than thousands of rows. */
-export async function listFramePoints(
+export function listFramePoints(
   database: Database,
   nightId: string,
 ): Promise<FrameSeries['points']> {
-  const { points } = await queryRow<Pick<FrameSeries, 'points'>>(
+  return queryRows(
     database,
-    `select coalesce(json_agg(point), '[]') as points from (
-       select id, number, to_char(at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as at, filter, hfr, stars,
-         guiding_rms_arcsec as "guidingRmsArcsec", sensor_temp_c as "sensorTempC",
-         round(focus_pos) as "focusPos", quality_status as "qualityStatus"
-       from frames where night_id = $1 order by frames.at, id
-     ) as point`,
+    `select ${POINT_COLUMNS} from frames where night_id = $1 order by at, id`,
     [nightId],
   );
-  return points;
 }
