@@ -38,3 +38,16 @@ export async function unlockAbandonedJobs(
     [ownPoolId, POOL_TIMEOUT],
   );
 }
+
+/** Releases jobs that were locked for `idlePoolId` on a connection that dropped before it delivered them. */
+export async function unlockUndeliveredJobs(
+  database: Database,
+  idlePoolId: string,
+): Promise<void> {
+  await executeStatement(
+    database,
+    `select graphile_worker.force_unlock_workers(array[$1::text])
+     where exists (select from graphile_worker.jobs where locked_by = $1 and locked_at < now() - $2::interval)`,
+    [idlePoolId, POOL_TIMEOUT],
+  );
+}
